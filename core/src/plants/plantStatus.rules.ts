@@ -1,0 +1,56 @@
+import type {
+  CareEntryFields,
+  ConditionEntryFields,
+  Plant,
+  PlantStatus,
+} from '../documents';
+
+export type PlantEvent =
+  'activateRental' | 'returnRental' | 'setInCare' | 'clearInCare' | 'retire';
+
+const STATUS_TRANSITIONS: Record<
+  PlantEvent,
+  Partial<Record<PlantStatus, PlantStatus>>
+> = {
+  activateRental: {available: 'rented'},
+  returnRental: {rented: 'available'},
+  setInCare: {available: 'inCare', inCare: 'inCare', retired: 'inCare'},
+  clearInCare: {inCare: 'available'},
+  retire: {available: 'retired', inCare: 'retired'},
+};
+
+/** Returns undefined when `event` is forbidden in `status`. */
+export function getNextPlantStatus(
+  status: PlantStatus,
+  event: PlantEvent,
+): PlantStatus | undefined {
+  return STATUS_TRANSITIONS[event][status];
+}
+
+export function isPlantEventAllowed(
+  status: PlantStatus,
+  event: PlantEvent,
+): boolean {
+  return getNextPlantStatus(status, event) !== undefined;
+}
+
+export function getStatusAfterCareEntry(
+  plant: Pick<Plant, 'status' | 'statusChangedAt'>,
+  entry: Pick<CareEntryFields, 'inCare' | 'capturedAt'>,
+): PlantStatus {
+  if (plant.statusChangedAt && entry.capturedAt < plant.statusChangedAt) {
+    return plant.status;
+  }
+  const event = entry.inCare ? 'setInCare' : 'clearInCare';
+  return getNextPlantStatus(plant.status, event) ?? plant.status;
+}
+
+/** True for the ratings after which the app offers care and warns before renting out. */
+export function isPoorCondition({
+  plantRating,
+  potRating,
+}: Partial<Pick<ConditionEntryFields, 'plantRating' | 'potRating'>>): boolean {
+  return (
+    plantRating === 'poor' || plantRating === 'dead' || potRating === 'broken'
+  );
+}

@@ -1,0 +1,2 @@
+export * from './documentation.rules';
+export * from './rental.rules';

@@ -1,0 +1,2 @@
+export * from './protocol.types';
+export * from './pushBatch.types';
