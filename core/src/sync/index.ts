@@ -1,2 +1,3 @@
+export * from './clock.utils';
 export * from './protocol.types';
 export * from './pushBatch.types';

@@ -1,0 +1,22 @@
+const FRACTION_PATTERN = /\.(\d+)/;
+
+/** Formats microseconds since the epoch as an ISO time with 6 fraction digits. */
+export function formatClockValue(microseconds: number): string {
+  const time = new Date(Math.floor(microseconds / 1_000)).toISOString();
+  const remainder = String(microseconds % 1_000).padStart(3, '0');
+  return `${time.slice(0, -1)}${remainder}Z`;
+}
+
+/** Parses an ISO time to microseconds since the epoch, which a Date would truncate. */
+export function parseClockValue(time: string): number {
+  const fraction = FRACTION_PATTERN.exec(time)?.[1] ?? '';
+  return (
+    Date.parse(time.replace(FRACTION_PATTERN, '')) * 1_000 +
+    Number(fraction.padEnd(6, '0').slice(0, 6))
+  );
+}
+
+/** Returns a value above `clock` that follows the wall time whenever the wall time is ahead. */
+export function getNextClockValue(clock: number, timeMs: number): number {
+  return Math.max(clock + 1, timeMs * 1_000);
+}

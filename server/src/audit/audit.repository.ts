@@ -1,0 +1,65 @@
+import type {AuditEvent} from '@frondlet/core/audit';
+import type {Instant} from '@frondlet/core/dates';
+import {anonymizeValues, listMediaIds} from '@frondlet/core/erasure';
+import {sql} from 'kysely';
+import {queryPrepared} from '../database/database';
+import type {DatabaseTransaction} from '../database/database.types';
+
+export async function insertAuditEvents(
+  transaction: DatabaseTransaction,
+  orgId: string,
+  occurredAt: Instant,
+  events: readonly AuditEvent[],
+): Promise<void> {
+  await queryPrepared(
+    transaction,
+    'insert_audit_events',
+    `INSERT INTO audit_events (org_id, occurred_at, user_id, action, collection,
+       doc_id, conflict_reason, note, previous_values, new_values, subject_ids)
+     SELECT $1, $2, * FROM json_to_recordset($3) AS event (
+       "userId" uuid, action text, collection text, "docId" uuid,
+       "conflictReason" text, note text, "previousValues" json,
+       "newValues" json, "subjectIds" uuid[]
+     )`,
+    [orgId, occurredAt, JSON.stringify(events)],
+  );
+}
+
+/**
+ * Anonymises the events, conflicts included, that concern `subjectId` or one of
+ * `docIds`. Returns the ids of the media that those events referenced.
+ */
+export async function anonymizeAuditEvents(
+  transaction: DatabaseTransaction,
+  orgId: string,
+  subjectId: string,
+  docIds: readonly string[],
+): Promise<string[]> {
+  const events = await transaction
+    .selectFrom('auditEvents')
+    .select(['id', 'collection', 'previousValues', 'newValues'])
+    .where('orgId', '=', orgId)
+    .where(
+      sql<boolean>`(doc_id = ANY(${[subjectId, ...docIds]}) OR ${subjectId} = ANY(subject_ids))`,
+    )
+    .execute();
+  const anonymizedEvents = events.map(
+    ({id, collection, previousValues, newValues}) => ({
+      id,
+      previous_values:
+        previousValues && anonymizeValues(collection, previousValues),
+      new_values: newValues && anonymizeValues(collection, newValues),
+    }),
+  );
+  await sql`
+    UPDATE audit_events AS event
+    SET previous_values = input.previous_values, new_values = input.new_values, note = NULL
+    FROM json_to_recordset(${JSON.stringify(anonymizedEvents)})
+      AS input (id bigint, previous_values json, new_values json)
+    WHERE event.org_id = ${orgId} AND event.id = input.id
+  `.execute(transaction);
+  const mediaIds = events
+    .flatMap(event => [event.previousValues ?? {}, event.newValues ?? {}])
+    .flatMap(listMediaIds);
+  return [...new Set(mediaIds)];
+}
