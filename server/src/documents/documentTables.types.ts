@@ -106,7 +106,8 @@ interface EntryColumns {
   searchKey: string;
 }
 
-interface CareEntriesTable extends DocumentColumns<'careEntries'>, EntryColumns {
+interface CareEntriesTable
+  extends DocumentColumns<'careEntries'>, EntryColumns {
   type: CareType;
 }
 
