@@ -20,7 +20,3 @@ export const HTTP_STATUS_BY_ERROR_CODE = {
 } as const;
 
 export type ErrorCode = keyof typeof HTTP_STATUS_BY_ERROR_CODE;
-
-export interface ErrorResponse {
-  error: {code: ErrorCode; message: string; details?: Record<string, unknown>};
-}

@@ -1,0 +1,2 @@
+export * from './databaseAdmin';
+export * from './resolveDatabaseUrl';

@@ -1,0 +1,4 @@
+export * from './httpClient';
+export * from './mailInbox';
+export * from './testServer';
+export * from './waitUntil';
