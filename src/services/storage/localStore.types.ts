@@ -1,0 +1,45 @@
+import type {Instant} from '@frondlet/core/dates';
+import type {
+  HistoryCollection,
+  LatestEntries,
+  ResidentCollections,
+} from '../documents/documents.types';
+import type {Photo} from '../media/media.types';
+import type {OutboxAction} from '../outbox/outbox.types';
+import type {FirstSyncProgress} from '../sync/sync.types';
+
+export interface FormDraftKey {
+  kind: string;
+  key: string;
+}
+
+export interface FormDraft<Values = unknown> extends FormDraftKey {
+  id: string;
+  values: Values;
+  mediaIds: readonly string[];
+  updatedAt: Instant;
+}
+
+export interface FormDraftService {
+  getDraft(draftKey: FormDraftKey): FormDraft | undefined;
+  /** Resolves false when the write failed. */
+  saveDraft(
+    draftKey: FormDraftKey,
+    values: unknown,
+    mediaIds: readonly string[],
+  ): Promise<boolean>;
+  clearDraft(draftKey: FormDraftKey): Promise<boolean>;
+}
+
+/** What the screens read. Each member keeps its identity until it changes. */
+export interface LocalState {
+  collections: ResidentCollections;
+  latestEntries?: ReadonlyMap<string, LatestEntries>;
+  historyRevisions: Record<HistoryCollection, number>;
+  /** In the order of saving. */
+  actions: readonly OutboxAction[];
+  photos: ReadonlyMap<string, Photo>;
+  formDrafts: ReadonlyMap<string, FormDraft>;
+  lastSyncAt?: Instant;
+  firstSync?: FirstSyncProgress;
+}

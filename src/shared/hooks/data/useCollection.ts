@@ -1,0 +1,47 @@
+import {useEffect, useState} from 'react';
+import {useStore} from 'zustand';
+import type {
+  DataReader,
+  LatestEntries,
+  ResidentCollection,
+  ResidentCollections,
+  ResidentDocuments,
+} from '../../../services/documents/documents.types';
+import {useUserServices} from './useSession';
+
+export function useCollection<Name extends ResidentCollection>(
+  collection: Name,
+): ResidentCollections[Name] {
+  return useStore(
+    useUserServices().state,
+    state => state.collections[collection],
+  );
+}
+
+export function useDocument<Name extends ResidentCollection>(
+  collection: Name,
+  docId: string | undefined,
+): ResidentDocuments[Name] | undefined {
+  return useStore(useUserServices().state, state =>
+    docId === undefined ? undefined : state.collections[collection].get(docId),
+  );
+}
+
+/** Returns each plant's latest entries by plant id, or undefined while they load. */
+export function useLatestEntries():
+  ReadonlyMap<string, LatestEntries> | undefined {
+  const {reader, state} = useUserServices();
+  const [readError, setReadError] = useState<unknown>();
+  useEffect(() => {
+    reader.loadLatestEntries().catch(setReadError);
+  }, [reader]);
+  const latestEntries = useStore(state, current => current.latestEntries);
+  if (readError) {
+    throw readError;
+  }
+  return latestEntries;
+}
+
+export function useDataReader(): DataReader {
+  return useUserServices().reader;
+}
