@@ -38,7 +38,7 @@ export interface AuditEvent {
   docId: string;
   /** Absent for an operator's command. */
   userId?: string;
-  /** Set when `action` is "conflict"; `newValues` then holds the rejected values. */
+  /** Marks a sync conflict. When `action` is "conflict", `newValues` holds the pushed values. */
   conflictReason?: ConflictReason;
   /** The reason that the user gave. */
   note?: string;

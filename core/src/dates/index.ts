@@ -1,1 +1,2 @@
 export * from './date.utils';
+export * from './instant.utils';

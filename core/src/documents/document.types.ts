@@ -87,6 +87,8 @@ export interface Rental extends OrganisationDocument, RentalFields {
   amountDue?: Money;
   /** Set on a draft whose activation the server rejected. */
   conflictReason?: ConflictReason;
+  /** The plant that was signed for, once a conflict resolution has assigned another. */
+  originalPlantId?: string;
   createdAt: Instant;
 }
 

@@ -1,1 +1,2 @@
+export * from './plantCode.rules';
 export * from './plantStatus.rules';

@@ -1,3 +1,4 @@
+import {clampInstant, type Instant} from '../dates';
 import type {
   CareEntryFields,
   ConditionEntryFields,
@@ -32,6 +33,27 @@ export function isPlantEventAllowed(
   event: PlantEvent,
 ): boolean {
   return getNextPlantStatus(status, event) !== undefined;
+}
+
+/**
+ * Sets `status` as of capturedAt. statusChangedAt never decreases and never passes
+ * currentTime, where it would make the plant ignore correctly timed care entries.
+ */
+export function changePlantStatus(
+  plant: Plant,
+  status: PlantStatus,
+  capturedAt: Instant,
+  currentTime: Instant,
+): Plant {
+  return {
+    ...plant,
+    status,
+    statusChangedAt: clampInstant(
+      capturedAt,
+      plant.statusChangedAt,
+      currentTime,
+    ),
+  };
 }
 
 export function getStatusAfterCareEntry(

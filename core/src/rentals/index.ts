@@ -1,2 +1,4 @@
 export * from './documentation.rules';
 export * from './rental.rules';
+export * from './rentalLifecycle.rules';
+export * from './signatureSnapshot';

@@ -40,6 +40,8 @@ export interface PullQuery {
   since?: string;
   limit?: number;
   historySince?: Instant;
+  /** Comma-separated collection names; all when absent. */
+  collections?: string;
   lastServerUpdatedAt?: string;
 }
 

@@ -1,24 +1,68 @@
+import type {AuditEvent} from '../audit';
 import type {Instant} from '../dates';
 import type {
+  Collection,
   DocumentOf,
   Organisation,
+  Payload,
   PushCollection,
   Role,
 } from '../documents';
-import type {PushItem, PushResult} from './protocol.types';
+import type {RentalPeriod} from '../rentals';
+import type {PushItem, PushOutcome, PushResult} from './protocol.types';
 
-/** Synchronous access to the documents as they were before the batch. */
+export interface DocumentReference<Name extends Collection = PushCollection> {
+  collection: Name;
+  docId: string;
+}
+
+/**
+ * Synchronous access to the documents as they were before the batch. A device
+ * may omit the optional methods; only the server then applies their rules.
+ */
 export interface DocumentReader {
-  getDocument<Name extends PushCollection>(
+  /** Returns tombstones too. */
+  getDocument<Name extends Collection>(
     collection: Name,
     docId: string,
   ): DocumentOf<Name> | undefined;
-  /** `normalizedCode` is a result of normalizePlantCode. */
+  /** Ignores deleted plants. `normalizedCode` is a result of normalizePlantCode. */
   findPlantIdByCode(normalizedCode: string): string | undefined;
+  listPlantRentals?(plantId: string): readonly RentalPeriod[];
+  /** Lists the documents, tombstones excepted, that reference the given one. */
+  listReferrers?(
+    collection: PushCollection,
+    docId: string,
+  ): readonly DocumentReference[];
+  getRecordedResult?(idempotencyKey: string): PushResult | undefined;
 }
 
-export interface PushBatchInput {
-  items: readonly PushItem[];
+interface ItemIdentity {
+  /** The id as it was sent. */
+  id: string;
+  /** The lower-case id; absent when the id is not a UUID. */
+  idempotencyKey?: string;
+}
+
+export type UpsertItem<Names extends PushCollection = PushCollection> = {
+  [Name in Names]: ItemIdentity &
+    DocumentReference<Name> & {op: 'upsert'; payload: Payload<Name>};
+}[Names];
+
+export interface DeleteItem extends ItemIdentity, DocumentReference {
+  op: 'delete';
+  updatedAt?: Instant;
+}
+
+export interface MalformedItem extends ItemIdentity {
+  op: 'malformed';
+  outcome: PushOutcome;
+}
+
+export type ParsedItem = UpsertItem | DeleteItem | MalformedItem;
+
+export interface PushBatchInput<Item = PushItem> {
+  items: readonly Item[];
   reader: DocumentReader;
   actor: {userId: string; role: Role};
   organisation: Organisation;
@@ -34,4 +78,7 @@ export interface PushBatchOutput {
   results: PushResult[];
   /** The final version of each changed document, derived changes included. */
   writes: DocumentWrite[];
+  auditEvents: AuditEvent[];
+  /** Photos and signatures that arrived for an erased customer; their upload must be refused. */
+  erasedMediaIds: string[];
 }

@@ -1,0 +1,91 @@
+import type {CalendarDate, Instant} from '../dates';
+import type {ConflictReason, Plant, Rental, RentalState} from '../documents';
+import type {Permission} from '../permissions';
+import {changePlantStatus, isPlantEventAllowed} from '../plants';
+import {computeAmountDue} from './rental.rules';
+
+/** When an active or returned rental held its plant. */
+export interface RentalPeriod {
+  id: string;
+  state: RentalState;
+  startDate?: CalendarDate;
+  returnDate?: CalendarDate;
+  signedAt?: Instant;
+  returnedAt?: Instant;
+}
+
+export function getRentalPeriod(rental: Rental): RentalPeriod {
+  const {id, state, startDate, returnDate, returnedAt} = rental;
+  const signedAt = rental.outSignature?.signedAt;
+  return {id, state, startDate, returnDate, signedAt, returnedAt};
+}
+
+/** Returns the reason why the plant's present status prevents an activation. */
+export function findStatusConflict(plant: Plant): ConflictReason | undefined {
+  if (isPlantEventAllowed(plant.status, 'activateRental')) {
+    return undefined;
+  }
+  return plant.status === 'rented'
+    ? 'plant_already_rented'
+    : 'plant_not_available';
+}
+
+/** `periods` are those of the plant's other rentals. */
+export function findActivationConflict(
+  plant: Plant,
+  periods: readonly RentalPeriod[],
+  handoverTime: Instant,
+): ConflictReason | undefined {
+  const wasRented = periods.some(
+    ({state, signedAt = '', returnedAt = ''}) =>
+      state === 'returned' &&
+      signedAt <= handoverTime &&
+      handoverTime < returnedAt,
+  );
+  return wasRented ? 'plant_already_rented' : findStatusConflict(plant);
+}
+
+/** Returns the permission that `userId` needs to resolve the rejected activation of `rental`. */
+export function getResolutionPermission(
+  rental: Pick<Rental, 'lenderUserId'>,
+  userId: string,
+): Permission {
+  return rental.lenderUserId === userId
+    ? 'conflicts.resolveOwn'
+    : 'conflicts.resolveAny';
+}
+
+/** Returns a fully documented rental as active, or as returned when its return is signed too. */
+export function confirmRental(rental: Rental): Rental {
+  const {dailyRate, startDate, returnDate} = rental;
+  const isReturned = rental.returnSignature !== undefined;
+  return {
+    ...rental,
+    state: isReturned ? 'returned' : 'active',
+    conflictReason: undefined,
+    amountDue:
+      isReturned && dailyRate && startDate && returnDate
+        ? computeAmountDue(dailyRate, startDate, returnDate)
+        : undefined,
+  };
+}
+
+/** Derives the plant's fields from a rental that has just become active or returned. */
+export function applyRentalToPlant(
+  plant: Plant,
+  rental: Rental,
+  currentTime: Instant,
+): Plant {
+  const isActive = rental.state === 'active';
+  const isCounted = plant.currentRentalId === rental.id;
+  return {
+    ...changePlantStatus(
+      plant,
+      isActive ? 'rented' : 'available',
+      rental.returnedAt ?? rental.outSignature?.signedAt ?? currentTime,
+      currentTime,
+    ),
+    currentRentalId: isActive ? rental.id : undefined,
+    rentalCount: plant.rentalCount + (isCounted ? 0 : 1),
+  };
+}
