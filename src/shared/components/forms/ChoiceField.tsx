@@ -1,0 +1,60 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {spacing} from '../../../theme';
+import type {IconName} from '../ui/Icon';
+import {Pill} from '../ui/Pill';
+import {Field, type FieldProps} from './Field';
+
+export interface ChoiceOption<Value extends string> {
+  value: Value;
+  label: string;
+  icon?: IconName;
+}
+
+export interface ChoiceFieldProps<Value extends string> extends FieldProps {
+  options: readonly ChoiceOption<Value>[];
+  /** An array makes the pills checkboxes instead of radio buttons. */
+  value: Value | readonly Value[] | undefined;
+  /** Receives the pressed option. */
+  onSelect: (value: Value) => void;
+}
+
+/** A short choice, shown as pills. */
+export function ChoiceField<Value extends string>({
+  options,
+  value,
+  onSelect,
+  ...fieldProps
+}: ChoiceFieldProps<Value>): ReactElement {
+  const isMultiple = Array.isArray(value);
+  return (
+    <Field {...fieldProps}>
+      <View
+        role={isMultiple ? 'group' : 'radiogroup'}
+        aria-label={fieldProps.label}
+        style={styles.options}>
+        {options.map(option => (
+          <Pill
+            key={option.value}
+            role={isMultiple ? 'checkbox' : 'radio'}
+            label={option.label}
+            icon={option.icon}
+            isSelected={
+              isMultiple ? value.includes(option.value) : value === option.value
+            }
+            onPress={() => onSelect(option.value)}
+          />
+        ))}
+      </View>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  options: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.sm,
+    marginVertical: -spacing.xs,
+  },
+});

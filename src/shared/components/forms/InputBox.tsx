@@ -1,0 +1,86 @@
+import {useState, type ReactNode, type Ref} from 'react';
+import {
+  StyleSheet,
+  TextInput,
+  View,
+  type TextInputInstance,
+  type TextInputProps,
+} from 'react-native';
+import {colors, MIN_TARGET_SIZE, spacing, typography} from '../../../theme';
+import {AppText} from '../ui/AppText';
+import {Icon, type IconName} from '../ui/Icon';
+import {controlStyles} from './control.styles';
+
+export interface InputBoxProps extends Omit<TextInputProps, 'style'> {
+  ref?: Ref<TextInputInstance>;
+  icon?: IconName;
+  /** A unit or currency after the text. */
+  suffix?: string;
+  trailing?: ReactNode;
+  isInvalid?: boolean;
+}
+
+/** A bordered text input without a visible label; it needs `aria-label`. */
+export function InputBox({
+  icon,
+  suffix,
+  trailing,
+  isInvalid,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: InputBoxProps): ReactNode {
+  const [isFocused, setIsFocused] = useState(false);
+  return (
+    <View
+      style={[
+        controlStyles.box,
+        isFocused && controlStyles.focused,
+        isInvalid && controlStyles.invalid,
+        inputProps.readOnly && controlStyles.readOnly,
+      ]}>
+      {icon && (
+        <View style={styles.icon}>
+          <Icon name={icon} />
+        </View>
+      )}
+      <TextInput
+        placeholderTextColor={colors.textSecondary}
+        aria-invalid={isInvalid}
+        {...inputProps}
+        onFocus={event => {
+          setIsFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={event => {
+          setIsFocused(false);
+          onBlur?.(event);
+        }}
+        style={[styles.input, inputProps.multiline && styles.multiline]}
+      />
+      {suffix ? (
+        <AppText variant="hint" style={styles.suffix}>
+          {suffix}
+        </AppText>
+      ) : null}
+      {trailing}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  icon: {marginLeft: spacing.md, marginRight: -spacing.xs},
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: MIN_TARGET_SIZE,
+    paddingVertical: 10,
+    paddingHorizontal: spacing.md,
+    fontSize: typography.body.fontSize,
+    color: colors.text,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  multiline: {minHeight: 84, textAlignVertical: 'top'},
+  suffix: {marginRight: spacing.md},
+});

@@ -1,0 +1,143 @@
+import {useFocusEffect} from '@react-navigation/native';
+import {useCallback, useEffect, useRef, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {BackHandler, Platform, type ScrollViewInstance} from 'react-native';
+import {tones} from '../../../theme';
+import {useIsDesktop} from '../../hooks/useIsDesktop';
+import {ButtonBar} from '../layout/ButtonBar';
+import {Card} from '../layout/Card';
+import {Row, Stack} from '../layout/Flex';
+import {Screen, type ScreenProps} from '../layout/Screen';
+import {AppText} from '../ui/AppText';
+import {Banner} from '../ui/Banner';
+import type {Action} from '../ui/Button';
+import type {IconName} from '../ui/Icon';
+import {StepIndicator} from './StepIndicator';
+
+export interface FormStep {
+  title: string;
+  icon: IconName;
+  content: ReactNode;
+  /** Names of the required items that this step still lacks, in the user's words. */
+  missingItems: string[];
+}
+
+interface StepFormProps extends Pick<
+  ScreenProps,
+  'title' | 'subtitle' | 'action' | 'accessory'
+> {
+  steps: FormStep[];
+  stepIndex: number;
+  onStepChange: (stepIndex: number) => void;
+  /** Disabled while any step has a missing item. */
+  submitAction: Action;
+  secondaryAction?: Action;
+  /** The reason why the last save failed. */
+  error?: string;
+  /** Shown above the steps. */
+  notice?: ReactNode;
+}
+
+/** A whole screen: one step at a time on a phone, and all steps as section cards on desktop. */
+export function StepForm({
+  steps,
+  stepIndex,
+  onStepChange,
+  submitAction,
+  secondaryAction,
+  error,
+  notice,
+  ...screenProps
+}: StepFormProps): ReactNode {
+  const {t} = useTranslation();
+  const isDesktop = useIsDesktop();
+  const scrollRef = useRef<ScrollViewInstance>(null);
+  const isFinalStep = isDesktop || stepIndex === steps.length - 1;
+  const hasPreviousStep = !isDesktop && stepIndex > 0;
+  const missingItems = steps.flatMap((step, index) =>
+    isFinalStep || index === stepIndex ? step.missingItems : [],
+  );
+  const isIncomplete = missingItems.length > 0;
+  const FooterLayout = isDesktop ? Row : Stack;
+
+  useEffect(() => {
+    scrollRef.current?.scrollTo({y: 0, animated: false});
+  }, [stepIndex]);
+
+  useFocusEffect(
+    useCallback(() => {
+      if (Platform.OS !== 'android' || !hasPreviousStep) {
+        return undefined;
+      }
+      const subscription = BackHandler.addEventListener(
+        'hardwareBackPress',
+        () => {
+          onStepChange(stepIndex - 1);
+          return true;
+        },
+      );
+      return () => subscription.remove();
+    }, [hasPreviousStep, onStepChange, stepIndex]),
+  );
+
+  const footer = (
+    <>
+      {error ? <Banner tone="danger" message={error} /> : null}
+      <FooterLayout gap="sm">
+        {(isIncomplete || isDesktop) && (
+          <Stack isFlexible={isDesktop}>
+            <AppText
+              variant="label"
+              color={tones.warning.text}
+              aria-live="polite">
+              {isIncomplete &&
+                t('common.missingItems', {items: missingItems.join(', ')})}
+            </AppText>
+          </Stack>
+        )}
+        <ButtonBar
+          buttons={[
+            hasPreviousStep && {
+              label: t('common.back'),
+              onPress: () => onStepChange(stepIndex - 1),
+            },
+            secondaryAction,
+            isFinalStep
+              ? {
+                  ...submitAction,
+                  isDisabled: isIncomplete || submitAction.isDisabled,
+                }
+              : {
+                  label: t('common.next'),
+                  isDisabled: isIncomplete,
+                  onPress: () => onStepChange(stepIndex + 1),
+                },
+          ]}
+        />
+      </FooterLayout>
+    </>
+  );
+
+  return (
+    <Screen {...screenProps} footer={footer} scrollRef={scrollRef}>
+      {!isDesktop && steps.length > 1 && (
+        <StepIndicator
+          titles={steps.map(step => step.title)}
+          currentIndex={stepIndex}
+        />
+      )}
+      {notice}
+      {steps.map(
+        (step, index) =>
+          (isDesktop || index === stepIndex) && (
+            <Card
+              key={step.title}
+              title={isDesktop ? step.title : undefined}
+              icon={step.icon}>
+              <Stack gap="lg">{step.content}</Stack>
+            </Card>
+          ),
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,121 @@
+import {useNavigation} from '@react-navigation/native';
+import {
+  useContext,
+  useEffect,
+  useMemo,
+  useState,
+  type ReactNode,
+  type Ref,
+} from 'react';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  View,
+  type ScrollViewInstance,
+  type ViewStyle,
+} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {
+  colors,
+  contentWidths,
+  spacing,
+  type ContentWidth,
+} from '../../../theme';
+import {useIsDesktop} from '../../hooks/useIsDesktop';
+import {ScreenHeader, type ScreenHeaderProps} from './ScreenHeader';
+import {
+  ContentStyleContext,
+  ScrollLockContext,
+  TabHeaderContext,
+} from './screenContexts';
+
+export interface ScreenProps extends ScreenHeaderProps {
+  width?: ContentWidth;
+  /** False when the child scrolls itself, as CardList does. */
+  isScrollable?: boolean;
+  /** False when the content draws its own header and top inset. */
+  hasHeader?: boolean;
+  /** Stays fixed below the content and above the keyboard. */
+  footer?: ReactNode;
+  scrollRef?: Ref<ScrollViewInstance>;
+  children: ReactNode;
+}
+
+/** The frame of every screen: header, document title, insets, bounded width and keyboard avoidance. */
+export function Screen({
+  width = 'page',
+  isScrollable = true,
+  hasHeader = true,
+  footer,
+  scrollRef,
+  children,
+  ...headerProps
+}: ScreenProps): ReactNode {
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const [isScrollLocked, setIsScrollLocked] = useState(false);
+  const padding = useIsDesktop() ? spacing.xxl : spacing.lg;
+  const bottomInset = useContext(TabHeaderContext) ? 0 : insets.bottom;
+  const {title} = headerProps;
+  const contentStyle = useMemo<ViewStyle>(
+    () => ({
+      width: '100%',
+      maxWidth: contentWidths[width] + 2 * padding,
+      alignSelf: 'center',
+      paddingHorizontal: padding,
+    }),
+    [width, padding],
+  );
+
+  useEffect(() => navigation.setOptions({title}), [navigation, title]);
+
+  return (
+    <ContentStyleContext value={contentStyle}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[
+          styles.screen,
+          {paddingLeft: insets.left, paddingRight: insets.right},
+        ]}>
+        {hasHeader && <ScreenHeader {...headerProps} />}
+        {isScrollable ? (
+          <ScrollView
+            ref={scrollRef}
+            scrollEnabled={!isScrollLocked}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[
+              contentStyle,
+              styles.content,
+              {paddingBottom: spacing.xxxl + (footer ? 0 : bottomInset)},
+            ]}>
+            <ScrollLockContext value={setIsScrollLocked}>
+              {children}
+            </ScrollLockContext>
+          </ScrollView>
+        ) : (
+          <View
+            style={[styles.screen, !footer && {paddingBottom: bottomInset}]}>
+            {children}
+          </View>
+        )}
+        {footer ? (
+          <View style={[styles.footer, {paddingBottom: bottomInset}]}>
+            <View style={[contentStyle, styles.footerContent]}>{footer}</View>
+          </View>
+        ) : null}
+      </KeyboardAvoidingView>
+    </ContentStyleContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: {flex: 1, backgroundColor: colors.page},
+  content: {flexGrow: 1, gap: spacing.lg, paddingTop: spacing.lg},
+  footer: {
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  footerContent: {gap: spacing.sm, paddingVertical: spacing.md},
+});

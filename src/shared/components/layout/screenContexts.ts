@@ -1,0 +1,15 @@
+import {createContext, type ReactNode} from 'react';
+import type {ViewStyle} from 'react-native';
+
+/** Provided around tab screens, whose phone header shows `accessory` and no back arrow. */
+export const TabHeaderContext = createContext<{accessory: ReactNode} | null>(
+  null,
+);
+
+/** The style that centres and pads content to the enclosing Screen's width. */
+export const ContentStyleContext = createContext<ViewStyle | null>(null);
+
+/** Enables or disables scrolling of the enclosing Screen, for controls that track a drag. */
+export const ScrollLockContext = createContext<
+  ((isLocked: boolean) => void) | null
+>(null);

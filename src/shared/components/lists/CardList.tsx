@@ -1,0 +1,94 @@
+import {useContext, useState, type ReactElement, type ReactNode} from 'react';
+import {FlatList, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {spacing} from '../../../theme';
+import {ContentStyleContext} from '../layout/screenContexts';
+import {LIST_CARD_HEIGHTS} from './ListCard';
+
+interface CardListProps<Item> {
+  items: readonly Item[];
+  getItemKey: (item: Item) => string;
+  /** Returns one element of full width; it is stretched to `itemHeight`. */
+  renderItem: (item: Item, index: number) => ReactNode;
+  /** The height of every item at the default text size. */
+  itemHeight?: number;
+  itemGap?: number;
+  /** Scrolls with the items and is not padded: a hero. */
+  banner?: ReactNode;
+  /** Scrolls with the items: search, filters, summary cards. */
+  header?: ReactNode;
+  footer?: ReactNode;
+  /** Rendered when `items` is empty. */
+  emptyState?: ReactNode;
+  onEndReached?: () => void;
+}
+
+/** A virtualised list of fixed-height items, for a Screen with isScrollable={false} or a ModalPanel. */
+export function CardList<Item>({
+  items,
+  getItemKey,
+  renderItem,
+  itemHeight = LIST_CARD_HEIGHTS.twoLines,
+  itemGap = spacing.sm,
+  banner,
+  header,
+  footer,
+  emptyState,
+  onEndReached,
+}: CardListProps<Item>): ReactElement {
+  const contentStyle = useContext(ContentStyleContext);
+  const {fontScale} = useWindowDimensions();
+  const [headerHeight, setHeaderHeight] = useState(0);
+  const rowHeight = Math.ceil(itemHeight * Math.max(1, fontScale)) + itemGap;
+  const rowStyle = [
+    contentStyle,
+    styles.row,
+    {height: rowHeight, paddingBottom: itemGap},
+  ];
+
+  return (
+    <FlatList
+      data={items}
+      keyExtractor={getItemKey}
+      renderItem={({item, index}) => (
+        <View style={rowStyle}>{renderItem(item, index)}</View>
+      )}
+      getItemLayout={(_items, index) => ({
+        index,
+        length: rowHeight,
+        offset: headerHeight + index * rowHeight,
+      })}
+      ListHeaderComponent={
+        // A hidden screen reports height 0 in browsers, which would shift every offset.
+        <View
+          onLayout={({nativeEvent: {layout}}) =>
+            layout.height > 0 && setHeaderHeight(layout.height)
+          }>
+          {banner}
+          <View
+            style={[
+              contentStyle,
+              styles.header,
+              !header && styles.emptyHeader,
+            ]}>
+            {header}
+          </View>
+        </View>
+      }
+      ListEmptyComponent={<View style={contentStyle}>{emptyState}</View>}
+      ListFooterComponent={
+        <View style={[contentStyle, styles.footer]}>{footer}</View>
+      }
+      onEndReached={onEndReached}
+      initialNumToRender={10}
+      windowSize={5}
+      keyboardShouldPersistTaps="handled"
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row'},
+  header: {gap: spacing.md, paddingTop: spacing.md, paddingBottom: spacing.sm},
+  emptyHeader: {paddingBottom: 0},
+  footer: {gap: spacing.md, paddingBottom: spacing.xxxl},
+});

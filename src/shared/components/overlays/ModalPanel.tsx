@@ -1,0 +1,77 @@
+import type {ReactNode} from 'react';
+import {Modal, StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {colors, radii, spacing} from '../../../theme';
+import {useIsDesktop} from '../../hooks/useIsDesktop';
+import {ContentStyleContext} from '../layout/screenContexts';
+import {Backdrop} from './Backdrop';
+import {OverlayFooter} from './OverlayFooter';
+import {OverlayHeader} from './OverlayHeader';
+
+export interface OverlayProps {
+  title: string;
+  isOpen: boolean;
+  onClose: () => void;
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+interface ModalPanelProps extends OverlayProps {
+  /** Sizes the desktop panel to its content instead of a fixed height. */
+  fitsContent?: boolean;
+}
+
+/** A modal for content that scrolls itself: full screen on a phone, centred on desktop. */
+export function ModalPanel({
+  title,
+  isOpen,
+  onClose,
+  footer,
+  fitsContent,
+  children,
+}: ModalPanelProps): ReactNode {
+  const isDesktop = useIsDesktop();
+  const insets = useSafeAreaInsets();
+  if (!isOpen) {
+    return null;
+  }
+  return (
+    <Modal
+      aria-label={title}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={onClose}>
+      <Backdrop onPress={onClose}>
+        <View
+          style={
+            isDesktop
+              ? [styles.desktopPanel, !fitsContent && styles.fixedHeight]
+              : [
+                  styles.phonePanel,
+                  {paddingTop: insets.top, paddingBottom: insets.bottom},
+                ]
+          }>
+          <OverlayHeader title={title} onClose={onClose} />
+          <ContentStyleContext value={styles.content}>
+            {children}
+          </ContentStyleContext>
+          <OverlayFooter>{footer}</OverlayFooter>
+        </View>
+      </Backdrop>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  phonePanel: {flex: 1, width: '100%', backgroundColor: colors.card},
+  desktopPanel: {
+    width: 560,
+    maxHeight: '88%',
+    overflow: 'hidden',
+    borderRadius: radii.dialog,
+    backgroundColor: colors.card,
+  },
+  fixedHeight: {height: 660},
+  content: {paddingHorizontal: spacing.lg},
+});

@@ -1,0 +1,42 @@
+import type {ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {radii, tones, type Tone} from '../../../theme';
+import {Icon, type IconName} from './Icon';
+
+interface IconTileProps {
+  icon: IconName;
+  tone?: Tone;
+  size?: number;
+  isRound?: boolean;
+}
+
+export function IconTile({
+  icon,
+  tone = 'primary',
+  size = 40,
+  isRound,
+}: IconTileProps): ReactNode {
+  const borderRadius = isRound ? radii.pill : radii.card;
+  return (
+    <View
+      style={[
+        styles.tile,
+        {
+          width: size,
+          height: size,
+          borderRadius,
+          backgroundColor: tones[tone].background,
+        },
+      ]}>
+      <Icon
+        name={icon}
+        size={Math.round(size * 0.52)}
+        color={tones[tone].text}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {alignItems: 'center', justifyContent: 'center'},
+});

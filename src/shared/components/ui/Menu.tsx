@@ -1,0 +1,100 @@
+import {Children, type ReactNode} from 'react';
+import {ActivityIndicator, StyleSheet, View} from 'react-native';
+import {colors, radii, spacing, type Tone} from '../../../theme';
+import {AppText} from './AppText';
+import type {Action} from './Button';
+import {Icon, type IconName} from './Icon';
+import {IconTile} from './IconTile';
+import {Touchable} from './Touchable';
+
+interface MenuGroupProps {
+  title?: string;
+  children: ReactNode;
+}
+
+export interface MenuRowProps extends Action {
+  icon: IconName;
+  description?: string;
+  tone?: Tone;
+  /** Replaces the chevron. */
+  trailing?: ReactNode;
+}
+
+export function MenuGroup({title, children}: MenuGroupProps): ReactNode {
+  return (
+    <View style={styles.section}>
+      {title ? (
+        <AppText variant="sectionLabel" headingLevel={2} style={styles.title}>
+          {title}
+        </AppText>
+      ) : null}
+      <View style={styles.group}>
+        {Children.toArray(children).map((row, index) => (
+          <View key={index} style={index > 0 && styles.divider}>
+            {row}
+          </View>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+export function MenuRow({
+  icon,
+  label,
+  description,
+  tone,
+  trailing,
+  link,
+  onPress,
+  isDisabled,
+  isLoading,
+  accessibilityLabel,
+}: MenuRowProps): ReactNode {
+  return (
+    <Touchable
+      aria-label={accessibilityLabel}
+      link={link}
+      onPress={() => onPress?.()}
+      disabled={isDisabled || isLoading}
+      style={styles.row}
+      activeStyle={styles.activeRow}>
+      <IconTile icon={icon} tone={isDisabled ? 'neutral' : tone} />
+      <View style={styles.text}>
+        <AppText
+          variant="bodyStrong"
+          color={tone === 'danger' ? colors.danger : undefined}>
+          {label}
+        </AppText>
+        {description ? <AppText variant="hint">{description}</AppText> : null}
+      </View>
+      {isLoading ? (
+        <ActivityIndicator aria-hidden color={colors.primary} />
+      ) : (
+        (trailing ?? <Icon name="chevron-right" />)
+      )}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: {gap: spacing.sm},
+  title: {paddingHorizontal: spacing.xs},
+  group: {
+    borderRadius: radii.group,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  divider: {borderTopWidth: 1, borderTopColor: colors.border},
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    margin: spacing.xs,
+    padding: spacing.sm,
+    borderRadius: radii.tile,
+  },
+  activeRow: {backgroundColor: colors.page},
+  text: {flex: 1},
+});

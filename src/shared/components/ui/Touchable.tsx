@@ -1,0 +1,77 @@
+import {useState, type ReactNode} from 'react';
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import type {RouteTarget} from '../../../app/navigation/route.types';
+import {useRouteLink} from '../../hooks/useAppNavigation';
+
+export interface TouchableProps extends Omit<
+  PressableProps,
+  'style' | 'children'
+> {
+  /** Makes the control a link, which has a real URL in browsers. */
+  link?: RouteTarget;
+  style?: StyleProp<ViewStyle>;
+  /** Applied while hovered or pressed. */
+  activeStyle?: StyleProp<ViewStyle>;
+  children?: ReactNode;
+}
+
+function FeedbackPressable({
+  style,
+  activeStyle,
+  ...pressableProps
+}: Omit<TouchableProps, 'link'>): ReactNode {
+  const [isHovered, setIsHovered] = useState(false);
+  return (
+    <Pressable
+      role="button"
+      onHoverIn={() => setIsHovered(true)}
+      onHoverOut={() => setIsHovered(false)}
+      {...pressableProps}
+      style={({pressed}) => [
+        style,
+        (pressed || isHovered) && !pressableProps.disabled && activeStyle,
+        pressed && styles.pressed,
+      ]}
+    />
+  );
+}
+
+function LinkPressable({
+  link,
+  onPress,
+  ...touchableProps
+}: TouchableProps & {link: RouteTarget}): ReactNode {
+  const linkProps = useRouteLink(link);
+  return (
+    <FeedbackPressable
+      {...linkProps}
+      {...touchableProps}
+      onPress={event => {
+        linkProps.onPress(event);
+        onPress?.(event);
+      }}
+    />
+  );
+}
+
+/** The base of every control: a button or link with hover and press feedback. */
+export function Touchable({
+  link,
+  ...touchableProps
+}: TouchableProps): ReactNode {
+  return link && !touchableProps.disabled ? (
+    <LinkPressable link={link} {...touchableProps} />
+  ) : (
+    <FeedbackPressable {...touchableProps} />
+  );
+}
+
+const styles = StyleSheet.create({
+  pressed: {opacity: 0.8},
+});

@@ -1,0 +1,23 @@
+import {useCallback} from 'react';
+import {useSaveAction, type SaveResult, type UserAction} from './data';
+
+type SavedResult = Extract<SaveResult, {status: 'saved'}>;
+
+/** Like useSaveAction, but a failure rejects with an error whose `code` useErrorText translates. */
+export function useSaveOrThrow(): (action: UserAction) => Promise<SavedResult> {
+  const saveAction = useSaveAction();
+  return useCallback(
+    async action => {
+      const result = await saveAction(action);
+      if (result.status === 'saved') {
+        return result;
+      }
+      const code = result.status === 'refused' ? result.reason : 'storage_full';
+      throw Object.assign(
+        new Error(`action kind=${action.kind} failed with code=${code}`),
+        {code},
+      );
+    },
+    [saveAction],
+  );
+}
