@@ -1,0 +1,105 @@
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationState,
+  type DocumentTitleOptions,
+} from '@react-navigation/native';
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import type {ReactElement, ReactNode} from 'react';
+import {hasPermission} from '@frondlet/core/permissions';
+import {APP_NAME} from '../../config/app.config';
+import {NotFoundScreen} from '../../shared/components';
+import {useSessionState} from '../../shared/hooks/data';
+import {colors} from '../../theme';
+import {LoadingView} from '../LoadingView';
+import {AppShell, type AppShellProps} from './AppShell';
+import {LINKING_OPTIONS, NOT_FOUND_ROUTE_NAME} from './linking';
+import {isTabRoute, TABS_ROUTE_NAME} from './route.utils';
+import {RouteScreen} from './RouteScreen';
+import {ROUTES} from './routeTable';
+import {TabNavigator} from './TabNavigator';
+
+const Stack = createNativeStackNavigator();
+const MAX_MOUNTED_SCREEN_COUNT = 4;
+
+const NAVIGATION_THEME = {
+  ...DefaultTheme,
+  colors: {
+    ...DefaultTheme.colors,
+    primary: colors.primary,
+    background: colors.page,
+  },
+};
+
+const DOCUMENT_TITLE_OPTIONS: DocumentTitleOptions = {
+  formatter: options =>
+    options?.title && options.title !== APP_NAME
+      ? `${options.title} · ${APP_NAME}`
+      : APP_NAME,
+};
+
+interface StackEntryProps {
+  route: {key: string};
+  children: ReactNode;
+}
+
+/** Unmounts screens deep in the stack, which in a browser grows with every visited page. */
+function StackEntry({route, children}: StackEntryProps): ReactNode {
+  const isUnmounted = useNavigationState(state =>
+    state.routes
+      .slice(0, -MAX_MOUNTED_SCREEN_COUNT)
+      .some(({key}) => key === route.key),
+  );
+  return isUnmounted ? null : children;
+}
+
+function renderStackEntry({route, children}: StackEntryProps): ReactElement {
+  return <StackEntry route={route}>{children}</StackEntry>;
+}
+
+function renderShell({state, children}: AppShellProps): ReactElement {
+  return <AppShell state={state}>{children}</AppShell>;
+}
+
+export function RootNavigator(): ReactNode {
+  const sessionState = useSessionState();
+  if (sessionState.status === 'loading') {
+    return <LoadingView />;
+  }
+  const role =
+    sessionState.status === 'signedIn'
+      ? sessionState.session.user.role
+      : undefined;
+  const stackRoutes = ROUTES.filter(
+    ([name, {sessionStatus = 'signedIn', permission}]) =>
+      !isTabRoute(name) &&
+      sessionStatus === sessionState.status &&
+      (!permission || (role && hasPermission(role, permission))),
+  );
+
+  return (
+    <NavigationContainer
+      linking={LINKING_OPTIONS}
+      theme={NAVIGATION_THEME}
+      documentTitle={DOCUMENT_TITLE_OPTIONS}>
+      <Stack.Navigator
+        layout={renderShell}
+        screenLayout={renderStackEntry}
+        screenOptions={{headerShown: false}}
+        UNSTABLE_routeNamesChangeBehavior="lastUnhandled">
+        {role && (
+          <Stack.Screen name={TABS_ROUTE_NAME} component={TabNavigator} />
+        )}
+        {stackRoutes.map(([name]) => (
+          <Stack.Screen key={name} name={name} component={RouteScreen} />
+        ))}
+        {role && (
+          <Stack.Screen
+            name={NOT_FOUND_ROUTE_NAME}
+            component={NotFoundScreen}
+          />
+        )}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,32 @@
+import {useIsFocused, useRoute} from '@react-navigation/native';
+import {Suspense, useMemo, type ReactNode} from 'react';
+import {Platform, StyleSheet, View} from 'react-native';
+import {OFFICE_SCREENS} from '../../features/reports/reports.routes';
+import {useIsDesktop} from '../../shared/hooks/useIsDesktop';
+import {LoadingView} from '../LoadingView';
+import type {RouteName} from './route.types';
+import {ROUTES} from './routeTable';
+
+const IS_BROWSER = Platform.OS === 'web';
+
+/** Renders the current route's component, or its office screen at desktop width in a browser. */
+export function RouteScreen(): ReactNode {
+  const routeName = useRoute().name as RouteName;
+  const isFocused = useIsFocused();
+  const isOffice = useIsDesktop() && IS_BROWSER;
+  const Component =
+    (isOffice && OFFICE_SCREENS[routeName]) ||
+    ROUTES.find(([name]) => name === routeName)?.[1].component;
+  const content = useMemo(() => Component && <Component />, [Component]);
+  // Browsers would otherwise keep the controls of an inactive tab in the keyboard order.
+  return (
+    <View style={[styles.screen, IS_BROWSER && !isFocused && styles.hidden]}>
+      <Suspense fallback={<LoadingView />}>{content}</Suspense>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: {flex: 1},
+  hidden: {display: 'none'},
+});

@@ -1,0 +1,7 @@
+import type {NoParams, RouteTable} from '../../app/navigation/route.types';
+
+export interface OverviewRouteParams {
+  Overview: NoParams;
+}
+
+export const OVERVIEW_ROUTES: RouteTable<OverviewRouteParams> = {};

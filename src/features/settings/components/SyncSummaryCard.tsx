@@ -1,0 +1,64 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {
+  Banner,
+  Button,
+  Card,
+  DetailRow,
+  TextLink,
+} from '../../../shared/components';
+import {useSyncNow, useSyncStatus} from '../../../shared/hooks/data';
+import {useErrorText} from '../../../shared/hooks/useErrorText';
+import {useFormatters} from '../../../shared/hooks/useFormatters';
+
+export function SyncSummaryCard(): ReactNode {
+  const {t} = useTranslation();
+  const {formatDateTime} = useFormatters();
+  const getErrorText = useErrorText();
+  const {pendingCount, lastSyncAt, isRunning, isOnline, lastErrorCode} =
+    useSyncStatus();
+  const syncNow = useSyncNow();
+  return (
+    <Card
+      title={t('settings.sync.title')}
+      accessory={
+        <TextLink
+          variant="label"
+          label={t('settings.sync.details')}
+          link={{name: 'SyncStatus'}}
+        />
+      }>
+      <DetailRow
+        label={t('settings.sync.pending')}
+        value={
+          pendingCount > 0
+            ? t('settings.sync.pendingCount', {count: pendingCount})
+            : t('settings.sync.nothingPending')
+        }
+      />
+      <DetailRow
+        label={t('settings.sync.lastSync')}
+        value={
+          lastSyncAt ? formatDateTime(lastSyncAt) : t('settings.sync.never')
+        }
+      />
+      {!isOnline && (
+        <Banner
+          tone="neutral"
+          icon="cloud-off-outline"
+          message={t('settings.sync.offline')}
+        />
+      )}
+      {isOnline && lastErrorCode && (
+        <Banner tone="warning" message={getErrorText({code: lastErrorCode})} />
+      )}
+      <Button
+        variant="tinted"
+        icon="sync"
+        label={t('settings.sync.syncNow')}
+        isLoading={isRunning}
+        onPress={syncNow}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,7 @@
+import type {NoParams, RouteTable} from '../../app/navigation/route.types';
+
+export interface UserRouteParams {
+  UserList: NoParams;
+}
+
+export const USER_ROUTES: RouteTable<UserRouteParams> = {};
