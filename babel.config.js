@@ -6,4 +6,8 @@ module.exports = {
     // The worklets plugin must be the last entry.
     'react-native-worklets/plugin',
   ],
+  env: {
+    // Jest runs CommonJS, where `import()` of a lazy screen is unavailable.
+    test: {plugins: ['@babel/plugin-transform-dynamic-import']},
+  },
 };
