@@ -20,3 +20,11 @@ export const HTTP_STATUS_BY_ERROR_CODE = {
 } as const;
 
 export type ErrorCode = keyof typeof HTTP_STATUS_BY_ERROR_CODE;
+
+/** `details.reason` of the account, media and erasure routes. */
+export type ErrorReason =
+  | 'email_in_use'
+  | 'wrong_password'
+  | 'erased'
+  | 'active_rentals'
+  | 'request_resolved';

@@ -9,19 +9,20 @@ const BEARER_PATTERN = /^Bearer (.+)$/i;
 // The only query of an empty pull. The last sync time is written at most every 30 s.
 const AUTH_QUERY = `
   SELECT s.id AS "sessionId", u.id AS "userId", u.org_id AS "orgId", u.role, u.active,
-    o.plan_active AS "planActive", o.time_zone AS "timeZone", o.currency,
+    u.erased_at AS "erasedAt", o.plan_active AS "planActive", o.time_zone AS "timeZone", o.currency,
     coalesce(o.language, 'en') AS language,
     c.clock::float8 AS clock,
     coalesce(a.last_sync_at < now() - interval '30 seconds', true) AS "isSyncTimeStale"
   FROM sessions s
   JOIN accounts a ON a.user_id = s.user_id
-  JOIN users u ON u.org_id = a.org_id AND u.id = a.user_id
-  JOIN organisations o ON o.id = a.org_id
-  JOIN sync_clocks c ON c.org_id = a.org_id
+  JOIN users u ON u.id = s.user_id
+  JOIN organisations o ON o.id = u.org_id
+  JOIN sync_clocks c ON c.org_id = u.org_id
   WHERE s.id = $1`;
 
 interface AccountStatus {
   active: boolean;
+  erasedAt?: string | null;
   planActive: boolean;
 }
 
@@ -32,9 +33,17 @@ type AuthHookFactory = (
   recordsSync: boolean,
 ) => (request: FastifyRequest) => Promise<void>;
 
-export function assertAccountUsable({active, planActive}: AccountStatus): void {
+export function assertAccountUsable({
+  active,
+  erasedAt,
+  planActive,
+}: AccountStatus): void {
   if (!active) {
-    throw new ApiError('user_inactive', 'the user has active=false');
+    throw new ApiError(
+      'user_inactive',
+      'the user has active=false',
+      erasedAt ? {isErased: true} : undefined,
+    );
   }
   if (!planActive) {
     throw new ApiError(

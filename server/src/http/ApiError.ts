@@ -1,4 +1,4 @@
-import type {ErrorCode} from '@frondlet/core/errors';
+import type {ErrorCode, ErrorReason} from '@frondlet/core/errors';
 
 /** An expected failure. The response status follows from `code`. */
 export class ApiError extends Error {
@@ -15,4 +15,11 @@ export class ApiError extends Error {
 
 export function createNotFoundError(entityName: string, id: string): ApiError {
   return new ApiError('not_found', `${entityName} id=${id} does not exist`);
+}
+
+export function createConflictError(
+  reason: ErrorReason,
+  message: string,
+): ApiError {
+  return new ApiError('conflict', message, {reason});
 }

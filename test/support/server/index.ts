@@ -1,4 +1,6 @@
 export * from './httpClient';
 export * from './mailInbox';
+export * from './testImages';
+export * from './testOrganisation';
 export * from './testServer';
 export * from './waitUntil';

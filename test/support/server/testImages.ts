@@ -1,0 +1,28 @@
+import type {AxiosResponse} from 'axios';
+import sharp from 'sharp';
+import type {TestUser} from './testOrganisation';
+
+export function createTestImage({
+  format = 'jpeg' as 'jpeg' | 'png' | 'webp' | 'gif',
+  width = 640,
+  height = 480,
+  background = 'green',
+} = {}): Promise<Buffer> {
+  return sharp({create: {width, height, channels: 3, background}})
+    .toFormat(format)
+    .toBuffer();
+}
+
+/** Sends POST /media, with the file before the fields. */
+export function uploadImage(
+  {client, orgId}: Pick<TestUser, 'client' | 'orgId'>,
+  bytes: Buffer,
+  fields: Record<string, string> = {},
+): Promise<AxiosResponse> {
+  const form = new FormData();
+  form.append('file', new Blob([new Uint8Array(bytes)]), 'photo.jpg');
+  for (const [name, value] of Object.entries({orgId, ...fields})) {
+    form.append(name, value);
+  }
+  return client.post('/media', form);
+}
