@@ -1,1 +1,4 @@
-export const rentals = {};
+export const rentals = {
+  noCustomer: 'No customer yet',
+  conflict: {chip: 'Conflict'},
+};
