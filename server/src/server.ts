@@ -69,6 +69,7 @@ export async function createServer(
   app.decorate<MediaStore>('mediaStore', mediaStore);
   app.decorate('jobRunner', new JobRunner(settings.databaseUrl, app.log));
   app.decorate('apiRoutes', []);
+  app.decorate('erasureHandlers', []);
   app.decorateRequest('auth');
   app.addHook('onClose', async () => {
     await app.jobRunner.stop();

@@ -45,3 +45,15 @@ export async function deleteExpiredRows(database: Database): Promise<void> {
       .execute();
   }
 }
+
+/** Keeps the sessions, so that the user's devices get user_inactive with isErased and clear their data. */
+export async function eraseAccount(
+  database: Database,
+  userId: string,
+): Promise<void> {
+  await database
+    .updateTable('accounts')
+    .set({passwordHash: null, lastSyncAt: null})
+    .where('userId', '=', userId)
+    .execute();
+}

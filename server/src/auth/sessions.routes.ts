@@ -13,7 +13,7 @@ import {
   userResponseSchema,
 } from '../http/schemas';
 import {acceptInvitation} from '../users/invitations.service';
-import {deleteExpiredRows} from './accounts.repository';
+import {deleteExpiredRows, eraseAccount} from './accounts.repository';
 import {
   endSession,
   refreshSession,
@@ -67,6 +67,11 @@ export default async function registerSessionRoutes(
     () => deleteExpiredRows(app.database),
     '17 * * * *',
   );
+  app.erasureHandlers.push(async ({database}, {subjectType, subjectId}) => {
+    if (subjectType === 'user') {
+      await eraseAccount(database, subjectId);
+    }
+  });
 
   app.post(
     '/auth/login',

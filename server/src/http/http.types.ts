@@ -12,6 +12,7 @@ import type {Pool} from 'pg';
 import type {Database} from '../database/database.types';
 import type {JobRunner} from '../jobs/JobRunner';
 import type {MediaStore} from '../media/media.types';
+import type {ErasureHandler} from '../privacy/privacy.types';
 import type {Settings} from '../settings';
 
 /** The caller and their organisation, as stored when the request began. */
@@ -55,6 +56,7 @@ export type ApiInstance = FastifyInstance<
 declare module 'fastify' {
   interface FastifyInstance extends ServerContext {
     apiRoutes: ApiRoute[];
+    erasureHandlers: ErasureHandler[];
   }
 
   interface FastifyRequest {

@@ -2,7 +2,7 @@ import {idSchema} from '@frondlet/core/documents';
 import {mailStatusSchema} from '@frondlet/core/mail';
 import * as z from 'zod';
 import type {ApiInstance} from '../http/http.types';
-import {DELIVER_MAIL_TASK, listMailStatuses} from './mail.service';
+import {deleteMails, DELIVER_MAIL_TASK, listMailStatuses} from './mail.service';
 import {deliverMail} from './mailDelivery';
 
 export default async function registerMailRoutes(
@@ -11,6 +11,9 @@ export default async function registerMailRoutes(
   app.jobRunner.registerTask<{mailId: string}>(
     DELIVER_MAIL_TASK,
     ({mailId}, job) => deliverMail(app, mailId, job),
+  );
+  app.erasureHandlers.push(({database, orgId}, {subjectType, subjectId}) =>
+    deleteMails(database, orgId, `${subjectType}Id`, subjectId),
   );
 
   app.get(
