@@ -1,1 +1,3 @@
-export const care = {};
+export const care = {
+  fields: {plantRating: 'Plant', potRating: 'Pot', note: 'Note'},
+};
