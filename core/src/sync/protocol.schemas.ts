@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import {COLLECTIONS, instantSchema, makeOptional} from '../documents';
+import {COLLECTIONS, CONFLICT_REASONS, INVALID_REASONS, instantSchema, makeOptional} from '../documents';
 import {parseClockValue} from './clock.utils';
 
 export const DEFAULT_PULL_LIMIT = 1_000;
@@ -40,3 +40,32 @@ export const pullQuerySchema = z.object({
   lastServerUpdatedAt: allowBlank(clockValueSchema),
 });
 export type ParsedPullQuery = z.output<typeof pullQuerySchema>;
+
+export const pushResponseSchema = z.object({
+  results: z.array(
+    z.object({
+      id: z.string(),
+      status: z.enum(['ok', 'conflict', 'invalid']),
+      reason: z.enum([...CONFLICT_REASONS, ...INVALID_REASONS]).optional(),
+      message: z.string().optional(),
+      serverUpdatedAt: z.string().optional(),
+    }),
+  ),
+});
+
+export const pullResponseSchema = z.object({
+  changes: z.record(
+    z.enum(COLLECTIONS),
+    z.array(
+      z.looseObject({
+        id: z.string(),
+        updatedAt: z.string(),
+        serverUpdatedAt: z.string(),
+        deleted: z.boolean().optional(),
+      }),
+    ),
+  ),
+  nextSince: z.string(),
+  hasMore: z.boolean(),
+  serverTime: z.string(),
+});

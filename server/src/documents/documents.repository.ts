@@ -12,6 +12,19 @@ import {
   type ColumnDefinitions,
 } from './documentColumns';
 
+/** Selects (collection, document) for the ids in idsParameter, in the organisation $1. */
+export function buildLookupSql(
+  collection: Collection,
+  idsParameter: string,
+): string {
+  // OFFSET 0 hides org_id from the planner. With outdated statistics it would
+  // otherwise scan the whole organisation on the cursor index, once per id.
+  return `SELECT '${collection}' AS collection, document
+    FROM unnest(${idsParameter}::uuid[]) AS doc_id, LATERAL (
+      SELECT org_id, document FROM ${TABLE_NAMES[collection]} WHERE id = doc_id OFFSET 0
+    ) AS stored WHERE org_id = $1`;
+}
+
 /** Returns the documents that exist among `docIds`, tombstones included, in no defined order. */
 export async function loadDocuments<Name extends Collection>(
   database: Database,
@@ -22,14 +35,10 @@ export async function loadDocuments<Name extends Collection>(
   if (docIds.length === 0) {
     return [];
   }
-  // LIMIT keeps each lookup on the primary key, whatever the table statistics say.
   const rows = await queryPrepared<{document: DocumentOf<Name>}>(
     database,
     `load_${collection}`,
-    `SELECT document FROM unnest($2::uuid[]) AS doc_id, LATERAL (
-       SELECT document FROM ${TABLE_NAMES[collection]}
-       WHERE id = doc_id AND org_id = $1 LIMIT 1
-     ) AS stored`,
+    buildLookupSql(collection, '$2'),
     [orgId, [...new Set(docIds)]],
   );
   return rows.map(row => row.document);

@@ -6,6 +6,7 @@ import type {
   DocumentReference,
   DocumentWrite,
 } from '../pushBatch.types';
+import {appendToGroup} from './groups';
 import {createDocumentKey, hasReference} from './references';
 
 /** The stored documents with the batch's writes on top. */
@@ -13,6 +14,7 @@ export class DocumentOverlay {
   private readonly writesByKey = new Map<string, DocumentWrite>();
   private readonly plantIdsByCode = new Map<string, string>();
   private readonly periodsByPlantId = new Map<string, RentalPeriod[]>();
+  private readonly referrersByKey = new Map<string, DocumentReference[]>();
 
   constructor(private readonly reader: DocumentReader) {}
 
@@ -42,9 +44,15 @@ export class DocumentOverlay {
       );
     }
     if (write.collection === 'rentals' && write.document.state === 'returned') {
-      const periods = this.periodsByPlantId.get(write.document.plantId) ?? [];
-      periods.push(getRentalPeriod(write.document));
-      this.periodsByPlantId.set(write.document.plantId, periods);
+      const period = getRentalPeriod(write.document);
+      appendToGroup(this.periodsByPlantId, write.document.plantId, period);
+    }
+    for (const target of listReferences(collection, document)) {
+      appendToGroup(
+        this.referrersByKey,
+        createDocumentKey(target.collection, target.docId),
+        {collection, docId: document.id},
+      );
     }
   }
 
@@ -76,17 +84,17 @@ export class DocumentOverlay {
   }
 
   isReferenced(target: DocumentReference): boolean {
-    const storedReferrers =
-      this.reader.listReferrers?.(target.collection, target.docId) ?? [];
-    return (
-      storedReferrers.some(
-        ({collection, docId}) => !this.getWritten(collection, docId),
-      ) ||
-      this.listWrites().some(
-        ({collection, document}) =>
-          !document.deleted && hasReference(collection, document, target),
-      )
-    );
+    const key = createDocumentKey(target.collection, target.docId);
+    return [
+      ...(this.reader.listReferrers?.(target.collection, target.docId) ?? []),
+      ...(this.referrersByKey.get(key) ?? []),
+    ].some(({collection, docId}) => {
+      const written = this.getWritten(collection, docId);
+      return (
+        !written ||
+        (!written.deleted && hasReference(collection, written, target))
+      );
+    });
   }
 
   private getWritten<Name extends Collection>(

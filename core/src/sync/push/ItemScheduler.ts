@@ -5,6 +5,7 @@ import type {
   ParsedItem,
   UpsertItem,
 } from '../pushBatch.types';
+import {appendToGroup} from './groups';
 import type {PendingItems} from './pushContext.types';
 import {createDocumentKey} from './references';
 
@@ -68,9 +69,7 @@ export class ItemScheduler implements PendingItems {
     for (const item of this.items) {
       if (item.op === 'upsert') {
         const key = createDocumentKey(item.collection, item.docId);
-        const upserts = upsertsByKey.get(key) ?? [];
-        upserts.push(item);
-        upsertsByKey.set(key, upserts);
+        appendToGroup(upsertsByKey, key, item);
       }
     }
     return upsertsByKey;

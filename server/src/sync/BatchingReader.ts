@@ -1,0 +1,180 @@
+import type {
+  Collection,
+  DocumentOf,
+  PushCollection,
+  SyncedDocument,
+} from '@frondlet/core/documents';
+import type {RentalPeriod} from '@frondlet/core/rentals';
+import {
+  createDocumentKey,
+  listReferences,
+  type DocumentReader,
+  type DocumentReference,
+  type ParsedItem,
+  type PushResult,
+} from '@frondlet/core/sync';
+import type {CollectionWrite, DocumentTransaction} from '../documents';
+import {
+  findReferrers,
+  loadPlantCodes,
+  loadRentalPeriods,
+  loadResultsAndDocuments,
+} from './push.repository';
+
+/** A cache that answers a miss with an empty value and remembers the request. */
+class LookupCache<Request, Value> {
+  readonly values = new Map<string, Value>();
+  readonly misses: Request[] = [];
+
+  get(key: string, request: Request, emptyValue: Value): Value {
+    if (!this.values.has(key)) {
+      this.values.set(key, emptyValue);
+      this.misses.push(request);
+    }
+    return this.values.get(key) as Value;
+  }
+}
+
+/**
+ * Serves core's synchronous rules from PostgreSQL. The rules run until they ask
+ * for nothing new, with one set-based load in between, so that the server needs
+ * no list of its own of what each rule reads.
+ */
+export class BatchingReader implements DocumentReader {
+  private readonly documents = new LookupCache<
+    DocumentReference<Collection>,
+    SyncedDocument | undefined
+  >();
+  private readonly results = new LookupCache<string, PushResult | undefined>();
+  private readonly plantIds = new LookupCache<string, string | undefined>();
+  private readonly periods = new LookupCache<string, RentalPeriod[]>();
+  private readonly referrers = new LookupCache<
+    DocumentReference,
+    DocumentReference[]
+  >();
+  private readonly itemTargets: DocumentReference[] = [];
+
+  /** Requests the items' recorded results, documents and direct references for the first load. */
+  constructor(
+    private readonly transaction: DocumentTransaction,
+    items: readonly ParsedItem[],
+  ) {
+    this.getDocument('organisations', transaction.orgId);
+    for (const item of items) {
+      if (item.idempotencyKey) {
+        this.getRecordedResult(item.idempotencyKey);
+      }
+      if (item.op !== 'malformed') {
+        this.itemTargets.push(item);
+        this.getDocument(item.collection, item.docId);
+      }
+      if (item.op === 'upsert') {
+        for (const reference of listReferences(item.collection, item.payload)) {
+          this.getDocument(reference.collection, reference.docId);
+        }
+      }
+    }
+  }
+
+  getDocument<Name extends Collection>(
+    collection: Name,
+    docId: string,
+  ): DocumentOf<Name> | undefined {
+    return this.documents.get(
+      createDocumentKey(collection, docId),
+      {collection, docId},
+      undefined,
+    ) as DocumentOf<Name> | undefined;
+  }
+
+  getRecordedResult(idempotencyKey: string): PushResult | undefined {
+    return this.results.get(idempotencyKey, idempotencyKey, undefined);
+  }
+
+  findPlantIdByCode(normalizedCode: string): string | undefined {
+    return this.plantIds.get(normalizedCode, normalizedCode, undefined);
+  }
+
+  listPlantRentals(plantId: string): RentalPeriod[] {
+    return this.periods.get(plantId, plantId, []);
+  }
+
+  /** Returns each referrer that an item may change, and at most one other. */
+  listReferrers(collection: PushCollection, docId: string): DocumentReference[] {
+    const key = createDocumentKey(collection, docId);
+    return this.referrers.get(key, {collection, docId}, []);
+  }
+
+  cacheDocuments(writes: readonly CollectionWrite[]): void {
+    for (const {collection, document} of writes) {
+      this.documents.values.set(
+        createDocumentKey(collection, document.id),
+        document,
+      );
+    }
+  }
+
+  /** Returns the result of the first run of the pure function `evaluate` that had no cache miss. */
+  async evaluateWithData<Result>(evaluate: () => Result): Promise<Result> {
+    const {documents, results, plantIds, periods, referrers} = this;
+    const caches = [documents, results, plantIds, periods, referrers];
+    let result: Result;
+    do {
+      await this.loadDocumentMisses();
+      await this.loadIndexMisses();
+      result = evaluate();
+    } while (caches.some(cache => cache.misses.length > 0));
+    return result;
+  }
+
+  private async loadDocumentMisses(): Promise<void> {
+    const {transaction, documents, results} = this;
+    if (documents.misses.length + results.misses.length === 0) {
+      return;
+    }
+    const rows = await loadResultsAndDocuments(
+      transaction,
+      results.misses.splice(0),
+      documents.misses.splice(0),
+    );
+    for (const row of rows) {
+      if (row.collection === 'pushResults') {
+        results.values.set(row.document.id.toLowerCase(), row.document);
+      } else {
+        this.cacheDocuments([row]);
+      }
+    }
+  }
+
+  private async loadIndexMisses(): Promise<void> {
+    const {transaction, plantIds, periods, referrers} = this;
+    if (plantIds.misses.length > 0) {
+      const rows = await loadPlantCodes(transaction, plantIds.misses.splice(0));
+      rows.forEach(row => plantIds.values.set(row.normalizedCode, row.id));
+    }
+    if (periods.misses.length > 0) {
+      const rows = await loadRentalPeriods(transaction, periods.misses.splice(0));
+      rows.forEach(row => periods.values.get(row.plantId)?.push(row));
+    }
+    if (referrers.misses.length > 0) {
+      await this.loadReferrers(referrers.misses.splice(0));
+    }
+  }
+
+  private async loadReferrers(targets: DocumentReference[]): Promise<void> {
+    const {transaction, itemTargets, referrers} = this;
+    const itemDocIds = itemTargets.map(item => item.docId);
+    for (const row of await findReferrers(transaction, targets, itemDocIds)) {
+      const key = createDocumentKey(row.targetCollection, row.targetId);
+      referrers.values.get(key)?.push(row);
+    }
+    for (const item of itemTargets) {
+      const stored = this.getDocument(item.collection, item.docId);
+      const references =
+        stored && !stored.deleted ? listReferences(item.collection, stored) : [];
+      for (const {collection, docId} of references) {
+        referrers.values.get(createDocumentKey(collection, docId))?.push(item);
+      }
+    }
+  }
+}

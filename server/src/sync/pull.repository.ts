@@ -1,0 +1,98 @@
+import type {Instant} from '@frondlet/core/dates';
+import {COLLECTIONS, type Collection} from '@frondlet/core/documents';
+import {parseClockValue} from '@frondlet/core/sync';
+import {queryPrepared} from '../database/database';
+import type {Database} from '../database/database.types';
+import {TABLE_NAMES} from '../documents';
+
+export interface ChangeFilter {
+  orgId: string;
+  /** Exclusive lower bound. */
+  since: number;
+  /** Inclusive upper bound. */
+  clock: number;
+  limit: number;
+  collections: readonly Collection[];
+  /** Restricts the deletion requests to those of one user. */
+  requestedBy?: string;
+  historySince?: Instant;
+}
+
+export interface CollectionChanges {
+  collection: Collection;
+  /** The stored JSON texts, joined by commas. */
+  documentsJson: string;
+  documentCount: number;
+  lastClockValue: number;
+}
+
+// A rewritten row counts from its server time: an earlier page may have delivered
+// its previous version, which the client would otherwise keep for ever.
+const IS_RECENT = 'updated_at >= $7 OR (version > 1 AND server_updated_at >= $8)';
+
+function buildEntryCondition(collection: Collection): string {
+  return `${IS_RECENT} OR id IN (
+    SELECT (
+      SELECT id FROM ${TABLE_NAMES[collection]} AS entry
+      WHERE plant_id = plant.id AND entry.org_id = plant.org_id AND NOT deleted
+      ORDER BY captured_at DESC LIMIT 1
+    ) FROM plants AS plant WHERE org_id = $1
+  )`;
+}
+
+const HISTORY_CONDITIONS: Partial<Record<Collection, string>> = {
+  rentals: `${IS_RECENT} OR state IN ('draft', 'active')`,
+  careEntries: buildEntryCondition('careEntries'),
+  conditionEntries: buildEntryCondition('conditionEntries'),
+};
+
+const VISIBILITY_CONDITIONS: Partial<Record<Collection, string>> = {
+  deletionRequests: '$6::uuid IS NULL OR requested_by = $6',
+};
+
+function buildChangesSql(
+  conditions: Partial<Record<Collection, string>>,
+): string {
+  // The scalar subqueries hide the values from the planner. It then always merges
+  // ordered index scans, and never sorts a whole table because of outdated statistics.
+  const branches = COLLECTIONS.map(
+    collection => `(
+      SELECT '${collection}' AS collection, server_updated_at, document
+      FROM ${TABLE_NAMES[collection]}
+      WHERE org_id = $1 AND '${collection}' = ANY ($5::text[])
+        AND server_updated_at > (SELECT $2::bigint) AND server_updated_at <= (SELECT $3::bigint)
+        AND (${conditions[collection] ?? 'true'})
+      ORDER BY server_updated_at LIMIT (SELECT $4::integer)
+    )`,
+  );
+  return `
+    SELECT collection, string_agg(document::text, ',') AS "documentsJson",
+      count(*)::integer AS "documentCount", max(server_updated_at)::float8 AS "lastClockValue"
+    FROM (
+      SELECT * FROM (${branches.join(' UNION ALL ')}) AS change
+      ORDER BY server_updated_at LIMIT (SELECT $4::integer)
+    ) AS page
+    GROUP BY collection`;
+}
+
+const CHANGES_SQL = buildChangesSql(VISIBILITY_CONDITIONS);
+const RECENT_CHANGES_SQL = buildChangesSql({
+  ...VISIBILITY_CONDITIONS,
+  ...HISTORY_CONDITIONS,
+});
+
+/** Selects the first `limit` changes in clock order, grouped by collection. */
+export function selectChanges(
+  database: Database,
+  filter: ChangeFilter,
+): Promise<CollectionChanges[]> {
+  const {orgId, since, clock, limit, collections, historySince} = filter;
+  const values = [orgId, since, clock, limit, collections, filter.requestedBy];
+  return historySince === undefined
+    ? queryPrepared(database, 'select_changes', CHANGES_SQL, values)
+    : queryPrepared(database, 'select_recent_changes', RECENT_CHANGES_SQL, [
+        ...values,
+        historySince,
+        parseClockValue(historySince),
+      ]);
+}

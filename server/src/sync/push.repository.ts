@@ -1,0 +1,137 @@
+import {COLLECTIONS, type Collection} from '@frondlet/core/documents';
+import type {RentalPeriod} from '@frondlet/core/rentals';
+import type {DocumentReference, PushResult} from '@frondlet/core/sync';
+import {queryPrepared} from '../database/database';
+import type {CollectionWrite, DocumentTransaction} from '../documents';
+import {buildLookupSql} from '../documents/documents.repository';
+
+export type LookupRow =
+  CollectionWrite | {collection: 'pushResults'; document: PushResult};
+
+const LOOKUP_SQL = [
+  `SELECT 'pushResults' AS collection, result AS document
+   FROM unnest($2::uuid[]) AS idempotency_key, LATERAL (
+     SELECT result FROM push_results WHERE item_id = idempotency_key AND org_id = $1 OFFSET 0
+   ) AS recorded`,
+  ...COLLECTIONS.map((collection, index) =>
+    buildLookupSql(collection, `$${index + 3}`),
+  ),
+].join(' UNION ALL ');
+
+const REFERRERS_SQL = `
+  SELECT target.collection AS "targetCollection", target.id AS "targetId",
+    referrer.collection, referrer.id AS "docId"
+  FROM unnest($2::text[], $3::uuid[]) AS target (collection, id), LATERAL (
+    SELECT collection, id FROM (
+      SELECT 'plants' AS collection, id, org_id, deleted FROM plants
+      WHERE target.collection = 'species' AND species_id = target.id
+      UNION ALL SELECT 'rentals', id, org_id, deleted FROM rentals
+      WHERE target.collection = 'customers' AND customer_id = target.id
+      UNION ALL SELECT 'rentals', id, org_id, deleted FROM rentals
+      WHERE target.collection = 'plants' AND plant_id = target.id
+      UNION ALL SELECT 'careEntries', id, org_id, deleted FROM care_entries
+      WHERE target.collection IN ('plants', 'rentals') AND target.id IN (plant_id, rental_id)
+      UNION ALL SELECT 'conditionEntries', id, org_id, deleted FROM condition_entries
+      WHERE target.collection IN ('plants', 'rentals') AND target.id IN (plant_id, rental_id)
+      UNION ALL SELECT 'rentals', rental.id, rental.org_id, rental.deleted
+      FROM condition_entries AS entry JOIN rentals AS rental USING (plant_id)
+      WHERE target.collection = 'conditionEntries' AND entry.id = target.id
+        AND entry.id IN (out_condition_id, return_condition_id)
+      OFFSET 0
+    ) AS candidate
+    WHERE org_id = $1 AND NOT deleted AND id <> ALL ($4::uuid[]) LIMIT 1
+  ) AS referrer`;
+
+/** Loads recorded results and documents of any collection in one round trip. */
+export function loadResultsAndDocuments(
+  {database, orgId}: DocumentTransaction,
+  idempotencyKeys: readonly string[],
+  references: readonly DocumentReference<Collection>[],
+): Promise<LookupRow[]> {
+  return queryPrepared(database, 'load_push_documents', LOOKUP_SQL, [
+    orgId,
+    idempotencyKeys,
+    ...COLLECTIONS.map(collection =>
+      references
+        .filter(reference => reference.collection === collection)
+        .map(reference => reference.docId),
+    ),
+  ]);
+}
+
+/** When one of normalizedCodes has a suffix, every suffixed code is loaded, since the next suffix may be taken too. */
+export function loadPlantCodes(
+  {database, orgId}: DocumentTransaction,
+  normalizedCodes: readonly string[],
+): Promise<{id: string; normalizedCode: string}[]> {
+  return queryPrepared(
+    database,
+    'load_plant_codes',
+    `SELECT id, normalized_code AS "normalizedCode"
+     FROM unnest($2::text[]) AS requested_code, LATERAL (
+       SELECT id, org_id, normalized_code FROM plants
+       WHERE normalized_code = requested_code OFFSET 0
+     ) AS plant WHERE org_id = $1
+     UNION ALL SELECT id, normalized_code FROM plants
+     WHERE $3 AND org_id = $1 AND normalized_code LIKE '%~%'`,
+    [orgId, normalizedCodes, normalizedCodes.some(code => code.includes('~'))],
+  );
+}
+
+/** Loads the periods of the plants' active and returned rentals. */
+export async function loadRentalPeriods(
+  {database, orgId}: DocumentTransaction,
+  plantIds: readonly string[],
+): Promise<(RentalPeriod & {plantId: string})[]> {
+  const rows = await queryPrepared<RentalPeriod & {plantId: string}>(
+    database,
+    'load_rental_periods',
+    `SELECT id, plant_id AS "plantId", state, start_date AS "startDate",
+       return_date AS "returnDate", signed_at AS "signedAt", returned_at AS "returnedAt"
+     FROM unnest($2::uuid[]) AS requested_id,
+       LATERAL (SELECT * FROM rentals WHERE plant_id = requested_id OFFSET 0) AS rental
+     WHERE org_id = $1 AND state IN ('active', 'returned')`,
+    [orgId, plantIds],
+  );
+  return rows.map(row => ({
+    ...row,
+    returnDate: row.returnDate ?? undefined,
+    returnedAt: row.returnedAt ?? undefined,
+  }));
+}
+
+/** Finds at most one referrer per target, ignoring tombstones and excludedIds. */
+export function findReferrers(
+  {database, orgId}: DocumentTransaction,
+  targets: readonly DocumentReference[],
+  excludedIds: readonly string[],
+): Promise<
+  (DocumentReference & {targetCollection: Collection; targetId: string})[]
+> {
+  return queryPrepared(database, 'find_referrers', REFERRERS_SQL, [
+    orgId,
+    targets.map(target => target.collection),
+    targets.map(target => target.docId),
+    excludedIds,
+  ]);
+}
+
+export async function insertPushResults(
+  {database, orgId}: DocumentTransaction,
+  resultsByKey: ReadonlyMap<string, PushResult>,
+): Promise<void> {
+  if (resultsByKey.size === 0) {
+    return;
+  }
+  await queryPrepared(
+    database,
+    'insert_push_results',
+    `INSERT INTO push_results (org_id, item_id, result)
+     SELECT $1, unnest($2::uuid[]), json_array_elements($3)`,
+    [
+      orgId,
+      [...resultsByKey.keys()],
+      JSON.stringify([...resultsByKey.values()]),
+    ],
+  );
+}

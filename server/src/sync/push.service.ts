@@ -1,0 +1,44 @@
+import {
+  applyParsedItems,
+  fillMissingAddresses,
+  finalizePushResults,
+  parsePushItem,
+  type PushResult,
+} from '@frondlet/core/sync';
+import type {Database} from '../database/database.types';
+import {runDocumentTransaction} from '../documents';
+import {findAddresses} from '../geo/geo.service';
+import type {RequestAuth} from '../http/http.types';
+import {BatchingReader} from './BatchingReader';
+import {insertPushResults} from './push.repository';
+
+/** Applies a batch in one transaction, and resolves after the commit. */
+export async function pushItems(
+  database: Database,
+  actor: Pick<RequestAuth, 'orgId' | 'userId' | 'role'>,
+  sentItems: readonly unknown[],
+): Promise<PushResult[]> {
+  const items = sentItems.map(parsePushItem);
+  await fillMissingAddresses(items, points => findAddresses(database, points));
+  return runDocumentTransaction(database, actor.orgId, async transaction => {
+    const reader = new BatchingReader(transaction, items);
+    const output = await reader.evaluateWithData(() =>
+      applyParsedItems({
+        items,
+        reader,
+        actor,
+        organisation: reader.getDocument('organisations', actor.orgId)!,
+        currentTime: transaction.currentTime,
+      }),
+    );
+    reader.cacheDocuments(await transaction.applyWrites(output.writes));
+    await transaction.appendAuditEvents(output.auditEvents);
+    const {results, newResultsByKey} = finalizePushResults(
+      items,
+      output.results,
+      reader,
+    );
+    await insertPushResults(transaction, newResultsByKey);
+    return results;
+  });
+}

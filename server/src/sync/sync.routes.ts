@@ -1,0 +1,78 @@
+import {constants} from 'node:zlib';
+import {LIMITS} from '@frondlet/core/limits';
+import {
+  pullQuerySchema,
+  pullResponseSchema,
+  pushRequestSchema,
+  pushResponseSchema,
+} from '@frondlet/core/sync';
+import type {FastifyReply} from 'fastify';
+import {ApiError} from '../http/ApiError';
+import type {ApiInstance} from '../http/http.types';
+import {pullChanges} from './pull.service';
+import {pushItems} from './push.service';
+import {assertSharedHistory} from './restoreDetection';
+
+// Ids dominate what remains after the fastest level, so higher levels cost time and save little.
+const CHUNK_SIZE = 256 * 1024;
+const FAST_COMPRESSION = {
+  brotliOptions: {
+    chunkSize: CHUNK_SIZE,
+    params: {[constants.BROTLI_PARAM_QUALITY]: 1},
+  },
+  zlibOptions: {chunkSize: CHUNK_SIZE, level: constants.Z_BEST_SPEED},
+};
+
+function assertWithinLimit(name: string, count: number, limit: number): void {
+  if (count > limit) {
+    throw new ApiError(
+      'limit_exceeded',
+      `${name}=${count} exceeds the limit of ${limit}`,
+      {limit},
+    );
+  }
+}
+
+export default async function registerSyncRoutes(
+  app: ApiInstance,
+): Promise<void> {
+  const {database} = app;
+
+  app.post(
+    '/sync/push',
+    {
+      config: {permission: 'data.sync'},
+      bodyLimit: LIMITS.pushByteCount,
+      compress: FAST_COMPRESSION,
+      schema: {
+        summary: 'Apply a batch of outbox items',
+        body: pushRequestSchema,
+        response: {200: pushResponseSchema},
+      },
+    },
+    async ({auth, body: {items, lastServerUpdatedAt}}) => {
+      assertWithinLimit('items.length', items.length, LIMITS.pushItemCount);
+      await assertSharedHistory(database, auth, lastServerUpdatedAt);
+      return {results: await pushItems(database, auth, items)};
+    },
+  );
+
+  app.get(
+    '/sync/pull',
+    {
+      config: {permission: 'data.sync', recordsSync: true},
+      compress: FAST_COMPRESSION,
+      schema: {
+        summary: 'Get the documents that changed after a cursor',
+        querystring: pullQuerySchema,
+        response: {200: pullResponseSchema},
+      },
+    },
+    async ({auth, query}, reply: FastifyReply) => {
+      assertWithinLimit('limit', query.limit ?? 0, LIMITS.pullDocumentCount);
+      await assertSharedHistory(database, auth, query.lastServerUpdatedAt);
+      const json = await pullChanges(database, auth, query);
+      return reply.type('application/json; charset=utf-8').send(json);
+    },
+  );
+}
