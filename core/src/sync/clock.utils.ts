@@ -1,4 +1,22 @@
+import type {Collection} from '../documents';
+
 const FRACTION_PATTERN = /\.(\d+)/;
+
+/**
+ * The order in which one transaction's writes get their clock values. A derived change
+ * precedes its cause, so a cursor past a pushed document is past all that its item changed.
+ */
+export const WRITE_ORDER: readonly Collection[] = [
+  'organisations',
+  'users',
+  'species',
+  'customers',
+  'plants',
+  'conditionEntries',
+  'rentals',
+  'careEntries',
+  'deletionRequests',
+];
 
 /** Formats microseconds since the epoch as an ISO time with 6 fraction digits. */
 export function formatClockValue(microseconds: number): string {

@@ -1,5 +1,11 @@
 import * as z from 'zod';
-import {COLLECTIONS, CONFLICT_REASONS, INVALID_REASONS, instantSchema, makeOptional} from '../documents';
+import {
+  COLLECTIONS,
+  CONFLICT_REASONS,
+  INVALID_REASONS,
+  instantSchema,
+  makeOptional,
+} from '../documents';
 import {parseClockValue} from './clock.utils';
 
 export const DEFAULT_PULL_LIMIT = 1_000;

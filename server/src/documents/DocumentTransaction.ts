@@ -5,7 +5,7 @@ import type {
   DocumentOf,
   SyncedDocument,
 } from '@frondlet/core/documents';
-import {formatClockValue, getNextClockValue} from '@frondlet/core/sync';
+import {formatClockValue, getNextClockValue, WRITE_ORDER} from '@frondlet/core/sync';
 import {insertAuditEvents} from '../audit/audit.repository';
 import type {Database, DatabaseTransaction} from '../database/database.types';
 import {advanceClock, lockClock} from './clock.repository';
@@ -18,20 +18,6 @@ import {enqueueWrite} from './writeQueue';
 
 /** Bounds the time for which serialising one statement blocks the event loop. */
 const ROWS_PER_STATEMENT = 2_000;
-
-// A derived change precedes its cause, so a cursor that has passed a pushed
-// document has also passed everything that the same item changed.
-const WRITE_ORDER: readonly Collection[] = [
-  'organisations',
-  'users',
-  'species',
-  'customers',
-  'plants',
-  'conditionEntries',
-  'rentals',
-  'careEntries',
-  'deletionRequests',
-];
 
 export type CollectionWrite = {
   [Name in Collection]: {collection: Name; document: DocumentOf<Name>};

@@ -100,7 +100,10 @@ export class BatchingReader implements DocumentReader {
   }
 
   /** Returns each referrer that an item may change, and at most one other. */
-  listReferrers(collection: PushCollection, docId: string): DocumentReference[] {
+  listReferrers(
+    collection: PushCollection,
+    docId: string,
+  ): DocumentReference[] {
     const key = createDocumentKey(collection, docId);
     return this.referrers.get(key, {collection, docId}, []);
   }
@@ -153,7 +156,10 @@ export class BatchingReader implements DocumentReader {
       rows.forEach(row => plantIds.values.set(row.normalizedCode, row.id));
     }
     if (periods.misses.length > 0) {
-      const rows = await loadRentalPeriods(transaction, periods.misses.splice(0));
+      const rows = await loadRentalPeriods(
+        transaction,
+        periods.misses.splice(0),
+      );
       rows.forEach(row => periods.values.get(row.plantId)?.push(row));
     }
     if (referrers.misses.length > 0) {
@@ -171,7 +177,9 @@ export class BatchingReader implements DocumentReader {
     for (const item of itemTargets) {
       const stored = this.getDocument(item.collection, item.docId);
       const references =
-        stored && !stored.deleted ? listReferences(item.collection, stored) : [];
+        stored && !stored.deleted
+          ? listReferences(item.collection, stored)
+          : [];
       for (const {collection, docId} of references) {
         referrers.values.get(createDocumentKey(collection, docId))?.push(item);
       }

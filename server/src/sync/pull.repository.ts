@@ -28,7 +28,8 @@ export interface CollectionChanges {
 
 // A rewritten row counts from its server time: an earlier page may have delivered
 // its previous version, which the client would otherwise keep for ever.
-const IS_RECENT = 'updated_at >= $7 OR (version > 1 AND server_updated_at >= $8)';
+const IS_RECENT =
+  'updated_at >= $7 OR (version > 1 AND server_updated_at >= $8)';
 
 function buildEntryCondition(collection: Collection): string {
   return `${IS_RECENT} OR id IN (

@@ -68,11 +68,11 @@ export default async function registerSyncRoutes(
         response: {200: pullResponseSchema},
       },
     },
-    async ({auth, query}, reply: FastifyReply) => {
+    async ({auth, query}, reply) => {
       assertWithinLimit('limit', query.limit ?? 0, LIMITS.pullDocumentCount);
       await assertSharedHistory(database, auth, query.lastServerUpdatedAt);
       const json = await pullChanges(database, auth, query);
-      return reply.type('application/json; charset=utf-8').send(json);
+      return (reply as FastifyReply).type('application/json; charset=utf-8').send(json);
     },
   );
 }

@@ -7,7 +7,7 @@ import type {
   DocumentWrite,
 } from '../pushBatch.types';
 import {appendToGroup} from './groups';
-import {createDocumentKey, hasReference} from './references';
+import {createDocumentKey, hasReference, listReferences} from './references';
 
 /** The stored documents with the batch's writes on top. */
 export class DocumentOverlay {

@@ -1,0 +1,2 @@
+export * from './conflict.schemas';
+export * from './resolution.rules';

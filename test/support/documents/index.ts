@@ -1,0 +1,3 @@
+export * from './documentBuilders';
+export * from './pushItems';
+export * from './syncRequests';
