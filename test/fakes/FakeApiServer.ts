@@ -175,7 +175,8 @@ export class FakeApiServer extends FakeRouter {
     this.registerPublicRoute('POST', '/auth/login', ({body}) => {
       const {email, password, useCookie} = loginRequestSchema.parse(body);
       const account = this.accounts.find(
-        ({store, userId}) => store.getDocument('users', userId)?.email === email,
+        ({store, userId}) =>
+          store.getDocument('users', userId)?.email === email,
       );
       if (account?.password !== password) {
         throw new FakeApiError('invalid_credentials');
@@ -202,7 +203,10 @@ export class FakeApiServer extends FakeRouter {
     this.registerRoute('POST', '/sync/push', async ({body, user, store}) => {
       const request = pushRequestSchema.parse(body);
       assertWithinLimit(request.items.length, LIMITS.pushItemCount);
-      assertWithinLimit(Buffer.byteLength(JSON.stringify(body)), LIMITS.pushByteCount);
+      assertWithinLimit(
+        Buffer.byteLength(JSON.stringify(body)),
+        LIMITS.pushByteCount,
+      );
       assertSharedHistory(store, request.lastServerUpdatedAt);
       const items = request.items.map(parsePushItem);
       await fillMissingAddresses(items, async points =>

@@ -167,7 +167,9 @@ export class InMemoryDocumentStore implements DocumentReader {
     const nextSince = page[limit - 1]?.clockValue ?? this.clock;
     const changes = COLLECTIONS.map(collection => [
       collection,
-      page.filter(row => row.collection === collection).map(row => row.document),
+      page
+        .filter(row => row.collection === collection)
+        .map(row => row.document),
     ]);
     return {
       changes: Object.fromEntries(changes) as DocumentChanges,

@@ -13,10 +13,7 @@ import type {ConflictResolution} from './conflict.schemas';
 const OPEN_END = '9999';
 
 export type ResolutionRefusal =
-  | ConflictReason
-  | 'not_in_conflict'
-  | 'dates_overlap'
-  | 'invalid_dates';
+  ConflictReason | 'not_in_conflict' | 'dates_overlap' | 'invalid_dates';
 
 export interface ResolutionInput {
   rental: Rental;

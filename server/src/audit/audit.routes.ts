@@ -19,6 +19,7 @@ export default async function registerAuditRoutes(
         response: {200: auditLogPageSchema},
       },
     },
-    ({auth, query}) => selectAuditLogPage<AuditLogRow>(app.database, auth, query),
+    ({auth, query}) =>
+      selectAuditLogPage<AuditLogRow>(app.database, auth, query),
   );
 }

@@ -26,7 +26,9 @@ async function reassignEntries(
       .select('document')
       .where('orgId', '=', rental.orgId)
       .where('plantId', '=', previousPlantId)
-      .where(sql<boolean>`(rental_id = ${rental.id} OR id = ANY(${conditionIds}))`)
+      .where(
+        sql<boolean>`(rental_id = ${rental.id} OR id = ANY(${conditionIds}))`,
+      )
       .execute();
     await transaction.writeDocuments(
       collection,

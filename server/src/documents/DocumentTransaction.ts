@@ -5,7 +5,11 @@ import type {
   DocumentOf,
   SyncedDocument,
 } from '@frondlet/core/documents';
-import {formatClockValue, getNextClockValue, WRITE_ORDER} from '@frondlet/core/sync';
+import {
+  formatClockValue,
+  getNextClockValue,
+  WRITE_ORDER,
+} from '@frondlet/core/sync';
 import {insertAuditEvents} from '../audit/audit.repository';
 import type {Database, DatabaseTransaction} from '../database/database.types';
 import {advanceClock, lockClock} from './clock.repository';

@@ -72,7 +72,9 @@ export default async function registerSyncRoutes(
       assertWithinLimit('limit', query.limit ?? 0, LIMITS.pullDocumentCount);
       await assertSharedHistory(database, auth, query.lastServerUpdatedAt);
       const json = await pullChanges(database, auth, query);
-      return (reply as FastifyReply).type('application/json; charset=utf-8').send(json);
+      return (reply as FastifyReply)
+        .type('application/json; charset=utf-8')
+        .send(json);
     },
   );
 }

@@ -171,7 +171,14 @@ function buildRentalCondition(
   capturedAt: string,
 ): ConditionEntry {
   const {orgId, plantId, id: rentalId, lenderUserId: userId} = rental;
-  return buildConditionEntry({id, orgId, plantId, rentalId, userId, capturedAt});
+  return buildConditionEntry({
+    id,
+    orgId,
+    plantId,
+    rentalId,
+    userId,
+    capturedAt,
+  });
 }
 
 /** An active rental at 2.50 a day from 1 March 2026, with its handover condition. */
@@ -192,7 +199,10 @@ export function buildHandover({
     outSignature: buildSignature({signedAt}),
     ...overrides,
   });
-  return {rental, condition: buildRentalCondition(rental, conditionId, signedAt)};
+  return {
+    rental,
+    condition: buildRentalCondition(rental, conditionId, signedAt),
+  };
 }
 
 /** The return of `activeRental`, by default on 10 March 2026, with its return condition. */

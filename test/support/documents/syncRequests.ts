@@ -53,7 +53,9 @@ export async function pullAllPages(
   const changes = Object.fromEntries(
     COLLECTIONS.map(collection => [
       collection,
-      pages.flatMap<unknown>(({changes: pageChanges}) => pageChanges[collection]),
+      pages.flatMap<unknown>(
+        ({changes: pageChanges}) => pageChanges[collection],
+      ),
     ]),
   ) as DocumentChanges;
   return {...page, changes};
