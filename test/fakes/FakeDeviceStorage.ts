@@ -1,4 +1,5 @@
 import type {InstanceCoordinator} from '../../src/services/device/device.types';
+import {createProcessCoordinator} from '../../src/services/device/native/coordinator.service';
 import {
   InMemoryKeyValueDatabase,
   type DatabaseInterceptor,
@@ -22,7 +23,7 @@ export class FakeDeviceStorage {
   isFull = false;
   /** Applies to every database, including those that are opened later. */
   interceptOperation: DatabaseInterceptor | undefined;
-  private readonly lockQueues = new Map<string, Promise<unknown>>();
+  private locks = createProcessCoordinator();
   private readonly subscriptions = new Set<ChannelSubscription>();
 
   openDatabase(databaseName: string): InMemoryKeyValueDatabase {
@@ -48,13 +49,7 @@ export class FakeDeviceStorage {
 
   createCoordinator(): InstanceCoordinator {
     const coordinator: InstanceCoordinator = {
-      runExclusive: (lockName, task) => {
-        const result = Promise.resolve(this.lockQueues.get(lockName)).then(() =>
-          task(),
-        );
-        this.lockQueues.set(lockName, Promise.allSettled([result]));
-        return result;
-      },
+      runExclusive: (lockName, task) => this.locks.runExclusive(lockName, task),
       broadcastMessage: (channelName, message) => {
         for (const subscription of this.subscriptions) {
           if (
@@ -76,7 +71,7 @@ export class FakeDeviceStorage {
 
   /** Releases all locks and subscriptions, as the end of the process does. */
   terminateInstances(): void {
-    this.lockQueues.clear();
+    this.locks = createProcessCoordinator();
     this.subscriptions.clear();
   }
 

@@ -44,7 +44,7 @@ export interface UploadFile {
 
 /** Durable image files of one local store, addressed by media id. */
 export interface MediaDirectory {
-  /** Stores `image` as JPEG, scaled down to LIMITS.photoLongEdgePx. */
+  /** Stores `image` as JPEG, scaled down to LIMITS.photoLongEdgePx. Success invalidates `image`. */
   writePhoto(mediaId: string, image: CapturedImage): Promise<void>;
   writePng(mediaId: string, base64Data: string): Promise<void>;
   /** Resolves null when no file has `mediaId`. */
@@ -91,7 +91,7 @@ export interface CameraService {
   requestPermission(): Promise<CameraPermission>;
   /** The live preview; it fills its parent. */
   Preview: ComponentType<CameraPreviewProps>;
-  /** Resolves an empty array when the user cancels. Browsers may exceed `selectionLimit`. */
+  /** Resolves an empty array when the user cancels. Browsers and old Android may exceed `selectionLimit`. */
   pickFromLibrary(selectionLimit: number): Promise<CapturedImage[]>;
 }
 

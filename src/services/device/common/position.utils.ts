@@ -11,7 +11,7 @@ interface PositionRequestOptions {
 }
 
 /** The part of the W3C Geolocation API that browsers and the native library share. */
-interface PositionSource {
+export interface PositionSource {
   getCurrentPosition(
     onSuccess: (position: {
       coords: {latitude: number; longitude: number; accuracy: number};
