@@ -1,0 +1,8 @@
+export {
+  DATASET_SIZES,
+  type DatasetOptions,
+  type DatasetSizeName,
+} from './dataset.types';
+export {generateDataset} from './generateDataset';
+export * from './loadDataset';
+export * from './storeImages';
