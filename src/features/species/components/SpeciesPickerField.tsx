@@ -1,0 +1,62 @@
+import {useMemo, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {PickerField, type InlineFormProps} from '../../../shared/components';
+import {InlineRecordForm} from '../../../shared/components/forms/RecordForm';
+import type {RecordPickerFieldProps} from '../../../shared/components/forms/recordPicker.types';
+import {useCollection} from '../../../shared/hooks/data';
+import {sortByName} from '../../../shared/utils/textIndex.utils';
+import {useSpeciesForm} from '../hooks/useSpeciesForm';
+import {SpeciesFormFields} from './SpeciesFormFields';
+
+function InlineSpeciesForm({
+  searchText,
+  onCreated,
+  ...frameProps
+}: InlineFormProps): ReactNode {
+  const form = useSpeciesForm({
+    inlineValues: {commonName: searchText},
+    onSaved: onCreated,
+  });
+  return (
+    <InlineRecordForm form={form} {...frameProps}>
+      <SpeciesFormFields form={form} />
+    </InlineRecordForm>
+  );
+}
+
+export function SpeciesPickerField({
+  isClearable,
+  canCreate = !isClearable,
+  ...pickerProps
+}: RecordPickerFieldProps): ReactNode {
+  const {t} = useTranslation();
+  const species = useCollection('species');
+  const options = useMemo(
+    () =>
+      sortByName(species, ({commonName}) => commonName).map(
+        ({id, commonName, botanicalName}) => ({
+          value: id,
+          label: commonName,
+          description: botanicalName,
+        }),
+      ),
+    [species],
+  );
+  return (
+    <PickerField
+      label={t('species.picker.label')}
+      options={options}
+      isClearable={isClearable}
+      inlineCreation={
+        canCreate
+          ? {
+              getLabel: name =>
+                name ? t('species.picker.addNamed', {name}) : t('species.add'),
+              renderForm: formProps => <InlineSpeciesForm {...formProps} />,
+            }
+          : undefined
+      }
+      {...pickerProps}
+    />
+  );
+}

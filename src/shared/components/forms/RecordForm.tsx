@@ -1,0 +1,90 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ScrollView, StyleSheet} from 'react-native';
+import {spacing} from '../../../theme';
+import {useAppNavigation} from '../../hooks/useAppNavigation';
+import type {RecordFormActions} from '../../hooks/useRecordForm';
+import {ButtonBar} from '../layout/ButtonBar';
+import {Screen, type ScreenProps} from '../layout/Screen';
+import {OverlayFooter} from '../overlays/OverlayFooter';
+import {Banner} from '../ui/Banner';
+
+interface RecordFormProps {
+  form: RecordFormActions;
+  onCancel: () => void;
+}
+
+function RecordFormFooter({form, onCancel}: RecordFormProps): ReactNode {
+  const {t} = useTranslation();
+  return (
+    <>
+      {form.errorText ? (
+        <Banner tone="danger" message={form.errorText} />
+      ) : null}
+      <ButtonBar
+        buttons={[
+          {label: t('common.cancel'), onPress: onCancel},
+          {
+            label: t('common.save'),
+            isLoading: form.isSaving,
+            onPress: form.submitForm,
+          },
+        ]}
+      />
+    </>
+  );
+}
+
+/** The screen around the fields of a useRecordForm form. */
+export function RecordFormScreen({
+  form,
+  children,
+  ...screenProps
+}: Pick<RecordFormProps, 'form'> & ScreenProps): ReactNode {
+  const {t} = useTranslation();
+  const {goBack} = useAppNavigation();
+  return (
+    <Screen
+      width="form"
+      footer={<RecordFormFooter form={form} onCancel={goBack} />}
+      {...screenProps}>
+      {form.discardRestoredInput && (
+        <Banner
+          tone="info"
+          icon="history"
+          message={t('plants.form.restored')}
+          actions={[
+            {
+              label: t('plants.form.startOver'),
+              onPress: form.discardRestoredInput,
+            },
+          ]}
+        />
+      )}
+      {children}
+    </Screen>
+  );
+}
+
+/** The same fields inside a PickerField's panel. */
+export function InlineRecordForm({
+  children,
+  ...footerProps
+}: RecordFormProps & {children: ReactNode}): ReactNode {
+  return (
+    <>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.fields}>
+        {children}
+      </ScrollView>
+      <OverlayFooter>
+        <RecordFormFooter {...footerProps} />
+      </OverlayFooter>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: {padding: spacing.lg},
+});
