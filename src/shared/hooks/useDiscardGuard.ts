@@ -8,25 +8,31 @@ interface DiscardGuard {
   disableGuard: () => void;
 }
 
+export function useDiscardConfirmation(): () => Promise<boolean> {
+  const {t} = useTranslation();
+  const requestConfirmation = useConfirm();
+  return () =>
+    requestConfirmation({
+      title: t('common.discard.title'),
+      message: t('common.discard.message'),
+      confirmLabel: t('common.discard.confirm'),
+      cancelLabel: t('common.discard.cancel'),
+      isDestructive: true,
+    });
+}
+
 /** Asks before the back arrow, a swipe or Android's Back removes a screen with unsaved input. */
 export function useDiscardGuard(
   hasUnsavedInput: boolean,
   onDiscard?: () => unknown,
 ): DiscardGuard {
-  const {t} = useTranslation();
   const navigation = useNavigation();
-  const requestConfirmation = useConfirm();
+  const confirmDiscard = useDiscardConfirmation();
   const isDisabledRef = useRef(false);
 
   usePreventRemove(hasUnsavedInput, async ({data}) => {
     if (!isDisabledRef.current) {
-      const isConfirmed = await requestConfirmation({
-        title: t('common.discard.title'),
-        message: t('common.discard.message'),
-        confirmLabel: t('common.discard.confirm'),
-        cancelLabel: t('common.discard.cancel'),
-        isDestructive: true,
-      });
+      const isConfirmed = await confirmDiscard();
       if (!isConfirmed) {
         return;
       }

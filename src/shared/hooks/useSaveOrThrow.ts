@@ -1,10 +1,12 @@
 import {useCallback} from 'react';
-import {useSaveAction, type SaveResult, type UserAction} from './data';
+import {useSaveAction, type SaveAction, type SaveResult} from './data';
 
 type SavedResult = Extract<SaveResult, {status: 'saved'}>;
 
 /** Like useSaveAction, but a failure rejects with an error whose `code` useErrorText translates. */
-export function useSaveOrThrow(): (action: UserAction) => Promise<SavedResult> {
+export function useSaveOrThrow(): (
+  action: Parameters<SaveAction>[0],
+) => Promise<SavedResult> {
   const saveAction = useSaveAction();
   return useCallback(
     async action => {

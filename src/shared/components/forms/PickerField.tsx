@@ -2,6 +2,7 @@ import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {colors, MIN_TARGET_SIZE, radii, spacing} from '../../../theme';
+import {useDiscardConfirmation} from '../../hooks/useDiscardGuard';
 import {ModalPanel} from '../overlays/ModalPanel';
 import {AppText} from '../ui/AppText';
 import {Icon} from '../ui/Icon';
@@ -15,6 +16,8 @@ export interface InlineFormProps {
   searchText: string;
   onCreated: (value: string) => void;
   onCancel: () => void;
+  /** Reports whether closing the panel would lose input. */
+  onDirtyChange: (isDirty: boolean) => void;
 }
 
 export interface PickerFieldProps extends FieldProps {
@@ -45,11 +48,19 @@ export function PickerField({
 }: PickerFieldProps): ReactNode {
   const {t} = useTranslation();
   const [panel, setPanel] = useState<PanelState>({view: 'closed'});
+  const [isFormDirty, setIsFormDirty] = useState(false);
+  const confirmDiscard = useDiscardConfirmation();
   const {label, error} = fieldProps;
   const selectedLabel =
     value && options.find(option => option.value === value)?.label;
   const displayText = selectedLabel || placeholder || t('common.choose');
   const showOptions = (): void => setPanel({view: 'options'});
+
+  async function closePanel(): Promise<void> {
+    if (panel.view !== 'form' || !isFormDirty || (await confirmDiscard())) {
+      setPanel({view: 'closed'});
+    }
+  }
 
   function selectOption(selectedValue: string): void {
     setPanel({view: 'closed'});
@@ -83,12 +94,13 @@ export function PickerField({
       <ModalPanel
         title={label}
         isOpen={panel.view !== 'closed'}
-        onClose={() => setPanel({view: 'closed'})}>
+        onClose={closePanel}>
         {panel.view === 'form' ? (
           inlineCreation?.renderForm({
             searchText: panel.searchText,
             onCreated: selectOption,
             onCancel: showOptions,
+            onDirtyChange: setIsFormDirty,
           })
         ) : (
           <OptionPicker
