@@ -5,6 +5,7 @@ import Fastify, {LogController, type FastifyInstance} from 'fastify';
 import {openDatabase} from './database/migrate';
 import {registerApi} from './http/api';
 import {ApiError} from './http/ApiError';
+import {registerConnectionDraining} from './http/connectionDraining';
 import {sendErrorResponse} from './http/errorHandler';
 import type {ServerContext} from './http/http.types';
 import {createLoggerOptions, registerRequestLogging} from './http/logging';
@@ -80,6 +81,7 @@ export async function createServer(
     throw new ApiError('not_found', `no ${request.method} route has this path`);
   });
   registerRequestLogging(app);
+  registerConnectionDraining(app);
 
   try {
     registerSecurityHeaders(app);

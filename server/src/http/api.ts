@@ -54,7 +54,11 @@ export async function registerApi(app: FastifyInstance): Promise<void> {
       }
     }
   });
-  app.addHook('onRequest', (_request, reply, done) => {
+  app.addHook('onRequest', ({headers}, reply, done) => {
+    // Clients such as axios send a Content-Type with an empty POST, which Fastify would try to parse.
+    if (!Number(headers['content-length']) && !headers['transfer-encoding']) {
+      delete headers['content-type'];
+    }
     reply.header('cache-control', 'no-store');
     done();
   });

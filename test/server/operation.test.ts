@@ -1,0 +1,347 @@
+import {once} from 'node:events';
+import {mkdir, mkdtemp, rm, writeFile} from 'node:fs/promises';
+import {request} from 'node:https';
+import {tmpdir} from 'node:os';
+import {join} from 'node:path';
+import {after, before, describe, test} from 'node:test';
+import {brotliCompressSync} from 'node:zlib';
+import {expect} from 'expect';
+import {replaceDatabaseName, resolveDatabaseUrl} from '../../dev/database';
+import {connectPool} from '../../server/src/database/connection';
+import {startServer} from '../../server/src/server';
+import {parseSettings} from '../../server/src/settings';
+import {
+  createHttpClient,
+  createTestEnvironment,
+  createTestOrganisation,
+  expectError,
+  extractLink,
+  findFreePort,
+  generateEmail,
+  generatePassword,
+  spawnScript,
+  startDatabaseProxy,
+  startTestServer,
+  waitUntil,
+  type TestServer,
+} from '../support/server';
+
+let server: TestServer;
+let webDirectory: string;
+const logLines: string[] = [];
+before(async () => {
+  webDirectory = await mkdtemp(join(tmpdir(), 'frondlet-web-'));
+  await mkdir(join(webDirectory, 'assets'));
+  await writeFile(join(webDirectory, 'index.html'), '<title>App</title>');
+  await writeFile(join(webDirectory, 'assets/main.1a2b.js'), 'run()');
+  await writeFile(
+    join(webDirectory, 'assets/main.1a2b.js.br'),
+    brotliCompressSync('run()'),
+  );
+  server = await startTestServer({
+    webDirectory,
+    environment: {
+      LOG_LEVEL: 'info',
+      PUBLIC_URL: 'https://frondlet.example.test',
+    },
+    logStream: {write: line => logLines.push(line)},
+  });
+});
+after(async () => {
+  await server.close();
+  await rm(webDirectory, {recursive: true});
+});
+
+async function runCommand(...args: string[]) {
+  const {exitCode, getOutput} = spawnScript(
+    'server/src/cli/main.ts',
+    args,
+    server.environment,
+  );
+  return {exitCode: await exitCode, output: getOutput()};
+}
+
+describe('start-up', () => {
+  test('the server exits with one message that names each missing or invalid setting', async () => {
+    const {exitCode, getOutput} = spawnScript('server/src/main.ts', [], {
+      ...server.environment,
+      PUBLIC_URL: 'http://frondlet.example.test',
+      TOKEN_SECRET: 'x'.repeat(31),
+      SMTP_URL: '',
+    });
+    expect(await exitCode).toBe(1);
+    expect(getOutput().trim().split('\n')).toEqual([
+      'Correct these settings in the environment or in .env:',
+      expect.stringMatching(/PUBLIC_URL is invalid: .*https:/),
+      '  TOKEN_SECRET is invalid: expected at least 32 characters',
+      '  SMTP_URL is not set',
+    ]);
+  });
+
+  test('parseSettings names an unreadable or mismatched TLS file and incomplete media settings', () => {
+    for (const [overrides, expectedMessage] of [
+      [
+        {TLS_KEY_FILE: join(webDirectory, 'missing')},
+        'TLS_KEY_FILE is invalid: ENOENT',
+      ],
+      [
+        {TLS_KEY_FILE: server.environment.TLS_CERT_FILE},
+        'not a PEM certificate and its key',
+      ],
+      [{MEDIA_DIRECTORY: undefined}, 'MEDIA_DIRECTORY is not set'],
+      [{S3_BUCKET: 'media'}, 'S3_ENDPOINT is not set'],
+      [{TRUST_PROXY: 'true'}, 'TRUST_PROXY is invalid'],
+    ] as const) {
+      expect(() =>
+        parseSettings({...server.environment, ...overrides}),
+      ).toThrow(expectedMessage);
+    }
+  });
+
+  test('an unreachable server, a missing role and a missing database each name the remedy', async () => {
+    const {databaseUrl} = server;
+    const separator = databaseUrl.includes('?') ? '&' : '?';
+    for (const [url, expectedMessage] of [
+      [
+        `postgres://127.0.0.1:${await findFreePort()}/frondlet`,
+        /^Cannot connect to PostgreSQL at 127.0.0.1:\d+ \(ECONNREFUSED\). Start it/,
+      ],
+      // Under password authentication, PostgreSQL reports a missing role as a wrong password.
+      [
+        `${databaseUrl}${separator}user=frondlet_missing`,
+        /role "frondlet_missing".*(createuser --createdb|Correct the user and password)/,
+      ],
+      [
+        replaceDatabaseName(databaseUrl, 'frondlet_missing'),
+        /has no database "frondlet_missing".*createdb/,
+      ],
+    ] as const) {
+      await expect(connectPool(url)).rejects.toThrow(expectedMessage);
+    }
+  });
+
+  test('resolveDatabaseUrl prefers DATABASE_URL to the PG* variables', () => {
+    const variables = {
+      PGHOST: 'db',
+      PGPORT: '5433',
+      PGUSER: 'ann',
+      PGPASSWORD: 'a b&',
+    };
+    expect(resolveDatabaseUrl(variables, 'test')).toBe(
+      'postgres:///test?host=db&port=5433&user=ann&password=a%20b%26',
+    );
+    expect(
+      resolveDatabaseUrl(
+        {...variables, DATABASE_URL: 'postgres://bo@/live?host=/run'},
+        'test',
+      ),
+    ).toBe('postgres://bo@/test?host=/run');
+  });
+
+  test('two processes that start together migrate once and share sessions', async context => {
+    const {environment, certificate, close} = await createTestEnvironment();
+    const [first, second] = await Promise.all([
+      startServer(parseSettings(environment)),
+      startServer(parseSettings(environment)),
+    ]);
+    context.after(() =>
+      Promise.all([first.close(), second.close()]).then(close),
+    );
+    const {admin} = await createTestOrganisation({...first, certificate});
+    const response = await createHttpClient(
+      {...second, certificate},
+      admin.accessToken,
+    ).get('/users');
+    expect(response.data.users).toHaveLength(2);
+    expect(response.headers['strict-transport-security']).toBeUndefined();
+  });
+});
+
+describe('HTTP', () => {
+  test('serves pages with security headers and hashed assets precompressed and immutable', async () => {
+    expect((await server.client.get('/')).headers.location).toBe('/app/');
+    const page = await server.client.get('/app/plants/new?search=a.b');
+    expect(page.data).toBe('<title>App</title>');
+    expect(page.headers).toMatchObject({
+      'cache-control': 'no-cache',
+      'content-security-policy': expect.stringContaining("default-src 'self'"),
+      'referrer-policy': 'no-referrer',
+      'strict-transport-security': expect.stringContaining('max-age'),
+      'x-content-type-options': 'nosniff',
+    });
+    const asset = await server.client.get('/app/assets/main.1a2b.js', {
+      decompress: false,
+    });
+    expect(asset.headers).toMatchObject({
+      'cache-control': expect.stringContaining('immutable'),
+      'content-encoding': 'br',
+    });
+    for (const path of [
+      '/app/assets/old.js',
+      '/app/..%2fkey.pem',
+      '/unknown',
+    ]) {
+      expectError(await server.client.get(path), 'not_found');
+    }
+  });
+
+  test('does not answer plain HTTP', async () => {
+    await expect(
+      server.client.get(`${server.url.replace('https', 'http')}/health`),
+    ).rejects.toThrow();
+  });
+
+  test('malformed JSON is an invalid request', async () => {
+    const headers = {'content-type': 'application/json'};
+    expectError(
+      await server.client.post('/auth/login', Buffer.from('{"email'), {
+        headers,
+      }),
+      'invalid_request',
+    );
+  });
+
+  test('/openapi.json describes every route', async () => {
+    const {paths} = (await server.client.get('/openapi.json')).data;
+    for (const {method, url} of server.app.apiRoutes) {
+      expect(paths).toHaveProperty([
+        url.replace(/:(\w+)/g, '{$1}'),
+        method.toLowerCase(),
+      ]);
+    }
+    expect(
+      paths['/auth/login'].post.requestBody.content['application/json'].schema
+        .required,
+    ).toEqual(['email', 'password']);
+  });
+
+  test('log lines are JSON without secrets or personal data', async () => {
+    const {admin} = await createTestOrganisation(server);
+    await admin.client.get('/users?search=Wilhelmina');
+    await server.pool
+      .query("SELECT 'Wilhelmina'::uuid")
+      .catch(error => server.app.log.error({err: error}, 'request failed'));
+    expect(logLines.map(line => JSON.parse(line))).toContainEqual(
+      expect.objectContaining({
+        route: '/users',
+        statusCode: 200,
+        orgId: admin.orgId,
+      }),
+    );
+    for (const text of [
+      admin.email,
+      admin.password,
+      admin.accessToken,
+      admin.refreshToken,
+      'Wilhelmina',
+    ]) {
+      expect(logLines.join()).not.toContain(text);
+    }
+  });
+});
+
+test('dates stay calendar dates and times keep their microseconds', async () => {
+  const {rows} = await server.pool.query(
+    "SELECT date '2027-03-01' AS date, timestamptz '2027-03-01 12:00:00.00012+02' AS precise, timestamptz '2027-03-01 10:00Z' AS whole",
+  );
+  expect(rows).toEqual([
+    {
+      date: '2027-03-01',
+      precise: '2027-03-01T10:00:00.000120Z',
+      whole: '2027-03-01T10:00:00.000Z',
+    },
+  ]);
+});
+
+test('requests get 503 while PostgreSQL is down, and requests and jobs resume after its restart', async context => {
+  const {environment, databaseUrl, certificate, inbox, close} =
+    await createTestEnvironment({LOG_LEVEL: 'silent'});
+  const proxy = await startDatabaseProxy(databaseUrl);
+  const proxiedServer = await startServer(
+    parseSettings({...environment, DATABASE_URL: proxy.databaseUrl}),
+  );
+  context.after(() => proxiedServer.close().then(proxy.stop).then(close));
+  const {client} = (
+    await createTestOrganisation({...proxiedServer, certificate})
+  ).admin;
+
+  await proxy.stop();
+  expectError(await client.get('/health'), 'service_unavailable');
+  expectError(await client.get('/users'), 'service_unavailable');
+  await proxy.restart();
+  expect((await client.get('/health')).status).toBe(200);
+  const email = generateEmail();
+  await client.post('/users/invitations', {email, role: 'staff'});
+  await inbox.waitForMail(email);
+});
+
+test('SIGTERM finishes a running request and exits with status 0', async context => {
+  const {admin} = await createTestOrganisation(server);
+  const {child, getOutput, exitCode} = spawnScript(
+    'server/src/main.ts',
+    [],
+    server.environment,
+  );
+  context.after(() => child.kill('SIGKILL'));
+  const [url] = await waitUntil(
+    () => /https:\/\/[\d.:]+/.exec(getOutput()),
+    'the server to listen',
+  );
+  const loginRequest = request(`${url}/auth/login`, {
+    method: 'POST',
+    ca: server.certificate,
+    headers: {'content-type': 'application/json', expect: '100-continue'},
+  });
+  await once(loginRequest, 'continue');
+  child.kill('SIGTERM');
+  await waitUntil(() => getOutput().includes('shutting down'), 'the shutdown');
+  loginRequest.end(
+    JSON.stringify({email: admin.email, password: admin.password}),
+  );
+  const [response] = await once(loginRequest, 'response');
+  expect(response.resume().statusCode).toBe(200);
+  expect(await exitCode).toBe(0);
+});
+
+test('create-organisation invites the first admin, and set-plan blocks the organisation', async () => {
+  const email = generateEmail();
+  const createOrganisation = (timeZone: string) =>
+    runCommand(
+      'create-organisation',
+      '--name=Fern Hire',
+      `--admin-email=${email}`,
+      `--time-zone=${timeZone}`,
+      '--currency=gbp',
+      '--json',
+    );
+  expect(await createOrganisation('London')).toEqual({
+    exitCode: 1,
+    output: expect.stringMatching(/--time-zone.*IANA/),
+  });
+
+  const {orgId, invitationCode, invitationUrl} = JSON.parse(
+    (await createOrganisation('Europe/London')).output,
+  );
+  expect(extractLink(await server.inbox.waitForMail(email)).href).toBe(
+    invitationUrl,
+  );
+  const password = generatePassword();
+  const {data} = await server.client.post('/auth/accept-invitation', {
+    invitationCode,
+    displayName: 'First Admin',
+    password,
+  });
+  expect(data).toMatchObject({
+    user: {role: 'admin'},
+    organisation: {id: orgId, currency: 'GBP', careIntervalDays: 14},
+  });
+
+  expect(
+    (await runCommand('set-plan', '--org-id', orgId, '--active', 'false'))
+      .exitCode,
+  ).toBe(0);
+  expectError(
+    await server.client.post('/auth/login', {email, password}),
+    'plan_inactive',
+  );
+});
