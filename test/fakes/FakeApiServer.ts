@@ -234,7 +234,10 @@ export class FakeApiServer extends FakeRouter {
         throw new FakeApiError('invalid_request', 'the file part is missing');
       }
       const id = String(getPart('id') ?? randomUUID());
-      if (!this.media.has(id) && !store.erasedMediaIds.has(id)) {
+      if (store.erasedMediaIds.has(id)) {
+        throw new FakeApiError('conflict', 'erased', {reason: 'erased'});
+      }
+      if (!this.media.has(id)) {
         this.media.set(id, {orgId, file});
       }
       return {id, remoteUrl: `https://frondlet.test/media/${id}`};
@@ -260,7 +263,7 @@ function getRefreshToken(body: unknown): string | undefined {
 function getUsableUser({store, userId}: Account): User {
   const user = store.getDocument('users', userId)!;
   if (!user.active) {
-    throw new FakeApiError('user_inactive');
+    throw new FakeApiError('user_inactive', 'active=false', {isErased: user.erasedAt !== undefined});
   }
   if (!store.getOrganisation().planActive) {
     throw new FakeApiError('plan_inactive');

@@ -17,8 +17,7 @@ export function buildLookupSql(
   collection: Collection,
   idsParameter: string,
 ): string {
-  // OFFSET 0 hides org_id from the planner. With outdated statistics it would
-  // otherwise scan the whole organisation on the cursor index, once per id.
+  // OFFSET 0 forces one primary key lookup per id, whatever the table statistics say.
   return `SELECT '${collection}' AS collection, document
     FROM unnest(${idsParameter}::uuid[]) AS doc_id, LATERAL (
       SELECT org_id, document FROM ${TABLE_NAMES[collection]} WHERE id = doc_id OFFSET 0

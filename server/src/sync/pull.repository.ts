@@ -37,7 +37,7 @@ function buildEntryCondition(collection: Collection): string {
       SELECT id FROM ${TABLE_NAMES[collection]} AS entry
       WHERE plant_id = plant.id AND entry.org_id = plant.org_id AND NOT deleted
       ORDER BY captured_at DESC LIMIT 1
-    ) FROM plants AS plant WHERE org_id = $1
+    ) FROM plants AS plant WHERE org_id = $1 AND NOT deleted
   )`;
 }
 
@@ -56,11 +56,12 @@ function buildChangesSql(
 ): string {
   // The scalar subqueries hide the values from the planner. It then always merges
   // ordered index scans, and never sorts a whole table because of outdated statistics.
+  // `server_updated_at > 0` is the predicate of those indexes.
   const branches = COLLECTIONS.map(
     collection => `(
       SELECT '${collection}' AS collection, server_updated_at, document
       FROM ${TABLE_NAMES[collection]}
-      WHERE org_id = $1 AND '${collection}' = ANY ($5::text[])
+      WHERE org_id = $1 AND server_updated_at > 0 AND '${collection}' = ANY ($5::text[])
         AND server_updated_at > (SELECT $2::bigint) AND server_updated_at <= (SELECT $3::bigint)
         AND (${conditions[collection] ?? 'true'})
       ORDER BY server_updated_at LIMIT (SELECT $4::integer)

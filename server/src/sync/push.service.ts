@@ -10,6 +10,7 @@ import {runDocumentTransaction} from '../documents';
 import {findAddresses} from '../geo/geo.service';
 import type {RequestAuth} from '../http/http.types';
 import {BatchingReader} from './BatchingReader';
+import {eraseUnreferencedMedia} from './lateMediaErasure';
 import {insertPushResults} from './push.repository';
 
 /** Applies a batch in one transaction, and resolves after the commit. */
@@ -33,6 +34,7 @@ export async function pushItems(
     );
     reader.cacheDocuments(await transaction.applyWrites(output.writes));
     await transaction.appendAuditEvents(output.auditEvents);
+    await eraseUnreferencedMedia(transaction, output.erasedMediaIds);
     const {results, newResultsByKey} = finalizePushResults(
       items,
       output.results,

@@ -20,6 +20,11 @@ const NAME_KEY_COLUMNS = sql`
 
 const DEFERRED = sql`DEFERRABLE INITIALLY DEFERRED`;
 
+// The predicate hides the index from foreign key checks. Before a table is analysed, the
+// planner would pick it for `id = $1 AND org_id = $2` and scan the organisation per check.
+// Any other index that starts with org_id needs a predicate for the same reason.
+const CURSOR_INDEX = sql`(org_id, server_updated_at) WHERE server_updated_at > 0`;
+
 const ENTRY_COLUMNS = sql`
   ${DOCUMENT_COLUMNS},
   plant_id uuid NOT NULL,
@@ -93,6 +98,8 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     );
     CREATE INDEX ON plants (org_id, sort_key, id) WHERE NOT deleted;
     CREATE INDEX ON plants (species_id);
+    CREATE INDEX ON species (org_id, sort_key, id) WHERE NOT deleted;
+    CREATE INDEX ON customers (org_id, sort_key, id) WHERE NOT deleted;
 
     CREATE TABLE rentals (
       ${DOCUMENT_COLUMNS},
@@ -159,15 +166,15 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       FOREIGN KEY (requested_by, org_id) REFERENCES users ${DEFERRED}
     );
 
-    CREATE INDEX ON organisations (org_id, server_updated_at);
-    CREATE INDEX ON users (org_id, server_updated_at);
-    CREATE INDEX ON species (org_id, server_updated_at);
-    CREATE INDEX ON customers (org_id, server_updated_at);
-    CREATE INDEX ON plants (org_id, server_updated_at);
-    CREATE INDEX ON rentals (org_id, server_updated_at);
-    CREATE INDEX ON care_entries (org_id, server_updated_at);
-    CREATE INDEX ON condition_entries (org_id, server_updated_at);
-    CREATE INDEX ON deletion_requests (org_id, server_updated_at);
+    CREATE INDEX ON organisations ${CURSOR_INDEX};
+    CREATE INDEX ON users ${CURSOR_INDEX};
+    CREATE INDEX ON species ${CURSOR_INDEX};
+    CREATE INDEX ON customers ${CURSOR_INDEX};
+    CREATE INDEX ON plants ${CURSOR_INDEX};
+    CREATE INDEX ON rentals ${CURSOR_INDEX};
+    CREATE INDEX ON care_entries ${CURSOR_INDEX};
+    CREATE INDEX ON condition_entries ${CURSOR_INDEX};
+    CREATE INDEX ON deletion_requests ${CURSOR_INDEX};
 
     CREATE TABLE sync_clocks (
       org_id uuid PRIMARY KEY REFERENCES organisations (id),
