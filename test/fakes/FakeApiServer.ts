@@ -263,7 +263,9 @@ function getRefreshToken(body: unknown): string | undefined {
 function getUsableUser({store, userId}: Account): User {
   const user = store.getDocument('users', userId)!;
   if (!user.active) {
-    throw new FakeApiError('user_inactive', 'active=false', {isErased: user.erasedAt !== undefined});
+    throw new FakeApiError('user_inactive', 'active=false', {
+      isErased: user.erasedAt !== undefined,
+    });
   }
   if (!store.getOrganisation().planActive) {
     throw new FakeApiError('plan_inactive');

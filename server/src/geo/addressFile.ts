@@ -70,7 +70,9 @@ export async function* readAddressFile(
   fileName: string,
 ): AsyncIterable<AddressPoint | undefined> {
   const decoder = /\.gz$/i.test(fileName) ? createGunzip() : new PassThrough();
-  const text = pipeline(bytes, decoder, ignorePipelineResult).setEncoding('utf8');
+  const text = pipeline(bytes, decoder, ignorePipelineResult).setEncoding(
+    'utf8',
+  );
   const records = /\.csv(\.gz)?$/i.test(fileName)
     ? readCsvRecords(text)
     : readGeoJsonRecords(text);

@@ -35,13 +35,15 @@ export default function registerGeoCommands(program: Command): void {
     .action((filePath: string) =>
       runWithDatabase(async database => {
         const {importedCount, duplicateCount, invalidCount} =
-          await importAddresses(database, filePath, createProgressPrinter()).catch(
-            (error: Error) => {
-              throw new StartupError(
-                `Cannot import ${filePath}: ${error.message}. Nothing was stored.`,
-              );
-            },
-          );
+          await importAddresses(
+            database,
+            filePath,
+            createProgressPrinter(),
+          ).catch((error: Error) => {
+            throw new StartupError(
+              `Cannot import ${filePath}: ${error.message}. Nothing was stored.`,
+            );
+          });
         if (importedCount + duplicateCount === 0) {
           throw new StartupError(
             `${filePath} holds no address. Expected one GeoJSON point feature per line, or a .csv file with the columns LON, LAT, NUMBER and STREET.`,
