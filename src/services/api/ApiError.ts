@@ -2,10 +2,18 @@ import type {ErrorCode} from '@frondlet/core/errors';
 
 export type ApiErrorCode = ErrorCode | 'network' | 'timeout' | 'insecure_url';
 
+const CONTENT_ERROR_CODES: readonly ApiErrorCode[] = [
+  'invalid_request',
+  'invalid_file',
+  'limit_exceeded',
+  'forbidden',
+  'conflict',
+];
+
 export class ApiError extends Error {
   override readonly name = 'ApiError';
   readonly code: ApiErrorCode;
-  /** Absent unless the Frondlet server itself answered. */
+  /** Absent when no response arrived. */
   readonly status?: number;
   readonly details?: Record<string, unknown>;
 
@@ -24,4 +32,13 @@ export class ApiError extends Error {
 
 export function getErrorCode(error: unknown): ApiErrorCode {
   return error instanceof ApiError ? error.code : 'internal_error';
+}
+
+export function isUnauthorizedError(error: unknown): error is ApiError {
+  return error instanceof ApiError && error.status === 401;
+}
+
+/** True when the server refuses the request's content, so that other requests can still succeed. */
+export function isContentError(error: unknown): error is ApiError {
+  return CONTENT_ERROR_CODES.includes(getErrorCode(error));
 }

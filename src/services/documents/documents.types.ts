@@ -41,6 +41,10 @@ export interface ResidentDocuments extends Pick<
   /** Draft and active rentals. */
   openRentals: RentalSummary;
 }
+export const RESIDENT_COLLECTIONS = [
+  ...MASTER_COLLECTIONS,
+  'openRentals',
+] as const;
 export type ResidentCollection = keyof ResidentDocuments;
 export type ResidentCollections = {
   [Name in ResidentCollection]: ReadonlyMap<string, ResidentDocuments[Name]>;

@@ -68,6 +68,8 @@ export interface OutboxItem extends PushItem {
   payload?: Record<string, unknown>;
   /** The server's latest answer. */
   result?: PushResult;
+  /** True when a conflict result needs no further notice. */
+  isDismissed?: boolean;
 }
 
 /** One user action. Its items are always sent in one batch, so they share `attempts` and `lastError`. */
@@ -84,7 +86,6 @@ export interface OutboxAction {
   attempts: number;
   lastError?: ApiErrorCode;
   isAwaitingLocation?: boolean;
-  areConflictsDismissed?: boolean;
   /** Set when the action leaves the outbox; RETENTION_MS counts from it. */
   completedAt?: Instant;
 }

@@ -31,6 +31,19 @@ export interface FormDraftService {
   clearDraft(draftKey: FormDraftKey): Promise<boolean>;
 }
 
+/** Outlives the confirmed documents, which a sign-out removes. */
+export interface SyncState {
+  /** The highest serverUpdatedAt among the push results. */
+  lastAcknowledgedAt?: string;
+  lastSequenceNumber?: number;
+  /** Server time minus device time. */
+  serverOffsetMs?: number;
+  /** Device time. */
+  lastSyncAt?: Instant;
+  /** Server time of the latest garbage collection. */
+  collectedAt?: Instant;
+}
+
 /** What the screens read. Each member keeps its identity until it changes. */
 export interface LocalState {
   collections: ResidentCollections;
@@ -38,6 +51,8 @@ export interface LocalState {
   historyRevisions: Record<HistoryCollection, number>;
   /** In the order of saving. */
   actions: readonly OutboxAction[];
+  /** The pull cursor; absent until the first sync completes. */
+  cursor?: string;
   photos: ReadonlyMap<string, Photo>;
   formDrafts: ReadonlyMap<string, FormDraft>;
   lastSyncAt?: Instant;

@@ -1,0 +1,3 @@
+export function getServerHost(serverUrl: string): string {
+  return serverUrl.replace('https://', '');
+}

@@ -1,0 +1,74 @@
+import {useEffect, useState} from 'react';
+import type {UseFormReturn} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {loginRequestSchema, type LoginRequest} from '@frondlet/core/auth';
+import {
+  useAppServices,
+  useSessionState,
+  type UnsentWork,
+} from '../../../shared/hooks/data';
+import {useAsyncAction} from '../../../shared/hooks/useAsyncAction';
+import {useSchemaForm} from '../../../shared/hooks/useSchemaForm';
+import {useServerAddress, type ServerAddress} from './useServerAddress';
+
+const SIGN_OUT_TEXT_KEYS = {
+  sessionExpired: 'errors.invalid_token',
+  userInactive: 'errors.user_inactive',
+} as const;
+
+interface SignInValues {
+  email: string;
+  password: string;
+}
+
+export interface SignIn {
+  form: UseFormReturn<SignInValues, unknown, LoginRequest>;
+  serverAddress: ServerAddress;
+  unsentWork: UnsentWork[];
+  /** Why the server ended the previous session. */
+  signOutText?: string;
+  errorText?: string;
+  isSubmitting: boolean;
+  submitForm: () => Promise<void>;
+}
+
+export function useSignIn(): SignIn {
+  const {t} = useTranslation();
+  const {session} = useAppServices();
+  const sessionState = useSessionState();
+  const serverAddress = useServerAddress();
+  const form = useSchemaForm<SignInValues, LoginRequest>(loginRequestSchema, {
+    email: '',
+    password: '',
+  });
+  const [unsentWork, setUnsentWork] = useState<UnsentWork[]>([]);
+
+  useEffect(() => {
+    // An unreadable store is reported after its user signs in.
+    session.listUnsentWork().then(setUnsentWork, () => {});
+  }, [session]);
+
+  const {runAction, isRunning, errorText} = useAsyncAction(async () => {
+    const isAddressValid = await serverAddress.saveAddress();
+    await form.handleSubmit(async ({email, password}) => {
+      if (isAddressValid) {
+        await session.signIn(email, password);
+      }
+    })();
+  });
+
+  const reason =
+    sessionState.status === 'signedOut' ? sessionState.reason : undefined;
+  return {
+    form,
+    serverAddress,
+    unsentWork,
+    signOutText:
+      reason && !form.formState.isSubmitted
+        ? t(SIGN_OUT_TEXT_KEYS[reason])
+        : undefined,
+    errorText,
+    isSubmitting: isRunning,
+    submitForm: runAction,
+  };
+}

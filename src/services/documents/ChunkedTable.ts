@@ -1,0 +1,114 @@
+import type {Entries, RecordDatabase} from '../storage/RecordDatabase';
+import {DOCUMENT_KEY_PREFIX, type Manifest} from './manifest.utils';
+
+/**
+ * Rows that are loaded whole and stored in chunks. A new row goes to the first
+ * chunk with room, so that a first sync writes each chunk about once.
+ */
+export class ChunkedTable<Row extends {id: string}> {
+  /** Replaced, never mutated. */
+  rows: ReadonlyMap<string, Row> = new Map();
+  private readonly chunks: Row[][] = [];
+  private loadedVersions: readonly number[] = [];
+  private chunkIndexesById?: Map<string, number>;
+
+  constructor(
+    private readonly database: RecordDatabase,
+    readonly name: string,
+    private readonly rowsPerChunk: number,
+  ) {}
+
+  /** Reads the chunks that differ from those in memory. */
+  async loadRows(manifest: Manifest): Promise<ReadonlyMap<string, Row>> {
+    const versions = manifest.chunkVersions[this.name] ?? this.loadedVersions;
+    if (versions === this.loadedVersions) {
+      return this.rows;
+    }
+    const staleIndexes = [...versions.keys()].filter(
+      index => versions[index] !== this.loadedVersions[index],
+    );
+    if (staleIndexes.length > 0) {
+      const texts = await this.database.readRequiredValues(
+        staleIndexes.map(index => this.getChunkKey(index)),
+      );
+      staleIndexes.forEach((chunkIndex, index) => {
+        this.chunks[chunkIndex] = JSON.parse(texts[index] ?? '');
+      });
+      const rows = new Map<string, Row>();
+      this.chunks.forEach(chunk => chunk.forEach(row => rows.set(row.id, row)));
+      this.rows = rows;
+      this.chunkIndexesById = undefined;
+    }
+    this.loadedVersions = versions;
+    return this.rows;
+  }
+
+  /** Changes the rows in memory and `manifest`, and adds the changed chunks to `entries`. */
+  async stageRows(
+    manifest: Manifest,
+    entries: Entries,
+    upserts: readonly Row[],
+    removedIds: readonly string[] = [],
+  ): Promise<void> {
+    if (upserts.length === 0 && removedIds.length === 0) {
+      return;
+    }
+    const storedRows = await this.loadRows(manifest);
+    const storedIds = removedIds.filter(id => storedRows.has(id));
+    if (upserts.length === 0 && storedIds.length === 0) {
+      return;
+    }
+    const rows = new Map(storedRows);
+    storedIds.forEach(id => rows.delete(id));
+    upserts.forEach(row => rows.set(row.id, row));
+
+    const changedIndexes = this.assignChunks(upserts, storedIds);
+    const versions = [...this.loadedVersions];
+    for (const index of changedIndexes) {
+      const chunk = this.chunks[index]?.flatMap(({id}) => rows.get(id) ?? []);
+      this.chunks[index] = chunk ?? [];
+      versions[index] = (versions[index] ?? 0) + 1;
+      entries[this.getChunkKey(index)] = JSON.stringify(chunk);
+    }
+    this.rows = rows;
+    this.loadedVersions = versions;
+    manifest.chunkVersions[this.name] = versions;
+  }
+
+  /** Places the new rows, and returns the indexes of the chunks that change. */
+  private assignChunks(
+    upserts: readonly Row[],
+    removedIds: readonly string[],
+  ): Set<number> {
+    const chunkIndexesById = (this.chunkIndexesById ??= this.indexChunks());
+    const changedIndexes = new Set<number>();
+    let freeIndex = 0;
+    for (const row of upserts) {
+      if (!chunkIndexesById.has(row.id)) {
+        while ((this.chunks[freeIndex]?.length ?? 0) >= this.rowsPerChunk) {
+          freeIndex += 1;
+        }
+        (this.chunks[freeIndex] ??= []).push(row);
+        chunkIndexesById.set(row.id, freeIndex);
+      }
+      changedIndexes.add(chunkIndexesById.get(row.id) ?? freeIndex);
+    }
+    for (const id of removedIds) {
+      changedIndexes.add(chunkIndexesById.get(id) ?? freeIndex);
+      chunkIndexesById.delete(id);
+    }
+    return changedIndexes;
+  }
+
+  private indexChunks(): Map<string, number> {
+    const chunkIndexesById = new Map<string, number>();
+    this.chunks.forEach((chunk, index) =>
+      chunk.forEach(row => chunkIndexesById.set(row.id, index)),
+    );
+    return chunkIndexesById;
+  }
+
+  private getChunkKey(index: number): string {
+    return `${DOCUMENT_KEY_PREFIX}${this.name}/${index}`;
+  }
+}

@@ -1,0 +1,66 @@
+import type {LatestEntriesRow} from './ConfirmedDocuments';
+import {
+  LATEST_ENTRY_FIELDS,
+  pickLaterEntry,
+  type Entry,
+} from './document.utils';
+import type {EntryCollection} from './documents.types';
+import type {LogSnapshot} from './LogSnapshot';
+
+/** Computes the rows of the latestEntries table that new entry versions change. */
+export class LatestEntriesUpdate {
+  readonly changedRows = new Map<string, LatestEntriesRow>();
+  private readonly stalePlantIds = {
+    careEntries: new Set<string>(),
+    conditionEntries: new Set<string>(),
+  };
+
+  constructor(private readonly rows: ReadonlyMap<string, LatestEntriesRow>) {}
+
+  /** Takes versions that are in the log already. Finish with applyEntries. */
+  observeEntries(collection: EntryCollection, entries: Iterable<Entry>): void {
+    const field = LATEST_ENTRY_FIELDS[collection];
+    for (const entry of entries) {
+      const latest = this.getRow(entry.plantId)[field];
+      if (entry.deleted && entry.id === latest?.id) {
+        this.stalePlantIds[collection].add(entry.plantId);
+      } else if (pickLaterEntry(latest, entry) !== latest) {
+        this.setEntry(collection, entry.plantId, entry);
+      }
+    }
+  }
+
+  /** Takes versions that are newer than the log. Recomputes the rows of `vacatedPlantIds`. */
+  async applyEntries(
+    collection: EntryCollection,
+    entries: readonly Entry[],
+    takeSnapshot: () => Promise<LogSnapshot<Entry>>,
+    vacatedPlantIds: readonly string[] = [],
+  ): Promise<void> {
+    this.observeEntries(collection, entries);
+    const plantIds = [...this.stalePlantIds[collection], ...vacatedPlantIds];
+    if (plantIds.length > 0) {
+      const history = await (await takeSnapshot()).readReferrers(plantIds);
+      entries.forEach(entry => history.set(entry.id, entry));
+      plantIds.forEach(plantId => this.setEntry(collection, plantId));
+      this.observeEntries(collection, history.values());
+    }
+  }
+
+  private getRow(plantId: string): LatestEntriesRow {
+    return (
+      this.changedRows.get(plantId) ?? this.rows.get(plantId) ?? {id: plantId}
+    );
+  }
+
+  private setEntry(
+    collection: EntryCollection,
+    plantId: string,
+    entry?: Entry,
+  ): void {
+    this.changedRows.set(plantId, {
+      ...this.getRow(plantId),
+      [LATEST_ENTRY_FIELDS[collection]]: entry,
+    });
+  }
+}

@@ -1,0 +1,119 @@
+import type {DocumentOf, SyncedDocument} from '@frondlet/core/documents';
+import {normalizePlantCode} from '@frondlet/core/text';
+import type {LocalStore} from '../storage/LocalStore';
+import type {LogName} from './ConfirmedDocuments';
+import type {
+  DataReader,
+  DeviceHistory,
+  HistoryCollection,
+  HistoryFilter,
+  HistoryRows,
+} from './documents.types';
+import type {LogSnapshot, SegmentCache} from './LogSnapshot';
+import {PlantCodeIndex} from './PlantCodeIndex';
+
+interface HistorySnapshot {
+  log: LogSnapshot<SyncedDocument>;
+  writes: ReadonlyMap<string, SyncedDocument>;
+}
+
+/** No document predates the plant, customer or rental that it references. */
+function isHistoryComplete(store: LocalStore, filter: HistoryFilter): boolean {
+  const {cursor, historySince = ''} = store.documents.manifest;
+  const {plants, customers, openRentals} = store.overlay.view.collections;
+  const owner =
+    plants.get(filter.plantId ?? '') ??
+    customers.get(filter.customerId ?? '') ??
+    openRentals.get(filter.rentalId ?? '');
+  return (
+    cursor !== undefined &&
+    (owner ? [owner] : [...plants.values()]).every(
+      document => document.createdAt >= historySince,
+    )
+  );
+}
+
+export function createDataReader(store: LocalStore): DataReader {
+  const codeIndex = new PlantCodeIndex();
+
+  /** Call inside a transaction. Reading the result needs no lock, and so delays no save. */
+  async function takeSnapshot(name: LogName): Promise<HistorySnapshot> {
+    const {collection} = store.documents.tables.logs[name];
+    return {
+      log: await store.documents.takeSnapshot(name),
+      writes: new Map<string, SyncedDocument>(
+        store.overlay.reader.writes[collection],
+      ),
+    };
+  }
+
+  return {
+    getCollection: collection => store.state.getState().collections[collection],
+
+    findPlantByCode: code =>
+      codeIndex.findPlant(
+        store.state.getState().collections.plants,
+        normalizePlantCode(code),
+      ),
+
+    async readDocuments<Name extends HistoryCollection>(
+      collection: Name,
+      docIds: readonly string[],
+      options?: {includeDeleted: boolean},
+    ) {
+      const {log, writes} = await store.runTransaction(() =>
+        takeSnapshot(collection === 'rentals' ? 'wholeRentals' : collection),
+      );
+      const confirmed = await log.readByIds(
+        docIds.filter(id => !writes.has(id)),
+      );
+      return docIds
+        .flatMap(id => writes.get(id) ?? confirmed.get(id) ?? [])
+        .filter(
+          document => options?.includeDeleted || !document.deleted,
+        ) as DocumentOf<Name>[];
+    },
+
+    createHistoryReader<Name extends HistoryCollection>(
+      collection: Name,
+      filter: HistoryFilter,
+    ) {
+      const cache: SegmentCache<SyncedDocument> = new WeakMap();
+      const conditions = Object.entries(filter).filter(([, docId]) => docId);
+      return async () => {
+        const {log, writes, isComplete} = await store.runTransaction(
+          async () => ({
+            ...(await takeSnapshot(collection)),
+            isComplete: isHistoryComplete(store, filter),
+          }),
+        );
+        const documentsById = await (conditions[0]
+          ? log.readReferrers([conditions[0][1]], cache)
+          : log.readAll(cache));
+        writes.forEach((document, id) => documentsById.set(id, document));
+
+        const documents: SyncedDocument[] = [];
+        const deletedIds = new Set<string>();
+        documentsById.forEach((document, id) => {
+          if (document.deleted) {
+            deletedIds.add(id);
+          } else if (
+            conditions.every(
+              ([field, docId]) => Reflect.get(document, field) === docId,
+            )
+          ) {
+            documents.push(document);
+          }
+        });
+        return {
+          documents,
+          deletedIds,
+          isComplete,
+        } as DeviceHistory<SyncedDocument> as DeviceHistory<HistoryRows[Name]>;
+      };
+    },
+
+    loadLatestEntries: () =>
+      store.runTransaction(() => store.overlay.loadLatestEntries()),
+  };
+}
