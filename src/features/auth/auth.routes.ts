@@ -8,7 +8,11 @@ export interface AuthRouteParams {
 }
 
 export const AUTH_ROUTES: RouteTable<AuthRouteParams> = {
-  SignIn: {path: 'sign-in', component: SignInScreen, sessionStatus: 'signedOut'},
+  SignIn: {
+    path: 'sign-in',
+    component: SignInScreen,
+    sessionStatus: 'signedOut',
+  },
   AccessBlocked: {
     path: 'blocked',
     component: AccessBlockedScreen,

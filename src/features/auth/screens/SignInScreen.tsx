@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {APP_NAME} from '@frondlet/core/brand';
+import {APP_NAME} from '../../../config/app.config';
 import {
   Banner,
   BrandedScreen,

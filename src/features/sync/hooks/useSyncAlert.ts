@@ -91,7 +91,9 @@ export function useSyncAlert(): SyncAlert | undefined {
     );
     return {
       tone: reason ? 'warning' : 'danger',
-      title: t('sync.alert.notApplied', {action: t(`sync.kind.${action.kind}`)}),
+      title: t('sync.alert.notApplied', {
+        action: t(`sync.kind.${action.kind}`),
+      }),
       message: reason ? t(`errors.${reason}`) : t('sync.alert.failed'),
       ...createHandlers([action.id]),
     };

@@ -41,6 +41,14 @@ export function useSyncSummary(): SyncSummary {
     return {label, icon: 'cloud-alert-outline', tone: 'warning'};
   }
   return firstSync
-    ? {label: t('sync.badge.loading'), icon: 'cloud-download-outline', tone: 'info'}
-    : {label: t('sync.badge.synced'), icon: 'cloud-check-outline', tone: 'primary'};
+    ? {
+        label: t('sync.badge.loading'),
+        icon: 'cloud-download-outline',
+        tone: 'info',
+      }
+    : {
+        label: t('sync.badge.synced'),
+        icon: 'cloud-check-outline',
+        tone: 'primary',
+      };
 }

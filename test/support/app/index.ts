@@ -1,0 +1,2 @@
+export * from './createTestApp';
+export * from './renderApp';
