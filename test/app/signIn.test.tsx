@@ -20,7 +20,10 @@ function typeServerAddress(address: string) {
   return fireEvent.changeText(screen.getByLabelText('Server address'), address);
 }
 
-function setPlanActive({server, organisation}: RenderedApp, planActive: boolean) {
+function setPlanActive(
+  {server, organisation}: RenderedApp,
+  planActive: boolean,
+) {
   server.writeDocuments(organisation.id, 'organisations', [
     {...organisation, planActive},
   ]);
