@@ -5,7 +5,10 @@ import {
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
 import {ErrorBoundary} from './src/app/ErrorBoundary';
-import {RootNavigator} from './src/app/navigation/RootNavigator';
+import {
+  RootNavigator,
+  type RootNavigatorProps,
+} from './src/app/navigation/RootNavigator';
 import {ConfirmProvider} from './src/app/providers/ConfirmProvider';
 import {LocaleProvider} from './src/app/providers/LocaleProvider';
 import {ToastProvider} from './src/app/providers/ToastProvider';
@@ -15,13 +18,17 @@ import type {DeviceServices} from './src/services/device/device.types';
 import {DataProvider} from './src/shared/hooks/data';
 import {DeviceServicesContext} from './src/shared/hooks/useDeviceServices';
 
-interface AppProps {
+interface AppProps extends RootNavigatorProps {
   deviceServices: DeviceServices;
   /** Services that the entry point created from `deviceServices` with options of its own. */
   appServices?: AppServices;
 }
 
-export function App({deviceServices, appServices}: AppProps): ReactNode {
+export function App({
+  deviceServices,
+  appServices,
+  navigationRef,
+}: AppProps): ReactNode {
   const [services] = useState(
     () => appServices ?? createAppServices(deviceServices),
   );
@@ -34,7 +41,7 @@ export function App({deviceServices, appServices}: AppProps): ReactNode {
             <DataProvider services={services}>
               <ToastProvider>
                 <ConfirmProvider>
-                  <RootNavigator />
+                  <RootNavigator navigationRef={navigationRef} />
                 </ConfirmProvider>
               </ToastProvider>
             </DataProvider>

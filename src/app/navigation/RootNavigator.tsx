@@ -3,9 +3,11 @@ import {
   NavigationContainer,
   useNavigationState,
   type DocumentTitleOptions,
+  type NavigationContainerRef,
+  type ParamListBase,
 } from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
-import type {ReactElement, ReactNode} from 'react';
+import type {ReactElement, ReactNode, Ref} from 'react';
 import {hasPermission} from '@frondlet/core/permissions';
 import {APP_NAME} from '../../config/app.config';
 import {NotFoundScreen} from '../../shared/components';
@@ -38,6 +40,10 @@ const DOCUMENT_TITLE_OPTIONS: DocumentTitleOptions = {
       : APP_NAME,
 };
 
+export interface RootNavigatorProps {
+  navigationRef?: Ref<NavigationContainerRef<ParamListBase>>;
+}
+
 interface StackEntryProps {
   route: {key: string};
   children: ReactNode;
@@ -61,7 +67,7 @@ function renderShell({state, children}: AppShellProps): ReactElement {
   return <AppShell state={state}>{children}</AppShell>;
 }
 
-export function RootNavigator(): ReactNode {
+export function RootNavigator({navigationRef}: RootNavigatorProps): ReactNode {
   const sessionState = useSessionState();
   if (sessionState.status === 'loading') {
     return <LoadingView />;
@@ -79,6 +85,7 @@ export function RootNavigator(): ReactNode {
 
   return (
     <NavigationContainer
+      ref={navigationRef}
       linking={LINKING_OPTIONS}
       theme={NAVIGATION_THEME}
       documentTitle={DOCUMENT_TITLE_OPTIONS}>
