@@ -1,4 +1,4 @@
-import {readFile} from 'node:fs/promises';
+import {mkdir, readFile} from 'node:fs/promises';
 import {join, resolve} from 'node:path';
 import type {FastifyInstance} from 'fastify';
 import {startServer, type RunningServer} from '../server/src/server';
@@ -48,6 +48,7 @@ function registerPreviewRoutes(app: FastifyInstance): void {
 }
 
 async function startLocalServer(settings: Settings): Promise<RunningServer> {
+  await mkdir(WEB_DIRECTORY, {recursive: true});
   const server = await startServer(settings, {
     webDirectory: WEB_DIRECTORY,
     registerExtraRoutes: registerPreviewRoutes,

@@ -14,7 +14,7 @@ export interface WebBuild {
 
 /** Builds the app and the phone preview into `outputDirectory`, and again after every change. */
 export function watchWebBuild(outputDirectory: string): WebBuild {
-  const createConfig: ConfigFactory = require('../webpack.config');
+  const createConfig: ConfigFactory = require('./preview/webpack.config');
   const compiler = webpack(
     createConfig({outputDirectory}, {mode: 'development'}),
   );
