@@ -1,1 +1,3 @@
 export * from './labelPayload';
+export * from './labels.schemas';
+export * from './labelSheet';

@@ -1,1 +1,1 @@
-export const labels = {};
+export const labels = {title: 'Plant labels'};
