@@ -79,7 +79,7 @@ export function RootNavigator({navigationRef}: RootNavigatorProps): ReactNode {
   const stackRoutes = ROUTES.filter(
     ([name, {sessionStatus = 'signedIn', permission}]) =>
       !isTabRoute(name) &&
-      sessionStatus === sessionState.status &&
+      [sessionState.status, 'any'].includes(sessionStatus) &&
       (!permission || (role && hasPermission(role, permission))),
   );
 

@@ -59,7 +59,7 @@ export interface RouteDefinition {
   path: string;
   component: ComponentType;
   /** The session status in which the route exists; signedIn by default. */
-  sessionStatus?: 'signedOut' | 'blocked';
+  sessionStatus?: 'signedOut' | 'blocked' | 'any';
   permission?: Permission;
 }
 
