@@ -1,19 +1,36 @@
 import type {Plant} from '@frondlet/core/documents';
 import {createSearchKey, createSortKey} from '@frondlet/core/text';
+import type {ResidentCollections} from '../../../services/documents/documents.types';
+
+export type PlantCollections = Pick<
+  ResidentCollections,
+  'plants' | 'species' | 'customers' | 'openRentals'
+>;
+
+/**
+ * One object for all plants of a species or customer. A search sets `isMatch`
+ * once per term, which spares it three map lookups per plant.
+ */
+export interface PlantGroup {
+  isMatch: boolean;
+}
 
 export interface PlantIndexEntry {
   plant: Plant;
-  /** Unique: the code's sort key, then the id. */
   sortKey: string;
   searchKey: string;
+  speciesGroup: PlantGroup;
+  /** Absent while the plant has no active rental on this device. */
+  customerGroup: PlantGroup | undefined;
 }
 
-function createEntry(plant: Plant): PlantIndexEntry {
-  return {
-    plant,
-    sortKey: `${createSortKey(plant.code)}\0${plant.id}`,
-    searchKey: createSearchKey(plant.code),
-  };
+function compareEntries(left: PlantIndexEntry, right: PlantIndexEntry): number {
+  if (left.sortKey < right.sortKey) {
+    return -1;
+  }
+  return left.sortKey === right.sortKey && left.plant.id < right.plant.id
+    ? -1
+    : 1;
 }
 
 function mergeEntries(
@@ -24,7 +41,7 @@ function mergeEntries(
   let rightIndex = 0;
   let rightEntry = rightEntries[0];
   leftEntries.forEach(leftEntry => {
-    while (rightEntry && rightEntry.sortKey < leftEntry.sortKey) {
+    while (rightEntry && compareEntries(rightEntry, leftEntry) < 0) {
       mergedEntries.push(rightEntry);
       rightIndex += 1;
       rightEntry = rightEntries[rightIndex];
@@ -36,25 +53,62 @@ function mergeEntries(
 
 /** Keeps plants in natural order of their codes, and sorts only those that changed since the last call. */
 export class PlantIndex {
-  private plants: ReadonlyMap<string, Plant> = new Map();
+  private plants: PlantCollections['plants'] = new Map();
+  private openRentals: PlantCollections['openRentals'] = new Map();
   private entries: readonly PlantIndexEntry[] = [];
+  private readonly groups = new Map<string, PlantGroup>();
 
-  getEntries(plants: ReadonlyMap<string, Plant>): readonly PlantIndexEntry[] {
-    if (plants !== this.plants) {
-      const changedEntries: PlantIndexEntry[] = [];
-      plants.forEach((plant, plantId) => {
-        if (this.plants.get(plantId) !== plant) {
-          changedEntries.push(createEntry(plant));
-        }
+  /** `docId` is the id of a species or customer. */
+  getGroup(docId: string): PlantGroup {
+    let group = this.groups.get(docId);
+    if (!group) {
+      group = {isMatch: false};
+      this.groups.set(docId, group);
+    }
+    return group;
+  }
+
+  getEntries({
+    plants,
+    openRentals,
+  }: PlantCollections): readonly PlantIndexEntry[] {
+    if (openRentals !== this.openRentals) {
+      this.openRentals = openRentals;
+      // A rental can arrive after its plant; once active, its customer is immutable.
+      this.entries.forEach(entry => {
+        entry.customerGroup ??= this.findCustomerGroup(entry.plant);
       });
-      this.entries = mergeEntries(
-        this.entries.filter(({plant}) => plants.get(plant.id) === plant),
-        changedEntries.sort((left, right) =>
-          left.sortKey < right.sortKey ? -1 : 1,
-        ),
-      );
-      this.plants = plants;
+    }
+    if (plants !== this.plants) {
+      this.updateEntries(plants);
     }
     return this.entries;
+  }
+
+  private findCustomerGroup({currentRentalId}: Plant): PlantGroup | undefined {
+    const rental = currentRentalId && this.openRentals.get(currentRentalId);
+    return rental && rental.state === 'active' && rental.customerId
+      ? this.getGroup(rental.customerId)
+      : undefined;
+  }
+
+  private updateEntries(plants: PlantCollections['plants']): void {
+    const changedEntries: PlantIndexEntry[] = [];
+    plants.forEach((plant, plantId) => {
+      if (this.plants.get(plantId) !== plant) {
+        changedEntries.push({
+          plant,
+          sortKey: createSortKey(plant.code),
+          searchKey: createSearchKey(plant.code),
+          speciesGroup: this.getGroup(plant.speciesId),
+          customerGroup: this.findCustomerGroup(plant),
+        });
+      }
+    });
+    this.entries = mergeEntries(
+      this.entries.filter(({plant}) => plants.get(plant.id) === plant),
+      changedEntries.sort(compareEntries),
+    );
+    this.plants = plants;
   }
 }

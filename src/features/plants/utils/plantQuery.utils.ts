@@ -1,132 +1,113 @@
-import type {Plant, PlantStatus} from '@frondlet/core/documents';
+import type {Customer, Plant, PlantStatus} from '@frondlet/core/documents';
 import {compareKeys, createSortKey} from '@frondlet/core/text';
-import type {ResidentCollections} from '../../../services/documents/documents.types';
 import {
   createTextMatcher,
   splitSearchTerms,
-  type TextMatcher,
 } from '../../../shared/utils/textIndex.utils';
-import type {PlantIndex, PlantIndexEntry} from './PlantIndex';
+import {matchSpecies} from '../../species/utils/species.utils';
+import type {PlantCollections, PlantIndex, PlantIndexEntry} from './PlantIndex';
 
 export const PLANT_SORT_KEYS = ['code', 'speciesName', 'rentalCount'] as const;
 export type PlantSortKey = (typeof PLANT_SORT_KEYS)[number];
-
-export type PlantCollections = Pick<
-  ResidentCollections,
-  'plants' | 'species' | 'customers' | 'openRentals'
->;
 
 export interface PlantQuery {
   /** Every word must occur in the code, the species' names or the current customer's name. */
   search?: string;
   status?: PlantStatus;
   speciesId?: string;
+  customerId?: string;
   sort?: PlantSortKey;
   order?: 'asc' | 'desc';
 }
 
-const matchesSpecies = createTextMatcher(
-  (species: {commonName: string; botanicalName?: string}) => [
-    species.commonName,
-    species.botanicalName,
-  ],
-);
-const matchesCustomer = createTextMatcher(({name}: {name: string}) => [name]);
+type Entries = readonly PlantIndexEntry[];
 
-function findMatchingIds<Document extends object>(
-  documents: ReadonlyMap<string, Document>,
-  matchesTerm: TextMatcher<Document>,
-  term: string,
-): Set<string | undefined> {
-  const matchingIds = new Set<string | undefined>();
-  documents.forEach((document, docId) => {
-    if (matchesTerm(document, term)) {
-      matchingIds.add(docId);
-    }
-  });
-  return matchingIds;
-}
+const matchCustomerName = createTextMatcher(({name}: Customer) => [name]);
 
 function filterByTerm(
-  entries: readonly PlantIndexEntry[],
-  {species, customers, openRentals}: PlantCollections,
+  entries: Entries,
+  index: PlantIndex,
+  collections: PlantCollections,
   term: string,
-): PlantIndexEntry[] {
-  const speciesIds = findMatchingIds(species, matchesSpecies, term);
-  const customerIds = findMatchingIds(customers, matchesCustomer, term);
-  const hasSpecies = speciesIds.size > 0;
-  const hasCustomers = customerIds.size > 0;
+): Entries {
+  collections.species.forEach(species => {
+    index.getGroup(species.id).isMatch = matchSpecies(species, term);
+  });
+  collections.customers.forEach(customer => {
+    index.getGroup(customer.id).isMatch = matchCustomerName(customer, term);
+  });
   return entries.filter(
-    ({plant, searchKey}) =>
-      (hasSpecies && speciesIds.has(plant.speciesId)) ||
-      searchKey.includes(term) ||
-      (hasCustomers &&
-        plant.currentRentalId !== undefined &&
-        customerIds.has(openRentals.get(plant.currentRentalId)?.customerId)),
+    entry =>
+      entry.speciesGroup.isMatch ||
+      entry.customerGroup?.isMatch ||
+      entry.searchKey.includes(term),
   );
 }
 
 /** A stable sort in linear time, for keys with few distinct values. */
 function sortByBucket<Key extends string | number>(
-  plants: readonly Plant[],
-  getKey: (plant: Plant) => Key,
+  entries: Entries,
+  getKey: (entry: PlantIndexEntry) => Key,
 ): Plant[] {
   const buckets = new Map<Key, Plant[]>();
-  plants.forEach(plant => {
-    const key = getKey(plant);
+  entries.forEach(entry => {
+    const key = getKey(entry);
     const bucket = buckets.get(key);
     if (bucket) {
-      bucket.push(plant);
+      bucket.push(entry.plant);
     } else {
-      buckets.set(key, [plant]);
+      buckets.set(key, [entry.plant]);
     }
   });
-  return [...buckets]
+  const orderedBuckets = [...buckets]
     .sort(([leftKey], [rightKey]) => compareKeys(leftKey, rightKey))
-    .flatMap(([, bucket]) => bucket);
+    .map(([, bucket]) => bucket);
+  return orderedBuckets.flat();
 }
 
-function sortPlants(
-  plantsInCodeOrder: Plant[],
-  {species}: PlantCollections,
+function sortEntries(
+  entries: Entries,
+  index: PlantIndex,
+  collections: PlantCollections,
   sort: PlantSortKey,
 ): Plant[] {
   if (sort === 'code') {
-    return plantsInCodeOrder;
+    return entries.map(entry => entry.plant);
   }
   if (sort === 'rentalCount') {
-    return sortByBucket(plantsInCodeOrder, plant => plant.rentalCount);
+    return sortByBucket(entries, entry => entry.plant.rentalCount);
   }
-  const speciesKeys = new Map(
-    [...species].map(([id, {commonName}]) => [id, createSortKey(commonName)]),
+  const sortKeys = new Map(
+    [...collections.species.values()].map(({id, commonName}) => [
+      index.getGroup(id),
+      createSortKey(commonName),
+    ]),
   );
-  return sortByBucket(
-    plantsInCodeOrder,
-    plant => speciesKeys.get(plant.speciesId) ?? '',
-  );
+  return sortByBucket(entries, entry => sortKeys.get(entry.speciesGroup) ?? '');
 }
 
 /** Orders by `sort`, then code, then id. `desc` is the exact reverse of `asc`. */
 export function queryPlants(
   index: PlantIndex,
   collections: PlantCollections,
-  {search = '', status, speciesId, sort = 'code', order}: PlantQuery,
+  {search = '', status, speciesId, customerId, sort = 'code', order}: PlantQuery,
 ): Plant[] {
-  let entries = index.getEntries(collections.plants);
+  let entries = index.getEntries(collections);
   if (speciesId) {
-    entries = entries.filter(({plant}) => plant.speciesId === speciesId);
+    const speciesGroup = index.getGroup(speciesId);
+    entries = entries.filter(entry => entry.speciesGroup === speciesGroup);
   }
-  if (status) {
-    entries = entries.filter(({plant}) => plant.status === status);
+  if (customerId) {
+    const customerGroup = index.getGroup(customerId);
+    entries = entries.filter(entry => entry.customerGroup === customerGroup);
   }
   for (const term of splitSearchTerms(search)) {
-    entries = filterByTerm(entries, collections, term);
+    entries = filterByTerm(entries, index, collections, term);
   }
-  const plants = sortPlants(
-    entries.map(({plant}) => plant),
-    collections,
-    sort,
-  );
+  if (status) {
+    entries = entries.filter(entry => entry.plant.status === status);
+  }
+  const plants = sortEntries(entries, index, collections, sort);
   return order === 'desc' ? plants.reverse() : plants;
 }
 
