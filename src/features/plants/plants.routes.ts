@@ -3,6 +3,9 @@ import type {
   NoParams,
   RouteTable,
 } from '../../app/navigation/route.types';
+import {PlantDetailScreen} from './screens/PlantDetailScreen';
+import {PlantFormScreen} from './screens/PlantFormScreen';
+import {PlantListScreen} from './screens/PlantListScreen';
 
 export interface PlantRouteParams {
   PlantList: ListParams;
@@ -11,4 +14,9 @@ export interface PlantRouteParams {
   PlantEdit: {plantId: string};
 }
 
-export const PLANT_ROUTES: RouteTable<PlantRouteParams> = {};
+export const PLANT_ROUTES: RouteTable<PlantRouteParams> = {
+  PlantList: {path: 'plants', component: PlantListScreen},
+  PlantCreate: {path: 'plants/new', component: PlantFormScreen},
+  PlantDetail: {path: 'plants/:plantId', component: PlantDetailScreen},
+  PlantEdit: {path: 'plants/:plantId/edit', component: PlantFormScreen},
+};

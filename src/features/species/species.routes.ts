@@ -3,6 +3,8 @@ import type {
   NoParams,
   RouteTable,
 } from '../../app/navigation/route.types';
+import {SpeciesFormScreen} from './screens/SpeciesFormScreen';
+import {SpeciesListScreen} from './screens/SpeciesListScreen';
 
 export interface SpeciesRouteParams {
   SpeciesList: ListParams;
@@ -10,4 +12,8 @@ export interface SpeciesRouteParams {
   SpeciesEdit: {speciesId: string};
 }
 
-export const SPECIES_ROUTES: RouteTable<SpeciesRouteParams> = {};
+export const SPECIES_ROUTES: RouteTable<SpeciesRouteParams> = {
+  SpeciesList: {path: 'species', component: SpeciesListScreen},
+  SpeciesCreate: {path: 'species/new', component: SpeciesFormScreen},
+  SpeciesEdit: {path: 'species/:speciesId', component: SpeciesFormScreen},
+};

@@ -6,7 +6,7 @@ import {
   type UseFormReturn,
 } from 'react-hook-form';
 import type * as z from 'zod';
-import {createId, useFormDraft, type SaveAction} from './data';
+import {createId, useFormDraft} from './data';
 import {useAsyncAction} from './useAsyncAction';
 import {useDiscardGuard} from './useDiscardGuard';
 import {useSaveOrThrow} from './useSaveOrThrow';
@@ -36,6 +36,7 @@ export interface RecordFormOptions<Values extends FieldValues, Output> {
 
 export interface RecordFormActions {
   submitForm: () => Promise<void>;
+  hasChanges: boolean;
   isSaving: boolean;
   errorText: string | undefined;
   /** Present while the form shows input that was restored from a draft. */
@@ -93,7 +94,8 @@ export function useRecordForm<
   const {control, subscribe} = form;
   const values = useWatch({control}) as Values;
   const hasChanges =
-    Object.keys(pickChangedValues(values, baseValues)).length > 0;
+    Object.keys(pickChangedValues(values, {...baseValues, ...inlineValues}))
+      .length > 0;
   const {disableGuard} = useDiscardGuard(
     hasChanges && !inlineValues,
     formDraft?.closeDraft,
@@ -129,12 +131,11 @@ export function useRecordForm<
       const fields = Object.fromEntries(
         changedNames.map(name => [name, output[name]]),
       );
-      const action: Parameters<SaveAction>[0] = {
+      await saveOrThrow({
         kind,
         changes: [{op: 'upsert', collection, docId: recordId, fields}],
         formDraft,
-      };
-      await saveOrThrow(action);
+      });
     }
     disableGuard();
     onSaved(recordId);
@@ -145,6 +146,7 @@ export function useRecordForm<
   return {
     control,
     values,
+    hasChanges,
     submitForm: submission.runAction,
     isSaving: submission.isRunning,
     errorText: submission.errorText,

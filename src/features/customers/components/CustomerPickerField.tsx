@@ -6,7 +6,7 @@ import type {RecordPickerFieldProps} from '../../../shared/components/forms/reco
 import {useCollection} from '../../../shared/hooks/data';
 import {sortByName} from '../../../shared/utils/textIndex.utils';
 import {useCustomerForm} from '../hooks/useCustomerForm';
-import {formatAddressLine} from '../utils/customer.utils';
+import {formatAddressLine, getCustomerName} from '../utils/customer.utils';
 import {CustomerFormFields} from './CustomerFormFields';
 
 function InlineCustomerForm({
@@ -35,7 +35,7 @@ export function CustomerPickerField({
   const customers = useCollection('customers');
   const options = useMemo(
     () =>
-      sortByName(customers, ({name}) => name)
+      sortByName(customers, getCustomerName)
         .filter(({id, erasedAt}) => !erasedAt || id === value)
         .map(customer => ({
           value: customer.id,

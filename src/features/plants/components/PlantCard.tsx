@@ -1,6 +1,7 @@
 import {memo, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import type {Plant} from '@frondlet/core/documents';
-import {ListCard, PlantStatusChip} from '../../../shared/components';
+import {AppText, ListCard, PlantStatusChip} from '../../../shared/components';
 import {useDocument} from '../../../shared/hooks/data';
 import type {MetadataPart} from '../../../shared/utils/metadata.utils';
 import {PlantThumbnail} from './PlantThumbnail';
@@ -17,6 +18,7 @@ interface PlantCardProps {
   detail?: MetadataPart[];
   /** Replaces the status chip; null removes it. */
   trailing?: ReactNode;
+  showsRentalCount?: boolean;
 }
 
 export const PlantCard = memo(function PlantListCard({
@@ -26,7 +28,9 @@ export const PlantCard = memo(function PlantListCard({
   metadata,
   detail,
   trailing = <PlantStatusChip status={plant.status} />,
+  showsRentalCount,
 }: PlantCardProps): ReactNode {
+  const {t} = useTranslation();
   const species = useDocument('species', plant.speciesId);
   const rental = useDocument('openRentals', plant.currentRentalId);
   const customer = useDocument('customers', rental?.customerId);
@@ -36,7 +40,18 @@ export const PlantCard = memo(function PlantListCard({
       title={plant.code}
       metadata={[species?.commonName, ...(metadata ?? [customer?.name])]}
       detail={detail}
-      trailing={trailing}
+      trailing={
+        showsRentalCount ? (
+          <>
+            {trailing}
+            <AppText variant="metadata">
+              {t('domain.rentalCount', {count: plant.rentalCount})}
+            </AppText>
+          </>
+        ) : (
+          trailing
+        )
+      }
       isChecked={isChecked}
       onPress={onPress}
       link={

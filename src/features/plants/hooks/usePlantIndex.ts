@@ -22,6 +22,7 @@ export function usePlantIndex({
   search,
   status,
   speciesId,
+  customerId,
   sort,
   order,
 }: PlantQuery = {}): readonly Plant[] {
@@ -35,7 +36,7 @@ export function usePlantIndex({
       queryPlants(
         index,
         {plants, species, customers, openRentals},
-        {search, status, speciesId, sort, order},
+        {search, status, speciesId, customerId, sort, order},
       ),
     [
       index,
@@ -46,6 +47,7 @@ export function usePlantIndex({
       search,
       status,
       speciesId,
+      customerId,
       sort,
       order,
     ],

@@ -90,7 +90,14 @@ function sortEntries(
 export function queryPlants(
   index: PlantIndex,
   collections: PlantCollections,
-  {search = '', status, speciesId, customerId, sort = 'code', order}: PlantQuery,
+  {
+    search = '',
+    status,
+    speciesId,
+    customerId,
+    sort = 'code',
+    order,
+  }: PlantQuery,
 ): Plant[] {
   let entries = index.getEntries(collections);
   if (speciesId) {

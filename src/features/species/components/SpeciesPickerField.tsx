@@ -6,6 +6,7 @@ import type {RecordPickerFieldProps} from '../../../shared/components/forms/reco
 import {useCollection} from '../../../shared/hooks/data';
 import {sortByName} from '../../../shared/utils/textIndex.utils';
 import {useSpeciesForm} from '../hooks/useSpeciesForm';
+import {getSpeciesName} from '../utils/species.utils';
 import {SpeciesFormFields} from './SpeciesFormFields';
 
 function InlineSpeciesForm({
@@ -33,7 +34,7 @@ export function SpeciesPickerField({
   const species = useCollection('species');
   const options = useMemo(
     () =>
-      sortByName(species, ({commonName}) => commonName).map(
+      sortByName(species, getSpeciesName).map(
         ({id, commonName, botanicalName}) => ({
           value: id,
           label: commonName,

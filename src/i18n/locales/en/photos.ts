@@ -1,5 +1,7 @@
 export const photos = {
   label: 'Photos',
+  count_one: '{{count}} photo',
+  count_other: '{{count}} photos',
   takePhoto: 'Take photo',
   fromLibrary: 'From library',
   position: 'Photo {{number}} of {{total}}',

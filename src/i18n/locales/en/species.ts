@@ -1,6 +1,22 @@
 export const species = {
   add: 'Add species',
   picker: {label: 'Species', addNamed: 'Add species “{{name}}”'},
+  showPlants: 'Plants of this species',
+  list: {
+    search: 'Search species',
+    count_one: '{{count, number}} species',
+    count_other: '{{count, number}} species',
+    empty: 'No species yet',
+    emptyHint:
+      'A species holds the name, care notes and rate that its plants share.',
+  },
+  deletion: {
+    label: 'Delete species',
+    blocked: 'A species that has plants can’t be deleted.',
+    title: 'Delete {{name}}?',
+    message: 'The species is removed for everyone in your organisation.',
+    done: '{{name}} was deleted',
+  },
   fields: {
     commonName: 'Common name',
     botanicalName: 'Botanical name',

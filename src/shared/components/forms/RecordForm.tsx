@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import {useEffect, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet} from 'react-native';
 import {spacing} from '../../../theme';
@@ -8,10 +8,16 @@ import {ButtonBar} from '../layout/ButtonBar';
 import {Screen, type ScreenProps} from '../layout/Screen';
 import {OverlayFooter} from '../overlays/OverlayFooter';
 import {Banner} from '../ui/Banner';
+import type {InlineFormProps} from './PickerField';
 
 interface RecordFormProps {
   form: RecordFormActions;
   onCancel: () => void;
+}
+
+interface InlineRecordFormProps
+  extends RecordFormProps, Pick<InlineFormProps, 'onDirtyChange'> {
+  children: ReactNode;
 }
 
 function RecordFormFooter({form, onCancel}: RecordFormProps): ReactNode {
@@ -68,9 +74,13 @@ export function RecordFormScreen({
 
 /** The same fields inside a PickerField's panel. */
 export function InlineRecordForm({
+  form,
+  onCancel,
+  onDirtyChange,
   children,
-  ...footerProps
-}: RecordFormProps & {children: ReactNode}): ReactNode {
+}: InlineRecordFormProps): ReactNode {
+  const {hasChanges} = form;
+  useEffect(() => onDirtyChange(hasChanges), [hasChanges, onDirtyChange]);
   return (
     <>
       <ScrollView
@@ -79,7 +89,7 @@ export function InlineRecordForm({
         {children}
       </ScrollView>
       <OverlayFooter>
-        <RecordFormFooter {...footerProps} />
+        <RecordFormFooter form={form} onCancel={onCancel} />
       </OverlayFooter>
     </>
   );

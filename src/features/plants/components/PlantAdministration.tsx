@@ -1,0 +1,61 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {Plant} from '@frondlet/core/documents';
+import {isPlantEventAllowed} from '@frondlet/core/plants';
+import {Banner, MenuGroup, MenuRow} from '../../../shared/components';
+import {usePermission} from '../../../shared/hooks/data';
+import {useRecordDeletion} from '../../../shared/hooks/useRecordDeletion';
+import {useRetirePlant} from '../hooks/useRetirePlant';
+
+interface PlantAdministrationProps {
+  plant: Plant;
+  isHistoryEmpty: boolean;
+}
+
+export function PlantAdministration({
+  plant,
+  isHistoryEmpty,
+}: PlantAdministrationProps): ReactNode {
+  const {t} = useTranslation();
+  const retirement = useRetirePlant(plant);
+  const deletion = useRecordDeletion('plants', plant.id, plant.code);
+  const offersRetirement =
+    usePermission('plants.retire') && plant.status !== 'retired';
+  const offersDeletion =
+    usePermission('plants.delete') && isHistoryEmpty && plant.rentalCount === 0;
+  const isRetirable = isPlantEventAllowed(plant.status, 'retire');
+  const errorText = retirement.errorText ?? deletion.errorText;
+  if (!offersRetirement && !offersDeletion) {
+    return null;
+  }
+  return (
+    <>
+      <MenuGroup title={t('navigation.groups.administration')}>
+        {offersRetirement && (
+          <MenuRow
+            icon="archive-outline"
+            tone="neutral"
+            label={t('plants.retirement.label')}
+            description={t(
+              isRetirable
+                ? 'plants.retirement.description'
+                : 'plants.retirement.blocked',
+            )}
+            isDisabled={!isRetirable}
+            onPress={retirement.runAction}
+          />
+        )}
+        {offersDeletion && (
+          <MenuRow
+            icon="trash-can-outline"
+            tone="danger"
+            label={t('plants.deletion.label')}
+            description={t('plants.deletion.description')}
+            onPress={deletion.runAction}
+          />
+        )}
+      </MenuGroup>
+      {errorText ? <Banner tone="danger" message={errorText} /> : null}
+    </>
+  );
+}

@@ -1,0 +1,100 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StatusBar, StyleSheet, View} from 'react-native';
+import {useIsFocused} from '@react-navigation/native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {
+  Button,
+  CardList,
+  EmptyState,
+  NoMatchState,
+  Screen,
+  SkeletonList,
+} from '../../../shared/components';
+import {usePermission} from '../../../shared/hooks/data';
+import {useIsDesktop} from '../../../shared/hooks/useIsDesktop';
+import {colors, spacing} from '../../../theme';
+import {FirstSyncProgress} from '../../sync/components/FirstSyncProgress';
+import {PlantCard} from '../components/PlantCard';
+import {PlantHero} from '../components/PlantHero';
+import {PlantListToolbar} from '../components/PlantListToolbar';
+import {usePlantList, type PlantList} from '../hooks/usePlantList';
+
+/** Keeps the hero's colour behind the status bar after the hero has scrolled away. */
+function HeroStatusBar(): ReactNode {
+  const {top} = useSafeAreaInsets();
+  return (
+    <View style={[styles.statusBar, {height: top}]}>
+      {useIsFocused() && <StatusBar barStyle="light-content" />}
+    </View>
+  );
+}
+
+function PlantListPlaceholder({list}: {list: PlantList}): ReactNode {
+  const {t} = useTranslation();
+  const canImport = usePermission('data.import');
+  if (list.isLoading) {
+    return <SkeletonList />;
+  }
+  if (list.totalCount > 0) {
+    return <NoMatchState onReset={list.clearSearchAndFilters} />;
+  }
+  return (
+    <>
+      <EmptyState
+        icon="sprout-outline"
+        title={t('plants.list.empty')}
+        hint={t('plants.list.emptyHint')}
+        action={{
+          label: t('plants.add'),
+          icon: 'plus',
+          link: {name: 'PlantCreate'},
+        }}
+      />
+      {canImport && (
+        <Button
+          variant="text"
+          size="compact"
+          label={t('plants.list.import')}
+          link={{name: 'Import', params: {collection: 'plants'}}}
+          style={styles.importButton}
+        />
+      )}
+    </>
+  );
+}
+
+export function PlantListScreen(): ReactNode {
+  const {t} = useTranslation();
+  const isDesktop = useIsDesktop();
+  const list = usePlantList();
+  const showsRentalCount = list.query.sort === 'rentalCount';
+  return (
+    <Screen
+      title={t('domain.collection.plants')}
+      hasHeader={isDesktop}
+      isScrollable={false}>
+      {!isDesktop && <HeroStatusBar />}
+      <CardList
+        items={list.plants}
+        getItemKey={plant => plant.id}
+        renderItem={plant => (
+          <PlantCard plant={plant} showsRentalCount={showsRentalCount} />
+        )}
+        banner={!isDesktop && <PlantHero list={list} />}
+        header={
+          <>
+            <FirstSyncProgress />
+            {list.totalCount > 0 && <PlantListToolbar list={list} />}
+          </>
+        }
+        emptyState={<PlantListPlaceholder list={list} />}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  statusBar: {backgroundColor: colors.primary},
+  importButton: {alignSelf: 'center', marginTop: -spacing.xxxl},
+});

@@ -1,0 +1,27 @@
+import {useEffect, useState} from 'react';
+import {useRouteParams} from './useAppNavigation';
+
+// Safari refuses more than 100 URL changes in 10 s, which a keyboard-style scanner can exceed.
+const URL_UPDATE_DELAY_MS = 300;
+
+/** The text of a list's search field. The route's `search` parameter follows it after a pause. */
+export function useSearchText(): [string, (searchText: string) => void] {
+  const [{search = ''}, setParams] = useRouteParams<'PlantList'>();
+  const [pendingText, setPendingText] = useState<string>();
+  if (pendingText === search) {
+    setPendingText(undefined);
+  }
+
+  useEffect(() => {
+    if (pendingText === undefined) {
+      return undefined;
+    }
+    const timer = setTimeout(
+      () => setParams({search: pendingText || undefined}),
+      URL_UPDATE_DELAY_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [pendingText, setParams]);
+
+  return [pendingText ?? search, setPendingText];
+}
