@@ -60,7 +60,6 @@ export async function createDatasetOrganisation(
   return {orgId: organisation.id, organisation, admin, staff};
 }
 
- 
 export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
   server: [
     async ({}, provide) => {
