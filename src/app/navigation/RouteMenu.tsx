@@ -24,12 +24,7 @@ export function RouteMenu({
   return (
     <MenuGroup title={title}>
       {items.map(item => (
-        <MenuRow
-          key={item.link.name}
-          {...item}
-          accessibilityLabel={item.label}
-          onPress={onNavigate}
-        />
+        <MenuRow key={item.link.name} {...item} onPress={onNavigate} />
       ))}
       {children}
     </MenuGroup>
