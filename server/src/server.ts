@@ -63,6 +63,8 @@ export async function createServer(
     genReqId: () => randomUUID(),
     frameworkErrors: sendErrorResponse,
     return503OnClosing: false,
+    onProtoPoisoning: 'remove',
+    onConstructorPoisoning: 'remove',
   }) as unknown as FastifyInstance;
   app.decorate('settings', settings);
   app.decorate('database', database);

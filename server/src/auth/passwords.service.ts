@@ -88,7 +88,7 @@ export async function issueResetCode(
             label: texts.action,
             url: `${settings.publicUrl}/app/reset-password?resetCode=${code}`,
           },
-          code: {hint: codeHint, value: code},
+          code: {hint: codeHint(settings.publicUrl), value: code},
           footnote: texts.footnote(RESET_CODE_LIFETIME_MINUTES),
         },
       },

@@ -91,7 +91,7 @@ export async function issueInvitation(
         subject: texts.subject(organisation.name),
         paragraphs: [texts.introduction(organisation.name)],
         action: {label: texts.action, url: invitationUrl},
-        code: {hint: codeHint, value: invitationCode},
+        code: {hint: codeHint(settings.publicUrl), value: invitationCode},
         footnote: texts.footnote(INVITATION_LIFETIME_DAYS),
       },
     },

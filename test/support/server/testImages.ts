@@ -13,16 +13,23 @@ export function createTestImage({
     .toBuffer();
 }
 
-/** Sends POST /media, with the file before the fields. */
+/** Returns the body of POST /media, with the file before the fields. */
+export function createImageForm(
+  bytes: Buffer,
+  fields: Record<string, string>,
+): FormData {
+  const form = new FormData();
+  form.append('file', new Blob([new Uint8Array(bytes)]), 'photo.jpg');
+  for (const [name, value] of Object.entries(fields)) {
+    form.append(name, value);
+  }
+  return form;
+}
+
 export function uploadImage(
   {client, orgId}: Pick<TestUser, 'client' | 'orgId'>,
   bytes: Buffer,
   fields: Record<string, string> = {},
 ): Promise<AxiosResponse> {
-  const form = new FormData();
-  form.append('file', new Blob([new Uint8Array(bytes)]), 'photo.jpg');
-  for (const [name, value] of Object.entries({orgId, ...fields})) {
-    form.append(name, value);
-  }
-  return client.post('/media', form);
+  return client.post('/media', createImageForm(bytes, {orgId, ...fields}));
 }

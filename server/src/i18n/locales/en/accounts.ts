@@ -1,5 +1,6 @@
 export const accounts = {
-  codeHint: 'Using the phone app? Enter this code there:',
+  codeHint: (serverUrl: string): string =>
+    `In the phone app, enter the server address ${serverUrl} and this code:`,
   invitation: {
     subject: (organisationName: string): string =>
       `Join ${organisationName} on Frondlet`,
