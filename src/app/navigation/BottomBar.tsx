@@ -1,7 +1,7 @@
 import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {Platform, StyleSheet, View} from 'react-native';
 import {AppText, Icon, Touchable, type IconName} from '../../shared/components';
 import {useDisclosure} from '../../shared/hooks/useDisclosure';
 import {useIsDesktop} from '../../shared/hooks/useIsDesktop';
@@ -17,6 +17,10 @@ const ACTIVE_ICONS: Partial<Record<RouteName, IconName>> = {
   CareList: 'watering-can',
   More: 'dots-horizontal-circle',
 };
+
+// ARIA forbids aria-selected on a link, and phones have no aria-current.
+const ACTIVE_TAB_PROPS =
+  Platform.OS === 'web' ? {'aria-current': 'page'} : {'aria-selected': true};
 
 export function BottomBar({
   state,
@@ -38,8 +42,7 @@ export function BottomBar({
         key={name}
         role="link"
         aria-label={label}
-        aria-current={isActive ? 'page' : undefined}
-        accessibilityState={{selected: isActive}}
+        {...(isActive && ACTIVE_TAB_PROPS)}
         onPress={() =>
           navigation.navigate<string>(name, undefined, {merge: true})
         }
