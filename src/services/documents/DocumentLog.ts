@@ -1,9 +1,13 @@
 import type {SyncedDocument} from '@frondlet/core/documents';
-import {listReferences} from '@frondlet/core/sync';
 import type {Entries, RecordDatabase} from '../storage/RecordDatabase';
 import {ChunkedTable} from './ChunkedTable';
 import type {HistoryCollection} from './documents.types';
-import {createTokenList, LogSnapshot, type Segment} from './LogSnapshot';
+import {
+  createTokenList,
+  listReferencedIds,
+  LogSnapshot,
+  type Segment,
+} from './LogSnapshot';
 import {DOCUMENT_KEY_PREFIX, type Manifest} from './manifest.utils';
 
 const SEGMENTS_PER_INDEX_CHUNK = 32;
@@ -87,9 +91,9 @@ export class DocumentLog<Document extends SyncedDocument> {
         position,
         idTokens: createTokenList(documents.map(document => document.id)),
         referenceTokens: createTokenList(
-          documents
-            .flatMap(document => listReferences(this.collection, document))
-            .map(reference => reference.docId),
+          documents.flatMap(document =>
+            listReferencedIds(this.collection, document),
+          ),
         ),
       });
     }

@@ -25,6 +25,16 @@ function createTokens(ids: Iterable<string>): Set<string> {
   return new Set(Array.from(ids, id => id.slice(-TOKEN_LENGTH)));
 }
 
+/** Lists the ids by which readReferrers finds `document`. */
+export function listReferencedIds(
+  collection: HistoryCollection,
+  document: SyncedDocument & {visitId?: string},
+): string[] {
+  return listReferences(collection, document)
+    .map(reference => reference.docId)
+    .concat(document.visitId ?? []);
+}
+
 export function createTokenList(ids: readonly string[]): string {
   return [...createTokens(ids)].join(' ');
 }
@@ -82,9 +92,7 @@ export class LogSnapshot<Document extends SyncedDocument> {
     const candidates = await this.collectDocuments(
       this.findSegments('referenceTokens', ids),
       document =>
-        listReferences(this.collection, document).some(({docId}) =>
-          ids.has(docId),
-        ),
+        listReferencedIds(this.collection, document).some(id => ids.has(id)),
       cache,
     );
     return this.readByIds(candidates.keys(), cache);

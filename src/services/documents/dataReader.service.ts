@@ -33,6 +33,18 @@ function isHistoryComplete(store: LocalStore, filter: HistoryFilter): boolean {
   );
 }
 
+/** A visit's entries are saved together, so the window holds all of them or none. */
+function isVisitComplete(
+  store: LocalStore,
+  entries: readonly SyncedDocument[],
+): boolean {
+  const {cursor, historySince = ''} = store.documents.manifest;
+  return (
+    cursor !== undefined &&
+    entries.some(entry => entry.updatedAt >= historySince)
+  );
+}
+
 export function createDataReader(store: LocalStore): DataReader {
   const codeIndex = new PlantCodeIndex();
 
@@ -108,7 +120,9 @@ export function createDataReader(store: LocalStore): DataReader {
         return {
           documents,
           deletedIds,
-          isComplete,
+          isComplete:
+            isComplete ||
+            (filter.visitId !== undefined && isVisitComplete(store, documents)),
         } as DeviceHistory<SyncedDocument> as DeviceHistory<HistoryRows[Name]>;
       };
     },

@@ -69,6 +69,8 @@ export interface HistoryFilter {
   customerId?: string;
   /** Entries only. */
   rentalId?: string;
+  /** Entries only. */
+  visitId?: string;
 }
 
 export interface DeviceHistory<Row> {

@@ -42,7 +42,10 @@ export function ConflictingRentalCard({
           `${formatDate(startDate)} – ${formatDate(endDate)}`
         }
       />
-      <DetailRow label={t('sync.conflict.lender')} value={lender?.displayName} />
+      <DetailRow
+        label={t('sync.conflict.lender')}
+        value={lender?.displayName}
+      />
       <DetailRow
         label={t('sync.conflict.signed')}
         value={

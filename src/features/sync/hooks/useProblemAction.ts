@@ -109,7 +109,10 @@ export function useProblemAction(action: OutboxAction): ProblemAction {
     errorText: retry.errorText ?? discard.errorText ?? dismiss.errorText,
     buttons:
       status === 'conflict'
-        ? [{label: t('sync.dismiss'), onPress: dismiss.runAction}, ...editButtons]
+        ? [
+            {label: t('sync.dismiss'), onPress: dismiss.runAction},
+            ...editButtons,
+          ]
         : [
             {
               label: t('common.retry'),

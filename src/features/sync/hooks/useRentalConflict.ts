@@ -66,7 +66,8 @@ function usePlantOptions({plantId, returnedAt}: RentalSummary): PickerOption[] {
         value: plant.id,
         label: plant.code,
         description: species.get(plant.speciesId)?.commonName,
-        sortKey: Number(plant.speciesId !== speciesId) + createSortKey(plant.code),
+        sortKey:
+          Number(plant.speciesId !== speciesId) + createSortKey(plant.code),
       }))
       .sort((left, right) => compareKeys(left.sortKey, right.sortKey));
   }, [plants, species, plantId, returnedAt]);

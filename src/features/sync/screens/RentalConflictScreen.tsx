@@ -71,7 +71,11 @@ export function RentalConflictScreen(): ReactNode {
   const {t} = useTranslation();
   const {returnTo} = useAppNavigation();
   const [{rentalId}] = useRouteParams<'RentalConflict'>();
-  const {status, document: rental, retry} = useHistoryDocument('rentals', rentalId);
+  const {
+    status,
+    document: rental,
+    retry,
+  } = useHistoryDocument('rentals', rentalId);
   const plant = useDocument('plants', rental?.plantId);
   if (status === 'notFound') {
     return <NotFoundScreen />;

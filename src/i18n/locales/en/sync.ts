@@ -47,8 +47,7 @@ export const sync = {
       'A colleague recorded this return first, and theirs counts. Yours is kept in the audit log with its signature.',
     duplicate_plant_code:
       'Another plant already has this code, so the plant didn’t get it. Your other changes were saved.',
-    in_use:
-      'This wasn’t deleted, because other records use it.',
+    in_use: 'This wasn’t deleted, because other records use it.',
     stale_write:
       'Someone else changed this after you did, and their version counts. Yours is kept in the audit log.',
   },

@@ -42,7 +42,7 @@ export interface PlantHistoryResult extends HistoryState {
 /** Returns the documents on the device that match `filter`, and older ones that also match `reportQuery`. */
 export function useHistory<Name extends HistoryCollection>(
   collection: Name,
-  {plantId, customerId, rentalId}: HistoryFilter = {},
+  {plantId, customerId, rentalId, visitId}: HistoryFilter = {},
   reportQuery: QueryParameters = {},
 ): HistoryResult<HistoryRows[Name]> {
   const api = useApi();
@@ -51,17 +51,23 @@ export function useHistory<Name extends HistoryCollection>(
     collection,
     useMemo(
       () =>
-        reader.createHistoryReader(collection, {plantId, customerId, rentalId}),
-      [reader, collection, plantId, customerId, rentalId],
+        reader.createHistoryReader(collection, {
+          plantId,
+          customerId,
+          rentalId,
+          visitId,
+        }),
+      [reader, collection, plantId, customerId, rentalId, visitId],
     ),
   );
-  const isFiltered = Boolean(plantId ?? customerId ?? rentalId);
+  const isFiltered = Boolean(plantId ?? customerId ?? rentalId ?? visitId);
   const windowStartDate = addCalendarDays(useToday(), 1 - HISTORY_WINDOW_DAYS);
   const query: QueryParameters = {
     ...reportQuery,
     ...(plantId && {plantId}),
     ...(customerId && {customerId}),
     ...(rentalId && {rentalId}),
+    ...(visitId && {visitId}),
     limit: LIMITS.reportRowCount,
   };
   // An unfiltered list skips the pages that the device already holds.
