@@ -1,11 +1,23 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useSyncStatus} from '../../hooks/data';
+import {SkeletonList} from '../lists/SkeletonList';
 import {EmptyState} from '../ui/EmptyState';
 import {Screen} from './Screen';
 
 /** Shown for an unknown URL and for a record that does not exist. */
 export function NotFoundScreen(): ReactNode {
   const {t} = useTranslation();
+  const isFirstSyncRunning = useSyncStatus(
+    status => status.firstSync !== undefined && status.isOnline,
+  );
+  if (isFirstSyncRunning) {
+    return (
+      <Screen title={t('common.loading')}>
+        <SkeletonList />
+      </Screen>
+    );
+  }
   return (
     <Screen title={t('common.notFound.title')}>
       <EmptyState

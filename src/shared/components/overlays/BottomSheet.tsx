@@ -1,13 +1,19 @@
 import {useEffect, useRef, type ReactNode} from 'react';
-import {Modal, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {Platform, StyleSheet, useWindowDimensions, View} from 'react-native';
 import ActionSheet, {type ActionSheetRef} from 'react-native-actions-sheet';
-import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {colors, radii} from '../../../theme';
 import type {OverlayProps} from './ModalPanel';
 import {OverlayFooter} from './OverlayFooter';
 import {OverlayHeader} from './OverlayHeader';
 
 const MAX_HEIGHT_RATIO = 0.88;
+
+/** ActionSheet has no prop for its Modal's accessible name, which browsers require of a dialog. */
+function labelEnclosingDialog(content: unknown, title: string): void {
+  if (Platform.OS === 'web' && content instanceof Element) {
+    content.closest('[aria-modal]')?.setAttribute('aria-label', title);
+  }
+}
 
 /** Opens when it mounts. */
 export function BottomSheet({
@@ -21,33 +27,24 @@ export function BottomSheet({
 
   useEffect(() => sheetRef.current?.show(), []);
 
-  // The library's own Modal cannot be given an accessible name, so this one replaces it.
   return (
-    <Modal
-      aria-label={title}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      onRequestClose={onClose}>
-      <GestureHandlerRootView style={styles.root}>
-        <ActionSheet
-          ref={sheetRef}
-          isModal={false}
-          disableElevation
-          drawUnderStatusBar={false}
-          defaultOverlayOpacity={1}
-          overlayColor={colors.backdrop}
-          containerStyle={SHEET_STYLE}
-          onClose={onClose}>
-          <View
-            style={[styles.content, {maxHeight: height * MAX_HEIGHT_RATIO}]}>
-            <OverlayHeader title={title} onClose={onClose} />
-            {children}
-            <OverlayFooter>{footer}</OverlayFooter>
-          </View>
-        </ActionSheet>
-      </GestureHandlerRootView>
-    </Modal>
+    <ActionSheet
+      ref={sheetRef}
+
+      disableElevation
+      drawUnderStatusBar={false}
+      defaultOverlayOpacity={1}
+      overlayColor={colors.backdrop}
+      containerStyle={SHEET_STYLE}
+      onClose={onClose}>
+      <View
+        ref={content => labelEnclosingDialog(content, title)}
+        style={[styles.content, {maxHeight: height * MAX_HEIGHT_RATIO}]}>
+        <OverlayHeader title={title} onClose={onClose} />
+        {children}
+        <OverlayFooter>{footer}</OverlayFooter>
+      </View>
+    </ActionSheet>
   );
 }
 
@@ -58,6 +55,5 @@ const SHEET_STYLE = {
 };
 
 const styles = StyleSheet.create({
-  root: {flex: 1},
   content: {flexShrink: 1},
 });

@@ -51,6 +51,7 @@ export function MenuRow({
   isLoading,
   accessibilityLabel,
 }: MenuRowProps): ReactNode {
+  const labelColor = tone === 'danger' ? colors.danger : colors.text;
   return (
     <Touchable
       aria-label={accessibilityLabel}
@@ -63,7 +64,7 @@ export function MenuRow({
       <View style={styles.text}>
         <AppText
           variant="bodyStrong"
-          color={tone === 'danger' ? colors.danger : undefined}>
+          color={isDisabled ? colors.textSecondary : labelColor}>
           {label}
         </AppText>
         {description ? <AppText variant="hint">{description}</AppText> : null}
@@ -71,7 +72,7 @@ export function MenuRow({
       {isLoading ? (
         <ActivityIndicator aria-hidden color={colors.primary} />
       ) : (
-        (trailing ?? <Icon name="chevron-right" />)
+        (trailing ?? (!isDisabled && <Icon name="chevron-right" />))
       )}
     </Touchable>
   );
