@@ -10,13 +10,10 @@ import type {Database} from '../../server/src/database/database.types';
 import {runDocumentTransaction} from '../../server/src/documents';
 import {insertOrganisation} from '../../server/src/organisations/organisations.service';
 import {insertUser} from '../../server/src/users/users.service';
-import {
-  HISTORY_DAY_COUNT,
-  type DatasetImage,
-  type DatasetSizeName,
-} from './dataset.types';
+import {HISTORY_DAY_COUNT, type DatasetSizeName} from './dataset.types';
 import {generateDataset} from './generateDataset';
 import {DEPOT_LOCATION} from './sites';
+import {storeBatches, storeBatchesInBulk} from './storeBatches';
 import {storeImages, type DatasetTarget} from './storeImages';
 
 export const DEFAULT_SEED = 3;
@@ -48,6 +45,8 @@ export interface LoadOptions {
   today?: CalendarDate;
   /** Defaults to true. False gives each record its own images, which suits only `small`. */
   sharesImages?: boolean;
+  /** Selects storeBatchesInBulk. Defaults to true above `small`. */
+  isBulkLoad?: boolean;
 }
 
 export interface LoadedDataset {
@@ -99,6 +98,7 @@ export async function loadDataset(
     seed = DEFAULT_SEED,
     today = getDateInTimeZone(Date.now(), ORGANISATION_FIELDS.timeZone),
     sharesImages = true,
+    isBulkLoad = size !== 'small',
   } = options;
   const {organisation, users} = await createAccounts(
     target.database,
@@ -114,16 +114,12 @@ export async function loadDataset(
     userIds,
     sharesImages,
   });
-  const images: DatasetImage[] = [];
-  for (const batch of batches) {
-    await runDocumentTransaction(
-      target.database,
-      organisation.id,
-      transaction => transaction.applyWrites(batch.writes),
-      {currentTime: batch.syncedAt},
-    );
-    images.push(...batch.images);
-  }
+  const storeDocuments = isBulkLoad ? storeBatchesInBulk : storeBatches;
+  const images = await storeDocuments(
+    target.database,
+    organisation.id,
+    batches,
+  );
   await storeImages(
     target,
     {orgId: organisation.id, userId: userIds[0]!},
