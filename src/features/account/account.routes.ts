@@ -1,3 +1,4 @@
+import {lazy} from 'react';
 import type {NoParams, RouteTable} from '../../app/navigation/route.types';
 
 export interface AccountRouteParams {
@@ -7,4 +8,36 @@ export interface AccountRouteParams {
   ChangePassword: NoParams;
 }
 
-export const ACCOUNT_ROUTES: RouteTable<AccountRouteParams> = {};
+export const ACCOUNT_ROUTES: RouteTable<AccountRouteParams> = {
+  AcceptInvitation: {
+    path: 'accept-invitation',
+    component: lazy(async () => ({
+      default: (await import('./screens/AcceptInvitationScreen'))
+        .AcceptInvitationScreen,
+    })),
+    sessionStatus: 'any',
+  },
+  ForgotPassword: {
+    path: 'forgot-password',
+    component: lazy(async () => ({
+      default: (await import('./screens/ForgotPasswordScreen'))
+        .ForgotPasswordScreen,
+    })),
+    sessionStatus: 'signedOut',
+  },
+  ResetPassword: {
+    path: 'reset-password',
+    component: lazy(async () => ({
+      default: (await import('./screens/ResetPasswordScreen'))
+        .ResetPasswordScreen,
+    })),
+    sessionStatus: 'any',
+  },
+  ChangePassword: {
+    path: 'settings/password',
+    component: lazy(async () => ({
+      default: (await import('./screens/ChangePasswordScreen'))
+        .ChangePasswordScreen,
+    })),
+  },
+};
