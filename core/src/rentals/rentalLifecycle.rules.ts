@@ -30,19 +30,26 @@ export function findStatusConflict(plant: Plant): ConflictReason | undefined {
     : 'plant_not_available';
 }
 
+/** Finds the returned rental on which the plant was out at `time`. */
+export function findReturnedPeriodAt(
+  periods: readonly RentalPeriod[],
+  time: Instant,
+): RentalPeriod | undefined {
+  return periods.find(
+    ({state, signedAt = '', returnedAt = ''}) =>
+      state === 'returned' && signedAt <= time && time < returnedAt,
+  );
+}
+
 /** `periods` are those of the plant's other rentals. */
 export function findActivationConflict(
   plant: Plant,
   periods: readonly RentalPeriod[],
   handoverTime: Instant,
 ): ConflictReason | undefined {
-  const wasRented = periods.some(
-    ({state, signedAt = '', returnedAt = ''}) =>
-      state === 'returned' &&
-      signedAt <= handoverTime &&
-      handoverTime < returnedAt,
-  );
-  return wasRented ? 'plant_already_rented' : findStatusConflict(plant);
+  return findReturnedPeriodAt(periods, handoverTime)
+    ? 'plant_already_rented'
+    : findStatusConflict(plant);
 }
 
 /** Returns the permission that `userId` needs to resolve the rejected activation of `rental`. */

@@ -11,9 +11,9 @@ import type {
   Plant,
   PushCollection,
 } from '../../documents';
-import {anonymizeValues, listMediaIds} from '../../erasure';
 import {createSuffixedCode} from '../../plants';
 import type {PushOutcome} from '../protocol.types';
+import {removeErasedData} from './erasedData';
 import {createConflictOutcome, OK_OUTCOME} from './outcomes';
 import type {PushContext} from './pushContext.types';
 import {checkReferences} from './referenceChecks';
@@ -40,26 +40,6 @@ export function createVersionFields(
       stored?.createdAt ?? clampInstant(createdAt, undefined, currentTime),
     updatedAt: clampInstant(updatedAt, stored?.updatedAt, currentTime),
   };
-}
-
-/** Returns `document` itself unless it belongs to an erased customer. */
-export function removeErasedData<Name extends PushCollection>(
-  context: PushContext,
-  collection: Name,
-  document: DocumentOf<Name>,
-): DocumentOf<Name> {
-  const {documents} = context;
-  const links: {id: string; customerId?: string; rentalId?: string} = document;
-  const rentalId = collection === 'rentals' ? links.id : links.rentalId;
-  const customerId =
-    collection === 'customers'
-      ? links.id
-      : (links.customerId ?? documents.get('rentals', rentalId)?.customerId);
-  if (!documents.get('customers', customerId)?.erasedAt) {
-    return document;
-  }
-  context.erasedMediaIds.push(...listMediaIds(document));
-  return anonymizeValues(collection, document);
 }
 
 export function recordAuditEvent(

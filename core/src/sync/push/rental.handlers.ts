@@ -1,4 +1,4 @@
-import {RENTAL_SIDES, type ConflictReason, type Rental} from '../../documents';
+import type {ConflictReason, Rental} from '../../documents';
 import {getResolutionPermission} from '../../rentals';
 import type {PushOutcome} from '../protocol.types';
 import {
@@ -118,11 +118,17 @@ function updateCancelledRental(
   if (payload.state === 'cancelled') {
     return OK_OUTCOME;
   }
-  const hasNewEvidence =
-    payload.state !== 'draft' &&
-    RENTAL_SIDES.some(side => hasNewSignature(payload, stored, side));
-  return hasNewEvidence
-    ? activateRental(context, item, stored)
+  if (payload.state !== 'draft' && hasNewSignature(payload, stored, 'out')) {
+    return activateRental(context, item, stored);
+  }
+  // A signed return reopens the cancelled conflict, so that somebody looks at it again.
+  return payload.state === 'returned' &&
+    hasNewSignature(payload, stored, 'return')
+    ? returnRental(context, item, {
+        ...stored,
+        state: 'draft',
+        conflictReason: 'plant_not_available',
+      })
     : refuseTransition(context, item, stored);
 }
 

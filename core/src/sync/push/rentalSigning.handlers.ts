@@ -4,7 +4,6 @@ import {
   type Rental,
   type RentalSide,
 } from '../../documents';
-import {anonymizeValues, listMediaIds} from '../../erasure';
 import {
   applyRentalToPlant,
   confirmRental,
@@ -12,6 +11,7 @@ import {
 } from '../../rentals';
 import type {PushOutcome} from '../protocol.types';
 import {rejectVersion, saveDocument} from './documentWrites';
+import {anonymizeConditions} from './erasedData';
 import {createConflictOutcome, OK_OUTCOME} from './outcomes';
 import type {PushContext} from './pushContext.types';
 import {checkDocumentation, fillSnapshots} from './rentalDocumentation';
@@ -30,27 +30,6 @@ export function createRejectionOutcome(
     conflictReason,
     `the activation for plantId=${plantId} is rejected; rentalId=${id} is kept as a draft`,
   );
-}
-
-/** Covers the condition entries that only the rental links to an erased customer. */
-function anonymizeConditions(context: PushContext, rental: Rental): void {
-  const {documents} = context;
-  if (!documents.get('customers', rental.customerId)?.erasedAt) {
-    return;
-  }
-  for (const side of RENTAL_SIDES) {
-    const entry = documents.get(
-      'conditionEntries',
-      rental[`${side}ConditionId`],
-    );
-    if (entry && !entry.rentalId) {
-      context.erasedMediaIds.push(...listMediaIds(entry));
-      documents.set(
-        'conditionEntries',
-        anonymizeValues('conditionEntries', entry),
-      );
-    }
-  }
 }
 
 function saveConfirmedRental(
