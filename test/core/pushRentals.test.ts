@@ -13,10 +13,20 @@ import {
   createRentalItems,
   createUpsertItem,
 } from '../support/documents';
-import {ADMIN, createPushTestContext, CURRENT_TIME, OTHER_STAFF, STAFF} from './pushTestContext';
+import {
+  ADMIN,
+  createPushTestContext,
+  CURRENT_TIME,
+  OTHER_STAFF,
+  STAFF,
+} from './pushTestContext';
 
 function createEditItem(rental: Rental, changes: Partial<Rental>) {
-  return createUpsertItem('rentals', {...rental, updatedAt: CURRENT_TIME, ...changes});
+  return createUpsertItem('rentals', {
+    ...rental,
+    updatedAt: CURRENT_TIME,
+    ...changes,
+  });
 }
 
 function createActiveRentalContext() {
@@ -28,17 +38,42 @@ function createActiveRentalContext() {
 
 describe('activation', () => {
   test('a draft needs only plantId, and its activation bypasses last write wins', () => {
-    const {pushBatch, plant, parties, getPlant, getRental} = createPushTestContext();
+    const {pushBatch, plant, parties, getPlant, getRental} =
+      createPushTestContext();
     const handover = buildHandover(parties);
     const {id} = handover.rental;
-    expect(pushBatch([createUpsertItem('rentals', {id, plantId: plant.id, updatedAt: CURRENT_TIME})], ADMIN)).toEqual(['ok']);
+    expect(
+      pushBatch(
+        [
+          createUpsertItem('rentals', {
+            id,
+            plantId: plant.id,
+            updatedAt: CURRENT_TIME,
+          }),
+        ],
+        ADMIN,
+      ),
+    ).toEqual(['ok']);
     expect(getPlant().status).toBe('available');
     expect(pushBatch(createRentalItems(handover))).toEqual(['ok', 'ok']);
-    expect(getPlant()).toMatchObject({status: 'rented', rentalCount: 1, currentRentalId: id, updatedAt: plant.updatedAt});
+    expect(getPlant()).toMatchObject({
+      status: 'rented',
+      rentalCount: 1,
+      currentRentalId: id,
+      updatedAt: plant.updatedAt,
+    });
     expect(getRental(id)).toMatchObject({
       state: 'active',
       lenderUserId: STAFF.userId,
-      outSignature: {snapshot: {plantCode: plant.code, speciesName: 'Ficus', customerName: 'Harbour Hotel', potRating: 'intact', currency: 'EUR'}},
+      outSignature: {
+        snapshot: {
+          plantCode: plant.code,
+          speciesName: 'Ficus',
+          customerName: 'Harbour Hotel',
+          potRating: 'intact',
+          currency: 'EUR',
+        },
+      },
     });
   });
 
@@ -58,7 +93,11 @@ describe('activation', () => {
       {state: 'returned'},
     ];
     for (const omission of omissions) {
-      expect(pushBatch(createRentalItems(buildHandover({...parties, ...omission})))[1]).toBe('missing_documentation');
+      expect(
+        pushBatch(
+          createRentalItems(buildHandover({...parties, ...omission})),
+        )[1],
+      ).toBe('missing_documentation');
     }
     expect(store.listDocuments('rentals')).toEqual([]);
   });
@@ -67,45 +106,122 @@ describe('activation', () => {
     const {pushBatch, species, parties} = createPushTestContext();
     const {rental, condition} = buildHandover(parties);
     const otherPlant = buildPlant({speciesId: species.id});
-    expect(pushBatch([createUpsertItem('plants', otherPlant), createUpsertItem('rentals', rental)])).toEqual(['ok', 'missing_reference']);
-    expect(pushBatch(createRentalItems({rental, condition: {...condition, plantId: otherPlant.id}}))[1]).toBe('missing_documentation');
+    expect(
+      pushBatch([
+        createUpsertItem('plants', otherPlant),
+        createUpsertItem('rentals', rental),
+      ]),
+    ).toEqual(['ok', 'missing_reference']);
+    expect(
+      pushBatch(
+        createRentalItems({
+          rental,
+          condition: {...condition, plantId: otherPlant.id},
+        }),
+      )[1],
+    ).toBe('missing_documentation');
   });
 
   test('only plannedReturnDate and placement change after signing', () => {
-    const {pushBatch, rental, getRental, getPlant, getLastAuditEvent} = createActiveRentalContext();
+    const {pushBatch, rental, getRental, getPlant, getLastAuditEvent} =
+      createActiveRentalContext();
     const signed = getRental(rental.id);
     const changes = {plannedReturnDate: '2026-05-01', placement: 'Lobby'};
-    expect(pushBatch([createEditItem(rental, {...changes, dailyRate: '0.01', customerId: randomUUID(), outPhotoIds: [], outSignature: buildSignature({signerName: 'Forged'})})])).toEqual(['ok']);
-    expect(getRental(rental.id)).toEqual({...signed, ...changes, updatedAt: CURRENT_TIME, serverUpdatedAt: expect.any(String)});
-    expect(getLastAuditEvent()?.previousValues).toEqual({plannedReturnDate: '2026-03-31', placement: null});
-    expect(pushBatch([createUpsertItem('rentals', rental), createEditItem(rental, {plannedReturnDate: '2026-02-01'})])).toEqual(['stale_write', 'validation_failed']);
+    expect(
+      pushBatch([
+        createEditItem(rental, {
+          ...changes,
+          dailyRate: '0.01',
+          customerId: randomUUID(),
+          outPhotoIds: [],
+          outSignature: buildSignature({signerName: 'Forged'}),
+        }),
+      ]),
+    ).toEqual(['ok']);
+    expect(getRental(rental.id)).toEqual({
+      ...signed,
+      ...changes,
+      updatedAt: CURRENT_TIME,
+      serverUpdatedAt: expect.any(String),
+    });
+    expect(getLastAuditEvent()?.previousValues).toEqual({
+      plannedReturnDate: '2026-03-31',
+      placement: null,
+    });
+    expect(
+      pushBatch([
+        createUpsertItem('rentals', rental),
+        createEditItem(rental, {plannedReturnDate: '2026-02-01'}),
+      ]),
+    ).toEqual(['stale_write', 'validation_failed']);
     expect(getPlant().rentalCount).toBe(1);
   });
 
   test('a second handover of one draft loses, and the audit log keeps its signature', () => {
-    const {pushBatch, rental, parties, getRental, getLastAuditEvent} = createActiveRentalContext();
+    const {pushBatch, rental, parties, getRental, getLastAuditEvent} =
+      createActiveRentalContext();
     const second = buildHandover({...parties, id: rental.id});
-    expect(pushBatch(createRentalItems(second), OTHER_STAFF)).toEqual(['ok', 'plant_already_rented']);
+    expect(pushBatch(createRentalItems(second), OTHER_STAFF)).toEqual([
+      'ok',
+      'plant_already_rented',
+    ]);
     expect(getRental(rental.id).outConditionId).toBe(rental.outConditionId);
-    expect(getLastAuditEvent()?.newValues?.outSignature).toEqual(second.rental.outSignature);
+    expect(getLastAuditEvent()?.newValues?.outSignature).toEqual(
+      second.rental.outSignature,
+    );
   });
 
   test('states move forward only, and a signed rental and its condition cannot be deleted', () => {
-    const {pushBatch, rental, condition, getRental} = createActiveRentalContext();
-    expect(pushBatch([createEditItem(rental, {state: 'draft'}), createEditItem(rental, {state: 'cancelled'}), createDeleteItem('rentals', rental.id), createDeleteItem('conditionEntries', condition.id)], ADMIN)).toEqual([...Array(3).fill('invalid_transition'), 'in_use']);
+    const {pushBatch, rental, condition, getRental} =
+      createActiveRentalContext();
+    expect(
+      pushBatch(
+        [
+          createEditItem(rental, {state: 'draft'}),
+          createEditItem(rental, {state: 'cancelled'}),
+          createDeleteItem('rentals', rental.id),
+          createDeleteItem('conditionEntries', condition.id),
+        ],
+        ADMIN,
+      ),
+    ).toEqual([...Array(3).fill('invalid_transition'), 'in_use']);
     pushBatch(createRentalItems(buildReturn(rental)));
-    expect(pushBatch([createEditItem(rental, {}), createUpsertItem('rentals', rental)])).toEqual(['invalid_transition', 'stale_write']);
+    expect(
+      pushBatch([
+        createEditItem(rental, {}),
+        createUpsertItem('rentals', rental),
+      ]),
+    ).toEqual(['invalid_transition', 'stale_write']);
     expect(getRental(rental.id).state).toBe('returned');
   });
 });
 
 describe('return', () => {
   test('a return bypasses last write wins, writes only its own fields and computes amountDue', () => {
-    const {pushBatch, rental, getRental, getPlant} = createActiveRentalContext();
+    const {pushBatch, rental, getRental, getPlant} =
+      createActiveRentalContext();
     pushBatch([createEditItem(rental, {plannedReturnDate: '2026-05-01'})]);
-    expect(pushBatch(createRentalItems(buildReturn(rental, {dailyRate: '0.01', amountDue: '0.10'})), OTHER_STAFF)).toEqual(['ok', 'ok']);
-    expect(getRental(rental.id)).toMatchObject({state: 'returned', amountDue: '25.00', plannedReturnDate: '2026-05-01', lenderUserId: STAFF.userId, returnUserId: OTHER_STAFF.userId, returnSignature: {snapshot: {amountDue: '25.00'}}});
-    expect(getPlant()).toMatchObject({status: 'available', rentalCount: 1, currentRentalId: undefined});
+    expect(
+      pushBatch(
+        createRentalItems(
+          buildReturn(rental, {dailyRate: '0.01', amountDue: '0.10'}),
+        ),
+        OTHER_STAFF,
+      ),
+    ).toEqual(['ok', 'ok']);
+    expect(getRental(rental.id)).toMatchObject({
+      state: 'returned',
+      amountDue: '25.00',
+      plannedReturnDate: '2026-05-01',
+      lenderUserId: STAFF.userId,
+      returnUserId: OTHER_STAFF.userId,
+      returnSignature: {snapshot: {amountDue: '25.00'}},
+    });
+    expect(getPlant()).toMatchObject({
+      status: 'available',
+      rentalCount: 1,
+      currentRentalId: undefined,
+    });
   });
 
   test("returnDate defaults to the date of returnedAt in the organisation's zone, and at least startDate", () => {
@@ -114,7 +230,11 @@ describe('return', () => {
       ['2026-02-27T10:00:00.000Z', '2026-03-01', '2.50'],
     ]) {
       const {pushBatch, rental, getRental} = createActiveRentalContext();
-      pushBatch(createRentalItems(buildReturn(rental, {returnedAt, returnDate: undefined})));
+      pushBatch(
+        createRentalItems(
+          buildReturn(rental, {returnedAt, returnDate: undefined}),
+        ),
+      );
       expect(getRental(rental.id)).toMatchObject({returnDate, amountDue});
     }
   });
@@ -131,7 +251,9 @@ describe('return', () => {
       {returnSignature: buildSignature({svgPath: ''})},
     ];
     for (const omission of omissions) {
-      expect(pushBatch(createRentalItems(buildReturn(rental, omission)))[1]).toBe('missing_documentation');
+      expect(
+        pushBatch(createRentalItems(buildReturn(rental, omission)))[1],
+      ).toBe('missing_documentation');
     }
     expect(getPlant().status).toBe('rented');
   });
@@ -139,7 +261,12 @@ describe('return', () => {
   test('the same return under a new item id succeeds and does not free a plant that is rented again', () => {
     const {pushBatch, rental, parties, getPlant} = createActiveRentalContext();
     const signedReturn = buildReturn(rental);
-    pushBatch([signedReturn, buildHandover({...parties, signedAt: signedReturn.rental.returnedAt})].flatMap(createRentalItems));
+    pushBatch(
+      [
+        signedReturn,
+        buildHandover({...parties, signedAt: signedReturn.rental.returnedAt}),
+      ].flatMap(createRentalItems),
+    );
     expect(pushBatch(createRentalItems(signedReturn))).toEqual(['ok', 'ok']);
     expect(getPlant()).toMatchObject({status: 'rented', rentalCount: 2});
   });
@@ -148,30 +275,61 @@ describe('return', () => {
 describe('rejected activation', () => {
   test('a plant in care, a retired plant and a cancelled draft each reject it and keep the evidence', () => {
     for (const cause of ['inCare', 'retired', 'cancelled'] as const) {
-      const {pushBatch, plant, parties, getRental, getPlant} = createPushTestContext();
+      const {pushBatch, plant, parties, getRental, getPlant} =
+        createPushTestContext();
       const handover = buildHandover(parties);
       const {id, outSignature, outPhotoIds} = handover.rental;
       const itemsByCause = {
-        inCare: createUpsertItem('careEntries', buildCareEntry({plantId: plant.id, inCare: true})),
+        inCare: createUpsertItem(
+          'careEntries',
+          buildCareEntry({plantId: plant.id, inCare: true}),
+        ),
         retired: createUpsertItem('plants', {...plant, status: 'retired'}),
-        cancelled: createUpsertItem('rentals', buildDraftRental({id, plantId: plant.id, state: 'cancelled'})),
+        cancelled: createUpsertItem(
+          'rentals',
+          buildDraftRental({id, plantId: plant.id, state: 'cancelled'}),
+        ),
       };
       pushBatch([itemsByCause[cause]], ADMIN);
-      expect(pushBatch(createRentalItems(handover))).toEqual(['ok', 'plant_not_available']);
-      expect(getRental(id)).toMatchObject({state: 'draft', conflictReason: 'plant_not_available', outSignature, outPhotoIds});
+      expect(pushBatch(createRentalItems(handover))).toEqual([
+        'ok',
+        'plant_not_available',
+      ]);
+      expect(getRental(id)).toMatchObject({
+        state: 'draft',
+        conflictReason: 'plant_not_available',
+        outSignature,
+        outPhotoIds,
+      });
       expect(getPlant().rentalCount).toBe(0);
     }
   });
 
   test('later care and a return are kept and do not change the plant', () => {
-    const {pushBatch, rental, parties, getRental, getPlant} = createActiveRentalContext();
+    const {pushBatch, rental, parties, getRental, getPlant} =
+      createActiveRentalContext();
     const rejected = buildHandover(parties);
     const rejectedReturn = buildReturn(rejected.rental);
     pushBatch([rejected, buildReturn(rental)].flatMap(createRentalItems));
     const expectedPlant = getPlant();
-    const entry = buildCareEntry({plantId: rental.plantId, rentalId: rejected.rental.id, inCare: true, capturedAt: CURRENT_TIME});
-    expect(pushBatch([createUpsertItem('careEntries', entry), createEditItem(rejected.rental, {placement: 'Lobby'}), ...createRentalItems(rejectedReturn)])).toEqual(['ok', 'plant_already_rented', 'ok', 'plant_already_rented']);
-    expect(getRental(rejected.rental.id)).toMatchObject({state: 'draft', placement: 'Lobby', returnSignature: rejectedReturn.rental.returnSignature});
+    const entry = buildCareEntry({
+      plantId: rental.plantId,
+      rentalId: rejected.rental.id,
+      inCare: true,
+      capturedAt: CURRENT_TIME,
+    });
+    expect(
+      pushBatch([
+        createUpsertItem('careEntries', entry),
+        createEditItem(rejected.rental, {placement: 'Lobby'}),
+        ...createRentalItems(rejectedReturn),
+      ]),
+    ).toEqual(['ok', 'plant_already_rented', 'ok', 'plant_already_rented']);
+    expect(getRental(rejected.rental.id)).toMatchObject({
+      state: 'draft',
+      placement: 'Lobby',
+      returnSignature: rejectedReturn.rental.returnSignature,
+    });
     expect(getPlant()).toEqual(expectedPlant);
   });
 
@@ -181,12 +339,34 @@ describe('rejected activation', () => {
     const {id, outSignature} = rejected.rental;
     const emptyDraft = buildDraftRental({id, plantId: parties.plantId});
     pushBatch(createRentalItems(rejected));
-    expect(pushBatch([createEditItem(emptyDraft, {}), createDeleteItem('rentals', id), createEditItem(emptyDraft, {state: 'cancelled'})], OTHER_STAFF)).toEqual(['ok', 'invalid_transition', 'forbidden']);
-    expect(pushBatch([createEditItem(emptyDraft, {state: 'cancelled'}), createUpsertItem('rentals', rejected.rental)])).toEqual(['ok', 'stale_write']);
-    expect(getRental(id)).toMatchObject({state: 'cancelled', conflictReason: undefined, outSignature});
+    expect(
+      pushBatch(
+        [
+          createEditItem(emptyDraft, {}),
+          createDeleteItem('rentals', id),
+          createEditItem(emptyDraft, {state: 'cancelled'}),
+        ],
+        OTHER_STAFF,
+      ),
+    ).toEqual(['ok', 'invalid_transition', 'forbidden']);
+    expect(
+      pushBatch([
+        createEditItem(emptyDraft, {state: 'cancelled'}),
+        createUpsertItem('rentals', rejected.rental),
+      ]),
+    ).toEqual(['ok', 'stale_write']);
+    expect(getRental(id)).toMatchObject({
+      state: 'cancelled',
+      conflictReason: undefined,
+      outSignature,
+    });
 
     const lateReturn = buildReturn(rejected.rental, {dailyRate: '0.01'});
     pushBatch(createRentalItems(lateReturn));
-    expect(getRental(id)).toMatchObject({state: 'draft', dailyRate: '2.50', returnSignature: lateReturn.rental.returnSignature});
+    expect(getRental(id)).toMatchObject({
+      state: 'draft',
+      dailyRate: '2.50',
+      returnSignature: lateReturn.rental.returnSignature,
+    });
   });
 });

@@ -1,7 +1,4 @@
-import {spawn} from 'node:child_process';
 import {randomUUID} from 'node:crypto';
-import {once} from 'node:events';
-import {createInterface} from 'node:readline';
 import {after, before, test, type TestContext} from 'node:test';
 import {PUSH_COLLECTIONS} from '@frondlet/core/documents';
 import {anonymizeCustomer} from '@frondlet/core/erasure';
@@ -10,11 +7,29 @@ import {expect} from 'expect';
 import {runDocumentTransaction} from '../../server/src/documents';
 import {InMemoryDocumentStore} from '../fakes/InMemoryDocumentStore';
 import {
-  buildCareEntry, buildHandover, buildMasterData, buildPlant, buildSpecies,
-  createRentalItems, createUpsertItem, listOutcomes, pullAllPages, pullDocument, pullPage, pushItems,
+  buildCareEntry,
+  buildHandover,
+  buildMasterData,
+  buildPlant,
+  buildSpecies,
+  createRentalItems,
+  createUpsertItem,
+  listOutcomes,
+  pullAllPages,
+  pullDocument,
+  pullPage,
+  pushItems,
 } from '../support/documents';
 import {createRandomItemGenerator} from '../support/documents/randomItems';
-import {createHttpClient, createTestOrganisation, startTestServer, uploadImage, type TestServer} from '../support/server';
+import {
+  createHttpClient,
+  createTestImage,
+  createTestOrganisation,
+  spawnScript,
+  startTestServer,
+  uploadImage,
+  type TestServer,
+} from '../support/server';
 
 let server: TestServer;
 before(async () => {
@@ -31,24 +46,23 @@ async function createContext() {
 
 /** Starts the production entry point on the test server's database. */
 async function startSecondProcess(context: TestContext) {
-  const child = spawn(process.execPath, ['--import', 'tsx', require.resolve('../../server/src/main')], {
-    env: {...process.env, ...server.environment, LOG_LEVEL: 'info'},
-    stdio: ['ignore', 'pipe', 'inherit'],
+  const {child, getOutput, exitCode} = spawnScript('server/src/main.ts', [], {
+    ...server.environment,
+    LOG_LEVEL: 'info',
   });
-  const exit = once(child, 'exit');
   const killProcess = () => child.kill('SIGKILL');
   context.after(() => {
     killProcess();
-    return exit;
+    return exitCode;
   });
-  for await (const line of createInterface({input: child.stdout})) {
-    const url = /https:\/\/127\.0\.0\.1:\d+/.exec(line)?.[0];
-    if (url) {
-      setImmediate(() => child.stdout.resume());
-      return {url, certificate: server.certificate, killProcess};
-    }
-  }
-  throw new Error('the second server exited before listening');
+  const url = await new Promise<string>((resolve, reject) => {
+    child.on('exit', () => reject(new Error(getOutput())));
+    child.stdout?.on('data', () => {
+      const match = /(https:\/\/127\.0\.0\.1:\d+)"/.exec(getOutput());
+      return match && resolve(match[1]!);
+    });
+  });
+  return {url, certificate: server.certificate, killProcess};
 }
 
 test('two server processes', async context => {
@@ -56,62 +70,102 @@ test('two server processes', async context => {
   const {staff, parties, species, customer} = await createContext();
   const clients = [staff.client, createHttpClient(second, staff.accessToken)];
 
-  await context.test('20 concurrent activations of one plant give exactly 1', async () => {
-    const results = await Promise.all(
-      Array.from({length: 20}, (_, index) => pushItems(clients[index % 2]!, createRentalItems(buildHandover(parties)))),
-    );
-    expect(results.map(result => listOutcomes(result)[1]).sort()).toEqual(['ok', ...Array(19).fill('plant_already_rented')]);
-    const {plants, rentals} = (await pullAllPages(staff.client)).changes;
-    expect(rentals.map(rental => rental.state)).toEqual(['active', ...Array(19).fill('draft')]);
-    expect(plants).toMatchObject([{rentalCount: 1, currentRentalId: rentals[0]!.id}]);
-  });
+  await context.test(
+    '20 concurrent activations of one plant give exactly 1',
+    async () => {
+      const results = await Promise.all(
+        Array.from({length: 20}, (_, index) =>
+          pushItems(
+            clients[index % 2]!,
+            createRentalItems(buildHandover(parties)),
+          ),
+        ),
+      );
+      expect(results.map(result => listOutcomes(result)[1]).sort()).toEqual([
+        'ok',
+        ...Array(19).fill('plant_already_rented'),
+      ]);
+      const {plants, rentals} = (await pullAllPages(staff.client)).changes;
+      expect(rentals.map(rental => rental.state)).toEqual([
+        'active',
+        ...Array(19).fill('draft'),
+      ]);
+      expect(plants).toMatchObject([
+        {rentalCount: 1, currentRentalId: rentals[0]!.id},
+      ]);
+    },
+  );
 
-  await context.test('killing one mid-load loses no acknowledged item, and a concurrent pull misses none', async () => {
-    const acknowledgedVersions = new Map<string, string | undefined>();
-    const pulledVersions = new Map<string, string | undefined>();
-    let {nextSince: since} = await pullAllPages(staff.client);
-    let retryCount = 0;
-    let isWriting = true;
+  await context.test(
+    'killing one mid-load loses no acknowledged item, and a concurrent pull misses none',
+    async () => {
+      const acknowledgedVersions = new Map<string, string | undefined>();
+      const pulledVersions = new Map<string, string | undefined>();
+      let {nextSince: since} = await pullAllPages(staff.client);
+      let retryCount = 0;
+      let isWriting = true;
 
-    async function runWriter(writerIndex: number) {
-      for (let batchIndex = 0; batchIndex < 15; batchIndex += 1) {
-        const plant = buildPlant({speciesId: species.id});
-        const handover = buildHandover({plantId: plant.id, customerId: customer.id});
-        const items = [createUpsertItem('plants', plant), ...createRentalItems(handover)];
-        const results = await pushItems(clients[writerIndex % 2]!, items).catch(error => {
-          expect(error.response).toBeUndefined();
-          retryCount += 1;
-          return pushItems(staff.client, items);
-        });
-        expect(listOutcomes(results)).toEqual(['ok', 'ok', 'ok']);
-        acknowledgedVersions.set(handover.rental.id, results[2]!.serverUpdatedAt);
-        if (writerIndex === 1 && batchIndex === 7) {
-          second.killProcess();
+      async function runWriter(writerIndex: number) {
+        for (let batchIndex = 0; batchIndex < 15; batchIndex += 1) {
+          const plant = buildPlant({speciesId: species.id});
+          const handover = buildHandover({
+            plantId: plant.id,
+            customerId: customer.id,
+          });
+          const items = [
+            createUpsertItem('plants', plant),
+            ...createRentalItems(handover),
+          ];
+          const results = await pushItems(
+            clients[writerIndex % 2]!,
+            items,
+          ).catch(error => {
+            expect(error.response).toBeUndefined();
+            retryCount += 1;
+            return pushItems(staff.client, items);
+          });
+          expect(listOutcomes(results)).toEqual(['ok', 'ok', 'ok']);
+          acknowledgedVersions.set(
+            handover.rental.id,
+            results[2]!.serverUpdatedAt,
+          );
+          if (writerIndex === 1 && batchIndex === 7) {
+            second.killProcess();
+          }
         }
       }
-    }
 
-    async function runReader() {
-      for (let isDone = false; !isDone; ) {
-        const wasWriting = isWriting;
-        const page = await pullPage(staff.client, {since, limit: 7, lastServerUpdatedAt: since});
-        for (const {id, serverUpdatedAt} of page.changes.rentals) {
-          expect(pulledVersions.has(id)).toBe(false);
-          pulledVersions.set(id, serverUpdatedAt);
+      async function runReader() {
+        for (let isDone = false; !isDone;) {
+          const wasWriting = isWriting;
+          const page = await pullPage(staff.client, {
+            since,
+            limit: 7,
+            lastServerUpdatedAt: since,
+          });
+          for (const {id, serverUpdatedAt} of page.changes.rentals) {
+            expect(pulledVersions.has(id)).toBe(false);
+            pulledVersions.set(id, serverUpdatedAt);
+          }
+          since = page.nextSince;
+          isDone = !wasWriting && !page.hasMore;
         }
-        since = page.nextSince;
-        isDone = !wasWriting && !page.hasMore;
       }
-    }
 
-    const writers = Array.from({length: 8}, (_, index) => runWriter(index));
-    await Promise.all([runReader(), Promise.all(writers).finally(() => (isWriting = false))]);
-    expect(retryCount).toBeGreaterThan(0);
-    expect(acknowledgedVersions.size).toBe(120);
-    expect(pulledVersions).toEqual(acknowledgedVersions);
-    const {plants} = (await pullAllPages(staff.client)).changes;
-    expect(plants.map(plant => plant.rentalCount)).toEqual(Array(121).fill(1));
-  });
+      const writers = Array.from({length: 8}, (_, index) => runWriter(index));
+      await Promise.all([
+        runReader(),
+        Promise.all(writers).finally(() => (isWriting = false)),
+      ]);
+      expect(retryCount).toBeGreaterThan(0);
+      expect(acknowledgedVersions.size).toBe(120);
+      expect(pulledVersions).toEqual(acknowledgedVersions);
+      const {plants} = (await pullAllPages(staff.client)).changes;
+      expect(plants.map(plant => plant.rentalCount)).toEqual(
+        Array(121).fill(1),
+      );
+    },
+  );
 });
 
 test('random batches never fail and give the same results as the in-memory store', async () => {
@@ -122,48 +176,92 @@ test('random batches never fail and give the same results as the in-memory store
     const generateBatch = createRandomItemGenerator(seed);
     for (const user of [admin, staff, admin, admin, staff, admin]) {
       const items = generateBatch();
-      const expectedResults = store.pushItems({userId: user.id, role: user.role}, items.map(parsePushItem));
-      expect({seed, outcomes: listOutcomes(await pushItems(user.client, items))}).toEqual({seed, outcomes: listOutcomes(expectedResults)});
+      const expectedResults = store.pushItems(
+        {userId: user.id, role: user.role},
+        items.map(parsePushItem),
+      );
+      expect({
+        seed,
+        outcomes: listOutcomes(await pushItems(user.client, items)),
+      }).toEqual({seed, outcomes: listOutcomes(expectedResults)});
     }
   }
   const {changes} = await pullAllPages(admin.client);
   for (const collection of PUSH_COLLECTIONS) {
-    expect(changes[collection].map(({id, deleted}) => [id, deleted]).sort()).toEqual(store.listDocuments(collection).map(({id, deleted}) => [id, deleted]).sort());
+    expect(
+      changes[collection].map(({id, deleted}) => [id, deleted]).sort(),
+    ).toEqual(
+      store
+        .listDocuments(collection)
+        .map(({id, deleted}) => [id, deleted])
+        .sort(),
+    );
   }
   for (const plant of changes.plants) {
-    const rentals = changes.rentals.filter(({plantId, state}) => plantId === plant.id && ['active', 'returned'].includes(state));
+    const rentals = changes.rentals.filter(
+      ({plantId, state}) =>
+        plantId === plant.id && ['active', 'returned'].includes(state),
+    );
     expect(plant.rentalCount).toBe(rentals.length);
-    expect(plant.currentRentalId).toBe(rentals.find(({state}) => state === 'active')?.id);
+    expect(plant.currentRentalId).toBe(
+      rentals.find(({state}) => state === 'active')?.id,
+    );
     expect(plant.status === 'rented').toBe(plant.currentRentalId !== undefined);
   }
 });
 
 test("writers that wait for one organisation's lock do not block another organisation", async () => {
   const [busy, other] = await Promise.all([createContext(), createContext()]);
-  const pushSpecies = ({staff}: typeof busy) => pushItems(staff.client, [createUpsertItem('species', buildSpecies())]);
-  const {waitingPushes} = await runDocumentTransaction(server.database, busy.orgId, async () => {
-    const pushes = Array.from({length: 30}, () => pushSpecies(busy));
-    await Promise.all(pushes.map(() => pullPage(busy.staff.client)));
-    expect(listOutcomes(await pushSpecies(other))).toEqual(['ok']);
-    return {waitingPushes: pushes};
-  });
-  expect(listOutcomes((await Promise.all(waitingPushes)).flat())).toEqual(Array(30).fill('ok'));
+  const pushSpecies = ({staff}: typeof busy) =>
+    pushItems(staff.client, [createUpsertItem('species', buildSpecies())]);
+  const {waitingPushes} = await runDocumentTransaction(
+    server.database,
+    busy.orgId,
+    async () => {
+      const pushes = Array.from({length: 30}, () => pushSpecies(busy));
+      await Promise.all(pushes.map(() => pullPage(busy.staff.client)));
+      expect(listOutcomes(await pushSpecies(other))).toEqual(['ok']);
+      return {waitingPushes: pushes};
+    },
+  );
+  expect(listOutcomes((await Promise.all(waitingPushes)).flat())).toEqual(
+    Array(30).fill('ok'),
+  );
 });
 
 test("a late entry for an erased customer erases its photos, but not another record's", async () => {
   const {orgId, staff, parties, plant, customer} = await createContext();
-  const [uploadedId, awaitedId, plantPhotoId] = [randomUUID(), randomUUID(), randomUUID()];
+  const [uploadedId, awaitedId, plantPhotoId] = [
+    randomUUID(),
+    randomUUID(),
+    randomUUID(),
+  ];
   const handover = buildHandover(parties);
-  await pushItems(staff.client, [...createRentalItems(handover), createUpsertItem('plants', {...plant, photoIds: [plantPhotoId]})]);
-  await Promise.all([uploadedId, plantPhotoId].map(id => uploadImage(staff, {id})));
+  await pushItems(staff.client, [
+    ...createRentalItems(handover),
+    createUpsertItem('plants', {...plant, photoIds: [plantPhotoId]}),
+  ]);
+  const image = await createTestImage();
+  await Promise.all(
+    [uploadedId, plantPhotoId].map(id => uploadImage(staff, image, {id})),
+  );
   await runDocumentTransaction(server.database, orgId, transaction =>
-    transaction.writeDocument('customers', anonymizeCustomer({...customer, orgId}, transaction.currentTime)),
+    transaction.writeDocument(
+      'customers',
+      anonymizeCustomer({...customer, orgId}, transaction.currentTime),
+    ),
   );
 
-  const entry = buildCareEntry({plantId: plant.id, rentalId: handover.rental.id, photoIds: [uploadedId, awaitedId, plantPhotoId]});
+  const entry = buildCareEntry({
+    plantId: plant.id,
+    rentalId: handover.rental.id,
+    photoIds: [uploadedId, awaitedId, plantPhotoId],
+  });
   await pushItems(staff.client, [createUpsertItem('careEntries', entry)]);
-  expect(await pullDocument(staff.client, 'careEntries', entry.id)).toMatchObject({photoIds: []});
-  expect((await uploadImage(staff, {id: awaitedId})).status).toBe(409);
+  expect(
+    await pullDocument(staff.client, 'careEntries', entry.id),
+  ).toMatchObject({photoIds: []});
+  expect((await uploadImage(staff, image, {id: awaitedId})).status).toBe(409);
   expect((await staff.client.get(`/media/${uploadedId}`)).status).toBe(404);
   expect((await staff.client.get(`/media/${plantPhotoId}`)).status).toBe(200);
 });

@@ -3,9 +3,9 @@ import {
   conflictQuerySchema,
   conflictResolutionSchema,
 } from '@frondlet/core/conflicts';
-import {idSchema} from '@frondlet/core/documents';
 import * as z from 'zod';
 import type {ApiInstance} from '../http/http.types';
+import {idParamsSchema} from '../http/schemas';
 import {selectConflictPage} from './conflicts.repository';
 import {resolveConflict} from './conflicts.service';
 
@@ -31,7 +31,7 @@ export default async function registerConflictRoutes(
       config: {permission: 'conflicts.resolveOwn'},
       schema: {
         summary: 'Resolve a rejected activation',
-        params: z.object({id: idSchema}),
+        params: idParamsSchema,
         body: conflictResolutionSchema,
         response: {200: z.object({rental: z.unknown()})},
       },

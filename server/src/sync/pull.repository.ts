@@ -18,10 +18,8 @@ export interface ChangeFilter {
   historySince?: Instant;
 }
 
-export interface CollectionChanges {
-  collection: Collection;
-  /** The stored JSON texts, joined by commas. */
-  documentsJson: string;
+/** Holds, per collection, the stored JSON texts joined by commas. */
+export interface ChangePage extends Record<Collection, string | null> {
   documentCount: number;
   lastClockValue: number;
 }
@@ -67,14 +65,17 @@ function buildChangesSql(
       ORDER BY server_updated_at LIMIT (SELECT $4::integer)
     )`,
   );
+  const aggregates = COLLECTIONS.map(
+    collection =>
+      `string_agg(document::text, ',') FILTER (WHERE collection = '${collection}') AS "${collection}"`,
+  );
   return `
-    SELECT collection, string_agg(document::text, ',') AS "documentsJson",
+    SELECT ${aggregates.join(', ')},
       count(*)::integer AS "documentCount", max(server_updated_at)::float8 AS "lastClockValue"
     FROM (
       SELECT * FROM (${branches.join(' UNION ALL ')}) AS change
       ORDER BY server_updated_at LIMIT (SELECT $4::integer)
-    ) AS page
-    GROUP BY collection`;
+    ) AS page`;
 }
 
 const CHANGES_SQL = buildChangesSql(VISIBILITY_CONDITIONS);
@@ -84,17 +85,14 @@ const RECENT_CHANGES_SQL = buildChangesSql({
 });
 
 /** Selects the first `limit` changes in clock order, grouped by collection. */
-export function selectChanges(
+export async function selectChanges(
   database: Database,
   filter: ChangeFilter,
-): Promise<CollectionChanges[]> {
+): Promise<ChangePage | undefined> {
   const {orgId, since, clock, limit, collections, historySince} = filter;
   const values = [orgId, since, clock, limit, collections, filter.requestedBy];
-  return historySince === undefined
-    ? queryPrepared(database, 'select_changes', CHANGES_SQL, values)
-    : queryPrepared(database, 'select_recent_changes', RECENT_CHANGES_SQL, [
-        ...values,
-        historySince,
-        parseClockValue(historySince),
-      ]);
+  const [page] = await (historySince === undefined
+    ? queryPrepared<ChangePage>(database, 'select_changes', CHANGES_SQL, values)
+    : queryPrepared<ChangePage>(database, 'select_recent_changes', RECENT_CHANGES_SQL, [...values, historySince, parseClockValue(historySince)]));
+  return page;
 }

@@ -27,7 +27,7 @@ export async function pullChanges(
   const requestedBy = hasPermission(role, 'deletionRequests.resolve')
     ? undefined
     : userId;
-  const groups =
+  const page =
     since < clock
       ? await selectChanges(database, {
           orgId,
@@ -38,15 +38,10 @@ export async function pullChanges(
           requestedBy,
           historySince,
         })
-      : [];
-  const isPageFull =
-    groups.reduce((total, group) => total + group.documentCount, 0) === limit;
-  const nextSince = isPageFull
-    ? Math.max(...groups.map(group => group.lastClockValue))
-    : clock;
-  const changes = COLLECTIONS.map(collection => {
-    const group = groups.find(candidate => candidate.collection === collection);
-    return `"${collection}":[${group?.documentsJson ?? ''}]`;
-  });
+      : undefined;
+  const nextSince = page?.documentCount === limit ? page.lastClockValue : clock;
+  const changes = COLLECTIONS.map(
+    collection => `"${collection}":[${page?.[collection] ?? ''}]`,
+  );
   return `{"changes":{${changes.join(',')}},"nextSince":"${formatClockValue(nextSince)}","hasMore":${nextSince < clock},"serverTime":"${new Date().toISOString()}"}`;
 }

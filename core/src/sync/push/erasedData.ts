@@ -19,7 +19,8 @@ function findEntryRentalId(
   const {statusChangedAt = ''} = documents.get('plants', plantId) ?? {};
   return rentalId || capturedAt >= statusChangedAt
     ? rentalId
-    : findReturnedPeriodAt(documents.listRentalPeriods(plantId), capturedAt)?.id;
+    : findReturnedPeriodAt(documents.listRentalPeriods(plantId), capturedAt)
+        ?.id;
 }
 
 function findCustomerId(
@@ -54,19 +55,26 @@ export function removeErasedData<Name extends PushCollection>(
   document: DocumentOf<Name>,
 ): DocumentOf<Name> {
   const {documents} = context;
-  return documents.get('customers', findCustomerId(documents, document))?.erasedAt
+  return documents.get('customers', findCustomerId(documents, document))
+    ?.erasedAt
     ? anonymizeDocument(context, collection, document)
     : document;
 }
 
 /** Covers the condition entries that only `rental` links to an erased customer. */
-export function anonymizeConditions(context: PushContext, rental: Rental): void {
+export function anonymizeConditions(
+  context: PushContext,
+  rental: Rental,
+): void {
   const {documents} = context;
   if (!documents.get('customers', rental.customerId)?.erasedAt) {
     return;
   }
   for (const side of RENTAL_SIDES) {
-    const entry = documents.get('conditionEntries', rental[`${side}ConditionId`]);
+    const entry = documents.get(
+      'conditionEntries',
+      rental[`${side}ConditionId`],
+    );
     if (entry && !entry.rentalId) {
       documents.set(
         'conditionEntries',
