@@ -1,8 +1,12 @@
+import {randomUUID} from 'node:crypto';
 import {after, before, test} from 'node:test';
 import {addCalendarDays, getDateInTimeZone} from '@frondlet/core/dates';
 import {expect} from 'expect';
+import {anonymizeAuditEvents} from '../../server/src/audit/audit.repository';
 import {
   buildCareEntry,
+  buildCustomer,
+  buildDraftRental,
   buildHandover,
   buildMasterData,
   buildPlant,
@@ -241,4 +245,19 @@ test('the audit log pages and filters, and holds overwritten values', async () =
       [],
     );
   }
+});
+
+test("erasing a draft's former customer spares the evidence of its present customer", async () => {
+  const {orgId, staff, customer, parties, getPage} = await createConflict();
+  const formerCustomer = buildCustomer();
+  const handover = buildHandover({...parties, placement: 'Lobby'});
+  const {id, outPhotoIds} = handover.rental;
+  const formerPhotoId = randomUUID();
+  const draft = buildDraftRental({id, plantId: parties.plantId, customerId: formerCustomer.id, placement: 'Bedroom', outPhotoIds: [...outPhotoIds, formerPhotoId]});
+  await pushItems(staff.client, [createUpsertItem('customers', formerCustomer), createUpsertItem('rentals', draft), ...createRentalItems(handover)]);
+
+  expect(await server.database.transaction().execute(transaction => anonymizeAuditEvents(transaction, orgId, formerCustomer.id, []))).toEqual([formerPhotoId]);
+  const [event] = (await getPage('/audit-log', {docId: id})).rows;
+  expect(event.previousValues.placement).toBeUndefined();
+  expect(event.newValues).toMatchObject({customerId: customer.id, placement: 'Lobby'});
 });

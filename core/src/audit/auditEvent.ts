@@ -26,6 +26,7 @@ const UNAUDITED_FIELDS = new Set([
   'updatedAt',
   'serverUpdatedAt',
   'statusChangedAt',
+  'returnRecordedAt',
   'deleted',
 ]);
 const SUBJECT_FIELDS = ['customerId', 'subjectId'];

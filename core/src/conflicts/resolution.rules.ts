@@ -49,7 +49,7 @@ function findTimeOverlap(
   return periods.find(
     other =>
       (other.signedAt ?? '') < returnedAt &&
-      signedAt < (other.returnedAt ?? OPEN_END),
+      signedAt < (other.returnRecordedAt ?? other.returnedAt ?? OPEN_END),
   );
 }
 

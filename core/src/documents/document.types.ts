@@ -84,6 +84,8 @@ export interface Rental extends OrganisationDocument, RentalFields {
   lenderUserId: string;
   /** The user who captured returnSignature. */
   returnUserId?: string;
+  /** Server time of the return; set only when a fast device clock put returnedAt after it. */
+  returnRecordedAt?: Instant;
   amountDue?: Money;
   /** Set on a draft whose activation the server rejected. */
   conflictReason?: ConflictReason;

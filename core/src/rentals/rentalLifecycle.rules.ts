@@ -4,6 +4,8 @@ import type {Permission} from '../permissions';
 import {changePlantStatus, isPlantEventAllowed} from '../plants';
 import {computeAmountDue} from './rental.rules';
 
+const CLOCK_TOLERANCE_MS = 60 * 60_000;
+
 /** When an active or returned rental held its plant. */
 export interface RentalPeriod {
   id: string;
@@ -12,12 +14,13 @@ export interface RentalPeriod {
   returnDate?: CalendarDate;
   signedAt?: Instant;
   returnedAt?: Instant;
+  returnRecordedAt?: Instant;
 }
 
 export function getRentalPeriod(rental: Rental): RentalPeriod {
-  const {id, state, startDate, returnDate, returnedAt} = rental;
+  const {id, state, startDate, returnDate, returnedAt, returnRecordedAt} = rental;
   const signedAt = rental.outSignature?.signedAt;
-  return {id, state, startDate, returnDate, signedAt, returnedAt};
+  return {id, state, startDate, returnDate, signedAt, returnedAt, returnRecordedAt};
 }
 
 /** Returns the reason why the plant's present status prevents an activation. */
@@ -30,14 +33,22 @@ export function findStatusConflict(plant: Plant): ConflictReason | undefined {
     : 'plant_not_available';
 }
 
-/** Finds the returned rental on which the plant was out at `time`. */
+/**
+ * Finds the returned rental on which the plant was out at `time`. A returnedAt in the
+ * future would block the plant until then, so it applies only to a future `time`.
+ */
 export function findReturnedPeriodAt(
   periods: readonly RentalPeriod[],
   time: Instant,
+  currentTime: Instant,
 ): RentalPeriod | undefined {
+  const isFutureTime =
+    Date.parse(time) - Date.parse(currentTime) > CLOCK_TOLERANCE_MS;
   return periods.find(
-    ({state, signedAt = '', returnedAt = ''}) =>
-      state === 'returned' && signedAt <= time && time < returnedAt,
+    ({state, signedAt = '', returnedAt = '', returnRecordedAt = returnedAt}) =>
+      state === 'returned' &&
+      signedAt <= time &&
+      time < (isFutureTime ? returnedAt : returnRecordedAt),
   );
 }
 
@@ -46,8 +57,9 @@ export function findActivationConflict(
   plant: Plant,
   periods: readonly RentalPeriod[],
   handoverTime: Instant,
+  currentTime: Instant,
 ): ConflictReason | undefined {
-  return findReturnedPeriodAt(periods, handoverTime)
+  return findReturnedPeriodAt(periods, handoverTime, currentTime)
     ? 'plant_already_rented'
     : findStatusConflict(plant);
 }

@@ -86,6 +86,7 @@ interface RentalsTable extends DocumentColumns<'rentals'> {
   /** outSignature.signedAt. */
   signedAt: Instant | null;
   returnedAt: Instant | null;
+  returnRecordedAt: Instant | null;
   dailyRate: Money | null;
   amountDue: Money | null;
   outConditionId: string | null;

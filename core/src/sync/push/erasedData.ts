@@ -8,27 +8,27 @@ import {
 } from '../../documents';
 import {anonymizeValues, listMediaIds} from '../../erasure';
 import {findReturnedPeriodAt} from '../../rentals';
-import type {DocumentOverlay} from './DocumentOverlay';
 import type {PushContext} from './pushContext.types';
 
 /** An entry without a rentalId belongs to the rental that held its plant at capturedAt. */
 function findEntryRentalId(
-  documents: DocumentOverlay,
+  {documents, currentTime}: PushContext,
   {rentalId, plantId, capturedAt}: CareEntry | ConditionEntry,
 ): string | undefined {
   const {statusChangedAt = ''} = documents.get('plants', plantId) ?? {};
   return rentalId || capturedAt >= statusChangedAt
     ? rentalId
-    : findReturnedPeriodAt(documents.listRentalPeriods(plantId), capturedAt)
+    : findReturnedPeriodAt(documents.listRentalPeriods(plantId), capturedAt, currentTime)
         ?.id;
 }
 
 function findCustomerId(
-  documents: DocumentOverlay,
+  context: PushContext,
   document: DocumentOf<PushCollection>,
 ): string | undefined {
+  const {documents} = context;
   if ('capturedAt' in document) {
-    const rentalId = findEntryRentalId(documents, document);
+    const rentalId = findEntryRentalId(context, document);
     return documents.get('rentals', rentalId)?.customerId;
   }
   if ('lenderUserId' in document) {
@@ -55,7 +55,7 @@ export function removeErasedData<Name extends PushCollection>(
   document: DocumentOf<Name>,
 ): DocumentOf<Name> {
   const {documents} = context;
-  return documents.get('customers', findCustomerId(documents, document))
+  return documents.get('customers', findCustomerId(context, document))
     ?.erasedAt
     ? anonymizeDocument(context, collection, document)
     : document;

@@ -67,6 +67,7 @@ function findPlantConflict(
       plant,
       documents.listRentalPeriods(plantId),
       outSignature?.signedAt ?? currentTime,
+      currentTime,
     )
   );
 }

@@ -57,6 +57,7 @@ export function createReturnVersion(
     returnDate:
       returnDate < startDate && !isDateRefused ? startDate : returnDate,
     returnedAt,
+    returnRecordedAt: returnedAt > context.currentTime ? context.currentTime : undefined,
     returnLocation: payload.returnLocation,
     returnPhotoIds: payload.returnPhotoIds,
     returnConditionId: payload.returnConditionId,
