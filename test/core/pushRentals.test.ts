@@ -241,9 +241,24 @@ describe('return', () => {
 
   test('a return from a clock that is a year ahead does not block the next rental', () => {
     const {pushBatch, rental, parties} = createActiveRentalContext();
-    pushBatch(createRentalItems(buildReturn(rental, {returnedAt: '2027-06-01T12:00:00.000Z'})));
-    const outcomes = ['2026-05-01T12:00:00.000Z', '2027-05-01T12:00:00.000Z', CURRENT_TIME].map(signedAt => pushBatch(createRentalItems(buildHandover({...parties, signedAt})))[1]);
-    expect(outcomes).toEqual(['plant_already_rented', 'plant_already_rented', 'ok']);
+    pushBatch(
+      createRentalItems(
+        buildReturn(rental, {returnedAt: '2027-06-01T12:00:00.000Z'}),
+      ),
+    );
+    const outcomes = [
+      '2026-05-01T12:00:00.000Z',
+      '2027-05-01T12:00:00.000Z',
+      CURRENT_TIME,
+    ].map(
+      signedAt =>
+        pushBatch(createRentalItems(buildHandover({...parties, signedAt})))[1],
+    );
+    expect(outcomes).toEqual([
+      'plant_already_rented',
+      'plant_already_rented',
+      'ok',
+    ]);
   });
 
   test('each missing item refuses the return', () => {

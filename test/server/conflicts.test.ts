@@ -253,11 +253,30 @@ test("erasing a draft's former customer spares the evidence of its present custo
   const handover = buildHandover({...parties, placement: 'Lobby'});
   const {id, outPhotoIds} = handover.rental;
   const formerPhotoId = randomUUID();
-  const draft = buildDraftRental({id, plantId: parties.plantId, customerId: formerCustomer.id, placement: 'Bedroom', outPhotoIds: [...outPhotoIds, formerPhotoId]});
-  await pushItems(staff.client, [createUpsertItem('customers', formerCustomer), createUpsertItem('rentals', draft), ...createRentalItems(handover)]);
+  const draft = buildDraftRental({
+    id,
+    plantId: parties.plantId,
+    customerId: formerCustomer.id,
+    placement: 'Bedroom',
+    outPhotoIds: [...outPhotoIds, formerPhotoId],
+  });
+  await pushItems(staff.client, [
+    createUpsertItem('customers', formerCustomer),
+    createUpsertItem('rentals', draft),
+    ...createRentalItems(handover),
+  ]);
 
-  expect(await server.database.transaction().execute(transaction => anonymizeAuditEvents(transaction, orgId, formerCustomer.id, []))).toEqual([formerPhotoId]);
+  expect(
+    await server.database
+      .transaction()
+      .execute(transaction =>
+        anonymizeAuditEvents(transaction, orgId, formerCustomer.id, []),
+      ),
+  ).toEqual([formerPhotoId]);
   const [event] = (await getPage('/audit-log', {docId: id})).rows;
   expect(event.previousValues.placement).toBeUndefined();
-  expect(event.newValues).toMatchObject({customerId: customer.id, placement: 'Lobby'});
+  expect(event.newValues).toMatchObject({
+    customerId: customer.id,
+    placement: 'Lobby',
+  });
 });

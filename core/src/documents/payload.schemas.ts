@@ -84,7 +84,10 @@ export const customerFieldsSchema = z.object({
 export const rentalFieldsSchema = z.object({
   plantId: idSchema,
   customerId: makeOptional(idSchema),
-  state: z.enum(RENTAL_STATES).nullish().transform(state => state ?? 'draft'),
+  state: z
+    .enum(RENTAL_STATES)
+    .nullish()
+    .transform(state => state ?? 'draft'),
   startDate: makeOptional(calendarDateSchema),
   plannedReturnDate: makeOptional(calendarDateSchema),
   dailyRate: makeOptional(moneySchema),

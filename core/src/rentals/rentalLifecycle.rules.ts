@@ -18,9 +18,18 @@ export interface RentalPeriod {
 }
 
 export function getRentalPeriod(rental: Rental): RentalPeriod {
-  const {id, state, startDate, returnDate, returnedAt, returnRecordedAt} = rental;
+  const {id, state, startDate, returnDate, returnedAt, returnRecordedAt} =
+    rental;
   const signedAt = rental.outSignature?.signedAt;
-  return {id, state, startDate, returnDate, signedAt, returnedAt, returnRecordedAt};
+  return {
+    id,
+    state,
+    startDate,
+    returnDate,
+    signedAt,
+    returnedAt,
+    returnRecordedAt,
+  };
 }
 
 /** Returns the reason why the plant's present status prevents an activation. */

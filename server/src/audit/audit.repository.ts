@@ -71,7 +71,12 @@ export async function anonymizeAuditEvents(
     WHERE event.org_id = ${orgId} AND event.id = input.id
   `.execute(transaction);
   const rentalIds = events.map(event => event.docId);
-  for (const rental of await loadDocuments(transaction, orgId, 'rentals', rentalIds)) {
+  for (const rental of await loadDocuments(
+    transaction,
+    orgId,
+    'rentals',
+    rentalIds,
+  )) {
     if (rental.customerId !== subjectId) {
       listMediaIds(rental).forEach(mediaId => mediaIds.delete(mediaId));
     }

@@ -93,6 +93,11 @@ export async function selectChanges(
   const values = [orgId, since, clock, limit, collections, filter.requestedBy];
   const [page] = await (historySince === undefined
     ? queryPrepared<ChangePage>(database, 'select_changes', CHANGES_SQL, values)
-    : queryPrepared<ChangePage>(database, 'select_recent_changes', RECENT_CHANGES_SQL, [...values, historySince, parseClockValue(historySince)]));
+    : queryPrepared<ChangePage>(
+        database,
+        'select_recent_changes',
+        RECENT_CHANGES_SQL,
+        [...values, historySince, parseClockValue(historySince)],
+      ));
   return page;
 }

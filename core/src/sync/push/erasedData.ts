@@ -18,8 +18,11 @@ function findEntryRentalId(
   const {statusChangedAt = ''} = documents.get('plants', plantId) ?? {};
   return rentalId || capturedAt >= statusChangedAt
     ? rentalId
-    : findReturnedPeriodAt(documents.listRentalPeriods(plantId), capturedAt, currentTime)
-        ?.id;
+    : findReturnedPeriodAt(
+        documents.listRentalPeriods(plantId),
+        capturedAt,
+        currentTime,
+      )?.id;
 }
 
 function findCustomerId(
@@ -55,8 +58,7 @@ export function removeErasedData<Name extends PushCollection>(
   document: DocumentOf<Name>,
 ): DocumentOf<Name> {
   const {documents} = context;
-  return documents.get('customers', findCustomerId(context, document))
-    ?.erasedAt
+  return documents.get('customers', findCustomerId(context, document))?.erasedAt
     ? anonymizeDocument(context, collection, document)
     : document;
 }

@@ -57,7 +57,8 @@ export function createReturnVersion(
     returnDate:
       returnDate < startDate && !isDateRefused ? startDate : returnDate,
     returnedAt,
-    returnRecordedAt: returnedAt > context.currentTime ? context.currentTime : undefined,
+    returnRecordedAt:
+      returnedAt > context.currentTime ? context.currentTime : undefined,
     returnLocation: payload.returnLocation,
     returnPhotoIds: payload.returnPhotoIds,
     returnConditionId: payload.returnConditionId,
