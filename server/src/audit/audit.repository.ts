@@ -40,7 +40,7 @@ export async function anonymizeAuditEvents(
 ): Promise<string[]> {
   const events = await transaction
     .selectFrom('auditEvents')
-    .select(['id', 'collection', 'previousValues', 'newValues'])
+    .select(['id', 'collection', 'docId', 'previousValues', 'newValues'])
     .where('orgId', '=', orgId)
     .where(
       sql<boolean>`(doc_id = ANY(${[subjectId, ...docIds]}) OR ${subjectId} = ANY(subject_ids))`,

@@ -119,7 +119,6 @@ export const COLUMNS_BY_COLLECTION: {
     return_date: ['date', rental => rental.returnDate],
     signed_at: ['timestamptz', rental => rental.outSignature?.signedAt],
     returned_at: ['timestamptz', rental => rental.returnedAt],
-    return_recorded_at: ['timestamptz', rental => rental.returnRecordedAt],
     daily_rate: ['numeric', rental => rental.dailyRate],
     amount_due: ['numeric', rental => rental.amountDue],
     out_condition_id: ['uuid', rental => rental.outConditionId],

@@ -86,7 +86,6 @@ interface RentalsTable extends DocumentColumns<'rentals'> {
   /** outSignature.signedAt. */
   signedAt: Instant | null;
   returnedAt: Instant | null;
-  returnRecordedAt: Instant | null;
   dailyRate: Money | null;
   amountDue: Money | null;
   outConditionId: string | null;

@@ -88,7 +88,7 @@ export async function loadRentalPeriods(
     'load_rental_periods',
     `SELECT id, plant_id AS "plantId", state, start_date AS "startDate",
        return_date AS "returnDate", signed_at AS "signedAt", returned_at AS "returnedAt",
-       return_recorded_at AS "returnRecordedAt"
+       CASE WHEN returned_at > updated_at THEN document ->> 'returnRecordedAt' END AS "returnRecordedAt"
      FROM unnest($2::uuid[]) AS requested_id,
        LATERAL (SELECT * FROM rentals WHERE plant_id = requested_id OFFSET 0) AS rental
      WHERE org_id = $1 AND state IN ('active', 'returned')`,

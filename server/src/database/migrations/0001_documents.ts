@@ -112,7 +112,6 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       return_date date,
       signed_at timestamptz,
       returned_at timestamptz,
-      return_recorded_at timestamptz,
       daily_rate numeric(8, 2),
       amount_due numeric(15, 2),
       out_condition_id uuid,
