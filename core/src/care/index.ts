@@ -1,1 +1,2 @@
+export * from './careDue.rules';
 export * from './deliveryAddress.rules';

@@ -1,10 +1,10 @@
 import {MAX_LABEL_COUNT, type LabelOptions} from '@frondlet/core/labels';
 import type {Database} from '../database/database.types';
-import {loadDocument} from '../documents';
 import {ApiError, createNotFoundError} from '../http/ApiError';
 import type {RequestAuth} from '../http/http.types';
 import {getServerTexts} from '../i18n/serverTexts';
 import type {MailAttachment} from '../mail/mail.types';
+import {loadOrganisation} from '../organisations/organisations.service';
 import {createPdfFile, renderPdf} from '../pdf';
 import type {LabelSheet, PlantLabel} from './labelSheet.pdf';
 
@@ -54,17 +54,12 @@ export async function createLabelFile(
   {paperSize, skipCount}: LabelOptions,
 ): Promise<MailAttachment> {
   const {title} = getServerTexts(language).labels;
-  const organisation = await loadDocument(
-    database,
-    orgId,
-    'organisations',
-    orgId,
-  );
+  const organisation = await loadOrganisation(database, orgId);
   return createPdfFile(
     [title],
     await renderPdf<LabelSheet>(require.resolve('./labelSheet.pdf'), {
       title,
-      organisationName: organisation?.name ?? '',
+      organisationName: organisation.name,
       labels,
       paperSize,
       skipCount,

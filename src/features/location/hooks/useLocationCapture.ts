@@ -107,7 +107,7 @@ export function useLocationCapture({
     addressText: typedAddress ?? address ?? '',
     changeAddress: setTypedAddress,
     refreshPosition: () => {
-      setTypedAddress(typedAddress?.trim() ? typedAddress : undefined);
+      setTypedAddress(text => (text?.trim() ? text : undefined));
       setFix({status: 'locating', deviceLocation: EMPTY_LOCATION});
       setRequestCount(requestCount + 1);
     },

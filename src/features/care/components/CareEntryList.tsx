@@ -1,0 +1,112 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {CARE_TYPES} from '@frondlet/core/documents';
+import {
+  Banner,
+  Button,
+  CardList,
+  EmptyState,
+  ErrorState,
+  LIST_CARD_HEIGHTS,
+  ListToolbar,
+  NoMatchState,
+  Pill,
+  SkeletonList,
+} from '../../../shared/components';
+import {useCareEntryList} from '../hooks/useCareEntryList';
+import {CareEntryCard} from './CareEntryCard';
+import {CareEntryFilters} from './CareEntryFilters';
+
+export function CareEntryList(): ReactNode {
+  const {t} = useTranslation();
+  const list = useCareEntryList();
+  const {history, entries, filter, searchText} = list;
+  const hasQuery = list.activeFilterCount > 0 || searchText !== '';
+  const isOlderUnavailable =
+    history.status === 'ready' &&
+    !history.isComplete &&
+    !history.isLoadingOlder &&
+    !history.loadOlder;
+
+  function renderEmptyState(): ReactNode {
+    if (history.status === 'failed') {
+      return <ErrorState error={undefined} onRetry={history.retry} />;
+    }
+    if (history.status === 'loading' || history.isLoadingOlder) {
+      return <SkeletonList />;
+    }
+    return hasQuery ? (
+      <NoMatchState onReset={list.resetQuery} />
+    ) : (
+      <EmptyState
+        icon="watering-can-outline"
+        title={t('care.entries.empty.title')}
+        hint={t('care.entries.empty.hint')}
+        action={{
+          label: t('care.entries.empty.action'),
+          link: {name: 'PlantList'},
+        }}
+      />
+    );
+  }
+
+  const toolbar = (
+    <ListToolbar
+      search={{
+        label: t('care.entries.search'),
+        value: searchText,
+        onChangeText: list.setSearchText,
+      }}
+      pills={[undefined, ...CARE_TYPES].map(type => (
+        <Pill
+          key={type ?? 'all'}
+          role="radio"
+          label={type ? t(`domain.careType.${type}`) : t('common.all')}
+          isSelected={filter.type === type}
+          onPress={() => list.changeFilter({type})}
+        />
+      ))}
+      countText={t(
+        history.isComplete ? 'care.entries.count' : 'care.entries.recentCount',
+        {count: entries.length},
+      )}
+      filterSheet={{
+        content: <CareEntryFilters list={list} />,
+        activeCount: list.activeFilterCount - (filter.type ? 1 : 0),
+        onReset: list.resetQuery,
+      }}
+    />
+  );
+
+  return (
+    <CardList
+      items={entries}
+      getItemKey={entry => entry.id}
+      itemHeight={LIST_CARD_HEIGHTS.threeLines}
+      header={
+        <>
+          {isOlderUnavailable && (
+            <Banner
+              tone="neutral"
+              icon="cloud-off-outline"
+              message={t('care.entries.olderUnavailable')}
+            />
+          )}
+          {(hasQuery || entries.length > 0) && toolbar}
+        </>
+      }
+      renderItem={entry => <CareEntryCard entry={entry} />}
+      emptyState={renderEmptyState()}
+      footer={
+        history.loadOlder && (
+          <Button
+            variant="secondary"
+            label={t('care.entries.loadOlder')}
+            isLoading={history.isLoadingOlder}
+            onPress={history.loadOlder}
+          />
+        )
+      }
+    />
+  );
+}

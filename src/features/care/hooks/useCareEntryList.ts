@@ -1,0 +1,105 @@
+import {useDeferredValue, useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {
+  calendarDateSchema,
+  CARE_TYPES,
+  idSchema,
+  type CareEntry,
+} from '@frondlet/core/documents';
+import type {SortState} from '../../../shared/components';
+import {
+  useCollection,
+  useHistory,
+  type HistoryResult,
+} from '../../../shared/hooks/data';
+import {useRouteParams} from '../../../shared/hooks/useAppNavigation';
+import {useSearchText} from '../../../shared/hooks/useSearchText';
+import {
+  CARE_SORT_KEYS,
+  filterCareEntries,
+  sortCareEntries,
+  sortNewestFirst,
+  type CareEntryFilter,
+  type CareSortKey,
+} from '../utils/careEntryQuery.utils';
+import {useFocusedValue} from './useFocusedValue';
+
+export interface CareEntryListState {
+  history: HistoryResult<CareEntry>;
+  entries: readonly CareEntry[];
+  searchText: string;
+  setSearchText: (searchText: string) => void;
+  filter: CareEntryFilter;
+  activeFilterCount: number;
+  changeFilter: (changes: CareEntryFilter) => void;
+  sort: SortState<CareSortKey>;
+  changeSort: (sort: SortState<CareSortKey>) => void;
+  resetQuery: () => void;
+}
+
+export function useCareEntryList(): CareEntryListState {
+  const {t} = useTranslation();
+  const [params, setParams] = useRouteParams<'CareList'>();
+  const [searchText, setSearchText] = useSearchText();
+  const deferredSearchText = useDeferredValue(searchText);
+  const plants = useFocusedValue(useCollection('plants'));
+  const species = useCollection('species');
+  const users = useCollection('users');
+  const filter = useMemo<CareEntryFilter>(
+    () => ({
+      type: CARE_TYPES.find(type => type === params.type),
+      speciesId: idSchema.safeParse(params.speciesId).data,
+      userId: idSchema.safeParse(params.userId).data,
+      fromDate: calendarDateSchema.safeParse(params.fromDate).data,
+      toDate: calendarDateSchema.safeParse(params.toDate).data,
+    }),
+    [params],
+  );
+  const key = CARE_SORT_KEYS.find(name => name === params.sort) ?? 'capturedAt';
+  const order = params.order === 'asc' ? 'asc' : 'desc';
+  const history = useHistory('careEntries', {}, filter);
+  const documents = useFocusedValue(history.documents);
+  const newestEntries = useMemo(() => sortNewestFirst(documents), [documents]);
+  const entries = useMemo(() => {
+    const collections = {plants, species, users};
+    return sortCareEntries(
+      filterCareEntries(newestEntries, collections, filter, deferredSearchText),
+      collections,
+      {key, order},
+      type => t(`domain.careType.${type}`),
+    );
+  }, [
+    newestEntries,
+    plants,
+    species,
+    users,
+    filter,
+    deferredSearchText,
+    key,
+    order,
+    t,
+  ]);
+
+  return {
+    history,
+    entries,
+    searchText,
+    setSearchText,
+    filter,
+    activeFilterCount: Object.values(filter).filter(Boolean).length,
+    changeFilter: setParams,
+    sort: {key, order},
+    changeSort: sort => setParams({sort: sort.key, order: sort.order}),
+    resetQuery: () => {
+      setSearchText('');
+      setParams(
+        Object.fromEntries(
+          [...Object.keys(filter), 'sort', 'order'].map(name => [
+            name,
+            undefined,
+          ]),
+        ),
+      );
+    },
+  };
+}

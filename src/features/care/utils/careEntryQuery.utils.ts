@@ -1,0 +1,125 @@
+import {
+  addCalendarDays,
+  convertToLocalDate,
+  type CalendarDate,
+  type Instant,
+} from '@frondlet/core/dates';
+import type {CareEntry, CareType} from '@frondlet/core/documents';
+import {compareKeys, createSortKey} from '@frondlet/core/text';
+import type {ResidentCollections} from '../../../services/documents/documents.types';
+import {
+  createTextMatcher,
+  splitSearchTerms,
+} from '../../../shared/utils/textIndex.utils';
+
+export const CARE_SORT_KEYS = [
+  'capturedAt',
+  'type',
+  'speciesName',
+  'userName',
+] as const;
+export type CareSortKey = (typeof CARE_SORT_KEYS)[number];
+
+export type EntryCollections = Pick<
+  ResidentCollections,
+  'plants' | 'species' | 'users'
+>;
+
+export type CareEntryFilter = {
+  type?: CareType;
+  speciesId?: string;
+  userId?: string;
+  /** The range is inclusive and in the device's time zone, in which the list shows times. */
+  fromDate?: CalendarDate;
+  toDate?: CalendarDate;
+};
+
+const matchesTerm = createTextMatcher(
+  (document: {
+    id: string;
+    code?: string;
+    commonName?: string;
+    note?: string;
+  }) => [document.code ?? document.commonName ?? document.note],
+);
+
+function getStartOfDay(date: CalendarDate): Instant {
+  return new Date(convertToLocalDate(date).setHours(0)).toISOString();
+}
+
+/** Ties break by id. */
+export function sortNewestFirst(entries: readonly CareEntry[]): CareEntry[] {
+  return [...entries].sort(
+    (left, right) =>
+      compareKeys(right.capturedAt, left.capturedAt) ||
+      compareKeys(right.id, left.id),
+  );
+}
+
+/** Every word of `searchText` must occur in the plant code, the species name or the note. */
+export function filterCareEntries(
+  entries: readonly CareEntry[],
+  {plants, species}: EntryCollections,
+  {type, speciesId, userId, fromDate, toDate}: CareEntryFilter,
+  searchText = '',
+): CareEntry[] {
+  const terms = splitSearchTerms(searchText);
+  const startTime = fromDate && getStartOfDay(fromDate);
+  const endTime = toDate && getStartOfDay(addCalendarDays(toDate, 1));
+
+  function matchesSearch(entry: CareEntry): boolean {
+    const plant = plants.get(entry.plantId);
+    const plantSpecies = plant && species.get(plant.speciesId);
+    return terms.every(
+      term =>
+        (plant && matchesTerm(plant, term)) ||
+        (plantSpecies && matchesTerm(plantSpecies, term)) ||
+        (entry.note && matchesTerm(entry, term)),
+    );
+  }
+
+  return entries.filter(
+    entry =>
+      (!type || entry.type === type) &&
+      (!userId || entry.userId === userId) &&
+      (!startTime || entry.capturedAt >= startTime) &&
+      (!endTime || entry.capturedAt < endTime) &&
+      (!speciesId || plants.get(entry.plantId)?.speciesId === speciesId) &&
+      (terms.length === 0 || matchesSearch(entry)),
+  );
+}
+
+/** Reorders the result of sortNewestFirst in linear time. Entries with one name stay newest first. */
+export function sortCareEntries(
+  entries: readonly CareEntry[],
+  {plants, species, users}: EntryCollections,
+  {key, order}: {key: CareSortKey; order: 'asc' | 'desc'},
+  getTypeLabel: (type: CareType) => string,
+): readonly CareEntry[] {
+  if (key === 'capturedAt') {
+    return order === 'desc' ? entries : [...entries].reverse();
+  }
+  const getValue = {
+    type: ({type}: CareEntry) => type,
+    speciesName: ({plantId}: CareEntry) =>
+      species.get(plants.get(plantId)?.speciesId ?? '')?.commonName ?? '',
+    userName: ({userId}: CareEntry) => users.get(userId)?.displayName ?? '',
+  }[key];
+  const entriesByValue = new Map<string, CareEntry[]>();
+  for (const entry of entries) {
+    const value = getValue(entry);
+    const group = entriesByValue.get(value) ?? [];
+    group.push(entry);
+    entriesByValue.set(value, group);
+  }
+  const direction = order === 'asc' ? 1 : -1;
+  return [...entriesByValue]
+    .map(([value, group]) => ({
+      group,
+      sortKey: createSortKey(
+        key === 'type' ? getTypeLabel(value as CareType) : value,
+      ),
+    }))
+    .sort((left, right) => direction * compareKeys(left.sortKey, right.sortKey))
+    .flatMap(({group}) => group);
+}

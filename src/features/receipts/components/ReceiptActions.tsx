@@ -1,0 +1,85 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import type {Rental, RentalSide} from '@frondlet/core/documents';
+import {Banner, Button, Row, Stack} from '../../../shared/components';
+import {useDocument} from '../../../shared/hooks/data';
+import {useDisclosure} from '../../../shared/hooks/useDisclosure';
+import {useFormatters} from '../../../shared/hooks/useFormatters';
+import {useReceipt} from '../hooks/useReceipt';
+import {MailReceiptSheet} from './MailReceiptSheet';
+
+const MAIL_STATE_TONES = {
+  queued: 'info',
+  retrying: 'warning',
+  sent: 'success',
+  failed: 'danger',
+} as const;
+
+interface ReceiptActionsProps {
+  rental: Pick<Rental, 'id' | 'customerId'>;
+  /** A side that is signed. */
+  side: RentalSide;
+}
+
+export function ReceiptActions({rental, side}: ReceiptActionsProps): ReactNode {
+  const {t} = useTranslation();
+  const {formatDateTime} = useFormatters();
+  const customer = useDocument('customers', rental.customerId);
+  const mailSheet = useDisclosure();
+  const {download, latestMail, sendMail} = useReceipt({
+    rentalId: rental.id,
+    receiptType: side,
+  });
+  const buttonProps = {
+    variant: 'secondary',
+    size: 'compact',
+    style: styles.button,
+  } as const;
+  return (
+    <Stack gap="sm">
+      <Row align="stretch" isWrapping>
+        <Button
+          {...buttonProps}
+          icon="file-download-outline"
+          label={t('receipts.download')}
+          accessibilityLabel={t(`receipts.downloadSide.${side}`)}
+          isLoading={download.isRunning}
+          onPress={download.runAction}
+        />
+        {!customer?.erasedAt && (
+          <Button
+            {...buttonProps}
+            icon="email-outline"
+            label={t('receipts.mail.open')}
+            accessibilityLabel={t(`receipts.mail.openSide.${side}`)}
+            onPress={mailSheet.onOpen}
+          />
+        )}
+      </Row>
+      {download.errorText ? (
+        <Banner tone="danger" message={download.errorText} />
+      ) : null}
+      {latestMail && (
+        <Banner
+          tone={MAIL_STATE_TONES[latestMail.state]}
+          message={t(`receipts.mail.state.${latestMail.state}`, {
+            recipient: latestMail.recipient,
+            time: formatDateTime(latestMail.sentAt ?? latestMail.createdAt),
+          })}
+        />
+      )}
+      {mailSheet.isOpen && (
+        <MailReceiptSheet
+          defaultRecipient={customer?.email ?? ''}
+          onSend={sendMail}
+          onClose={mailSheet.onClose}
+        />
+      )}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {flexGrow: 1},
+});
