@@ -57,8 +57,7 @@ export function VisitHeader({visit}: {visit: CareVisit}): ReactNode {
           icon="note-text-outline"
           title={t('care.visit.attachments')}
           summary={joinMetadata([
-            photoIds.length > 0 &&
-              t('care.photoCount', {count: photoIds.length}),
+            photoIds.length > 0 && t('photos.count', {count: photoIds.length}),
             note.trim(),
             formatLocation(form.locationCapture.location, t),
           ])}>

@@ -96,7 +96,7 @@ export function VisitPlantRow({
   } = visit.form.values.detailsByPlantId[plant.id] ?? {};
   const detailsText = joinMetadata([
     plantRating && t(`domain.plantRating.${plantRating}`),
-    photoIds.length > 0 && t('care.photoCount', {count: photoIds.length}),
+    photoIds.length > 0 && t('photos.count', {count: photoIds.length}),
     note?.trim(),
   ]);
   return (

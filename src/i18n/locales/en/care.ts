@@ -1,7 +1,5 @@
 export const care = {
   title: 'Care',
-  photoCount_one: '{{count}} photo',
-  photoCount_other: '{{count}} photos',
   fields: {plantRating: 'Plant', potRating: 'Pot', note: 'Note'},
   notes: {title: 'Caring for {{name}}', expand: 'Show all'},
   form: {
