@@ -63,9 +63,12 @@ for (const platform of ['ios', 'android']) {
       '--minify=false',
       `--bundle-output=${bundlePath}`,
       `--sourcemap-output=${bundlePath}.map`,
-      `--sourcemap-sources-root=${PROJECT_DIRECTORY}`,
     ]);
-    const sources: string[] = readJson(`${bundlePath}.map`).sources;
+    const sources: string[] = readJson(`${bundlePath}.map`)
+      .sections.flatMap(
+        (section: {map: {sources: string[]}}) => section.map.sources,
+      )
+      .map((source: string) => path.relative(PROJECT_DIRECTORY, source));
     expect(sources).toContain('src/services/device/native/index.ts');
     expect(sources.filter(source => TOOLING_PATH_PATTERN.test(source))).toEqual(
       [],
