@@ -15,6 +15,8 @@ interface ListToolbarProps {
   /** Pill elements for the list's main filter. */
   pills?: ReactNode;
   countText: string;
+  /** A control between the count and the filter button. */
+  accessory?: ReactNode;
   /** The further filters and the sort, shown in a sheet. */
   filterSheet?: {content: ReactNode; activeCount: number; onReset: () => void};
 }
@@ -23,6 +25,7 @@ export function ListToolbar({
   search,
   pills,
   countText,
+  accessory,
   filterSheet,
 }: ListToolbarProps): ReactNode {
   const {t} = useTranslation();
@@ -45,6 +48,7 @@ export function ListToolbar({
         <AppText variant="hint" aria-live="polite" style={styles.countText}>
           {countText}
         </AppText>
+        {accessory}
         {filterSheet && (
           <Button
             variant="text"
@@ -88,6 +92,6 @@ const styles = StyleSheet.create({
   },
   pills: {gap: spacing.sm, paddingHorizontal: spacing.lg},
   countRow: {minHeight: 40, marginBottom: -spacing.sm},
-  countText: {flexShrink: 1},
+  countText: {flex: 1},
   filterButton: {marginRight: -spacing.sm, paddingHorizontal: spacing.sm},
 });
