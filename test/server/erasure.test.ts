@@ -220,7 +220,7 @@ test("erasing a customer removes their data everywhere, also from late offline w
     amountDue: '25.00',
   });
 
-  const lateEntries = [buildVisitEntry(handover.rental.id)];
+  const lateEntries = [buildVisitEntry(handover.rental.id), buildVisitEntry()];
   await pushItems(staff.client, [
     createRenameItem('Quillfeather Late', new Date().toISOString()),
     ...lateEntries.map(entry => createUpsertItem('careEntries', entry)),
