@@ -1,0 +1,3 @@
+export * from './signatureImage';
+export * from './signaturePath';
+export * from './snapshotChecksum';
