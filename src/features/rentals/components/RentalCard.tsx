@@ -1,22 +1,19 @@
 import {memo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {getEffectiveReturnDate, isRentalOverdue} from '@frondlet/core/rentals';
-import {
-  AppText,
-  IconTile,
-  LIST_CARD_HEIGHTS,
-  ListCard,
-  RentalStateChip,
-  StatusChip,
-} from '../../../shared/components';
+import {AppText, LIST_CARD_HEIGHTS, ListCard} from '../../../shared/components';
 import {
   useDocument,
-  useSession,
   useToday,
   type RentalSummary,
 } from '../../../shared/hooks/data';
 import {useFormatters} from '../../../shared/hooks/useFormatters';
 import {joinMetadata} from '../../../shared/utils/metadata.utils';
+import {colors} from '../../../theme';
+import {PlantThumbnail} from '../../plants/components/PlantThumbnail';
+import {useRentalTexts} from '../hooks/useRentalTexts';
+import {formatPeriod} from '../utils/rentalDates.utils';
+import {RentalChip} from './RentalChip';
 
 export const RENTAL_CARD_HEIGHT = LIST_CARD_HEIGHTS.threeLines;
 
@@ -24,15 +21,19 @@ interface RentalCardProps {
   rental: RentalSummary;
   /** The record whose page shows the card; the card does not repeat its name. */
   context?: 'plant' | 'customer';
+  /** Removes the link to the rental's page. */
+  isStatic?: boolean;
 }
 
 export const RentalCard = memo(function RentalCardContent({
   rental,
   context,
+  isStatic,
 }: RentalCardProps): ReactNode {
   const {t} = useTranslation();
-  const {formatDate, formatMoney} = useFormatters();
-  const {currency} = useSession().organisation;
+  const {formatDate} = useFormatters();
+  const {formatAmount, formatDailyRate} = useRentalTexts();
+  const {id: rentalId, startDate, dailyRate, amountDue} = rental;
   const isOverdue = isRentalOverdue(rental, useToday());
   const plant = useDocument('plants', rental.plantId);
   const species = useDocument('species', plant?.speciesId);
@@ -40,38 +41,35 @@ export const RentalCard = memo(function RentalCardContent({
   const customerName =
     useDocument('customers', rental.customerId)?.name ??
     t('rentals.noCustomer');
-  const period = [rental.startDate, getEffectiveReturnDate(rental)]
-    .flatMap(date => (date ? formatDate(date) : []))
-    .join(' – ');
 
   return (
     <ListCard
-      leading={
-        <IconTile icon="truck-outline" tone={isOverdue ? 'danger' : 'info'} />
-      }
+      leading={<PlantThumbnail plant={plant} />}
       title={
         context === 'plant'
           ? customerName
           : joinMetadata([plant?.code, species?.commonName])
       }
       metadata={[!context && customerName, lender?.displayName]}
-      detail={[period]}
+      detail={[
+        formatPeriod([startDate, getEffectiveReturnDate(rental)], formatDate),
+      ]}
       trailing={
         <>
-          {rental.conflictReason ? (
-            <StatusChip label={t('rentals.conflict.chip')} tone="danger" />
+          <RentalChip rental={rental} isOverdue={isOverdue} />
+          {amountDue ? (
+            <AppText variant="label">{formatAmount(amountDue)}</AppText>
           ) : (
-            <RentalStateChip state={rental.state} isOverdue={isOverdue} />
-          )}
-          {rental.amountDue && (
-            <AppText variant="label">
-              {formatMoney(rental.amountDue, currency)}
-            </AppText>
+            dailyRate && (
+              <AppText variant="metadata" color={colors.textOnTint}>
+                {formatDailyRate(dailyRate)}
+              </AppText>
+            )
           )}
         </>
       }
       isHighlighted={isOverdue}
-      link={{name: 'RentalDetail', params: {rentalId: rental.id}}}
+      link={isStatic ? undefined : {name: 'RentalDetail', params: {rentalId}}}
     />
   );
 });

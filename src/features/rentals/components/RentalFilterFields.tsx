@@ -1,0 +1,70 @@
+import {useMemo, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {
+  Columns,
+  DateField,
+  PickerField,
+  SortField,
+} from '../../../shared/components';
+import {useCollection} from '../../../shared/hooks/data';
+import {sortByName} from '../../../shared/utils/textIndex.utils';
+import {CustomerPickerField} from '../../customers/components/CustomerPickerField';
+import {SpeciesPickerField} from '../../species/components/SpeciesPickerField';
+import type {RentalList} from '../hooks/useRentalList';
+import {RENTAL_SORT_KEYS} from '../utils/rentalSort.utils';
+
+export function RentalFilterFields({list}: {list: RentalList}): ReactNode {
+  const {t} = useTranslation();
+  const users = useCollection('users');
+  const lenderOptions = useMemo(
+    () =>
+      sortByName(users, user => user.displayName).map(user => ({
+        value: user.id,
+        label: user.displayName,
+      })),
+    [users],
+  );
+  const {filters, changeFilters} = list;
+  const pickerProps = {isClearable: true, placeholder: t('common.all')};
+
+  return (
+    <>
+      <SortField
+        options={RENTAL_SORT_KEYS.map(key => ({
+          value: key,
+          label: t(`rentals.list.sort.${key}`),
+        }))}
+        value={list.sort}
+        onChange={list.changeSort}
+      />
+      <PickerField
+        {...pickerProps}
+        label={t('rentals.list.sort.lenderName')}
+        options={lenderOptions}
+        value={filters.lenderUserId}
+        onChange={lenderUserId => changeFilters({lenderUserId})}
+      />
+      <CustomerPickerField
+        {...pickerProps}
+        value={filters.customerId}
+        onChange={customerId => changeFilters({customerId})}
+      />
+      <SpeciesPickerField
+        {...pickerProps}
+        value={filters.speciesId}
+        onChange={speciesId => changeFilters({speciesId})}
+      />
+      <Columns minColumnWidth={200}>
+        {(['fromDate', 'toDate'] as const).map(name => (
+          <DateField
+            key={name}
+            label={t(`rentals.list.${name}`)}
+            isClearable
+            value={filters[name]}
+            onChange={date => changeFilters({[name]: date})}
+          />
+        ))}
+      </Columns>
+    </>
+  );
+}

@@ -1,0 +1,97 @@
+import {useNavigation} from '@react-navigation/native';
+import {useEffect, useRef, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {Location} from '@frondlet/core/documents';
+import {useFormDraft, type FormDraftHandle} from '../../../shared/hooks/data';
+import {useRouteParams} from '../../../shared/hooks/useAppNavigation';
+import {useDiscardGuard} from '../../../shared/hooks/useDiscardGuard';
+import {useToast} from '../../../shared/hooks/useToast';
+import type {FlowStart, FlowValues, StoredFlow} from '../flow.types';
+import {extractTypedLocation, listPhotoIds} from '../utils/flowDetails.utils';
+
+export interface FlowPersistence {
+  stepIndex: number;
+  changeStep: (stepIndex: number) => void;
+  /** True once there is input to keep. */
+  isStarted: boolean;
+  hasSaveFailed: boolean;
+  formDraft: FormDraftHandle;
+  /** True once the flow has been saved or discarded; its screen may still be animating out. */
+  isClosed: () => boolean;
+}
+
+/** Keeps a flow on the device from its first edit, so that leaving it or killing the app loses nothing. */
+export function useFlowPersistence(
+  {kind, formId, origin, values: initial}: FlowStart,
+  values: FlowValues,
+  location: Location,
+): FlowPersistence {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const showToast = useToast();
+  const [, setParams] = useRouteParams<'RentOut'>();
+  const [stepIndex, changeStep] = useState(initial.stepIndex ?? 0);
+  const isClosedRef = useRef(false);
+  const {draftKey, saveDraft, closeDraft, hasSaveFailed} =
+    useFormDraft<StoredFlow>(kind, formId);
+  const {disableGuard} = useDiscardGuard(hasSaveFailed);
+
+  const [isStarted, setIsStarted] = useState(origin === 'formDraft');
+  const isEdited =
+    values.details !== initial.details ||
+    values.signerName !== initial.signerName ||
+    values.signature !== initial.signature ||
+    (location.source === 'manual' &&
+      location.address !== initial.location?.address);
+  if (isEdited && !isStarted) {
+    setIsStarted(true);
+  }
+
+  useEffect(() => {
+    if (isStarted) {
+      const photoIds = listPhotoIds(values.details);
+      // A photo or signature shows that the device is at the customer's.
+      const isOnSite = photoIds.length > 0 || values.signature !== undefined;
+      saveDraft(
+        {
+          ...values,
+          stepIndex,
+          location: isOnSite ? location : extractTypedLocation(location),
+        },
+        photoIds,
+      );
+    }
+  }, [isStarted, saveDraft, values, stepIndex, location]);
+
+  useEffect(() => {
+    if (isStarted) {
+      setParams({formId});
+    }
+  }, [isStarted, setParams, formId]);
+
+  useEffect(
+    () =>
+      navigation.addListener('beforeRemove', () => {
+        if (isStarted && !hasSaveFailed && !isClosedRef.current) {
+          showToast(t('rentals.unfinished.kept'));
+        }
+      }),
+    [navigation, isStarted, hasSaveFailed, showToast, t],
+  );
+
+  return {
+    stepIndex,
+    changeStep,
+    isStarted,
+    hasSaveFailed,
+    formDraft: {
+      draftKey,
+      closeDraft: () => {
+        isClosedRef.current = true;
+        disableGuard();
+        closeDraft();
+      },
+    },
+    isClosed: () => isClosedRef.current,
+  };
+}

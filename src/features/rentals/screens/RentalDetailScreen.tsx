@@ -1,0 +1,111 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {countDaysBetween} from '@frondlet/core/dates';
+import type {Rental} from '@frondlet/core/documents';
+import {isRentalOverdue} from '@frondlet/core/rentals';
+import {
+  Banner,
+  Button,
+  ButtonBar,
+  Columns,
+  EmptyState,
+  NotFoundScreen,
+  Screen,
+  SkeletonList,
+} from '../../../shared/components';
+import {useToday} from '../../../shared/hooks/data';
+import {useIsDesktop} from '../../../shared/hooks/useIsDesktop';
+import {RentalSideCard} from '../components/detail/RentalSideCard';
+import {RentalSummaryCard} from '../components/detail/RentalSummaryCard';
+import {useRentalDetail} from '../hooks/useRentalDetail';
+
+function RentalNotice({rental}: {rental: Rental}): ReactNode {
+  const {t} = useTranslation();
+  const today = useToday();
+  if (rental.conflictReason) {
+    return (
+      <Banner
+        tone="danger"
+        title={t(`errors.${rental.conflictReason}`)}
+        message={t('rentals.conflict.message')}
+        actions={[
+          {
+            label: t('rentals.conflict.action'),
+            link: {name: 'RentalConflict', params: {rentalId: rental.id}},
+          },
+        ]}
+      />
+    );
+  }
+  return (
+    isRentalOverdue(rental, today) && (
+      <Banner
+        tone="danger"
+        icon="clock-alert-outline"
+        message={t('rentals.detail.overdue', {
+          count: countDaysBetween(rental.plannedReturnDate ?? today, today),
+        })}
+      />
+    )
+  );
+}
+
+export function RentalDetailScreen(): ReactNode {
+  const {t} = useTranslation();
+  const isDesktop = useIsDesktop();
+  const {result, title, customerName, actions, correctionAction} =
+    useRentalDetail();
+
+  if (result.status === 'notFound') {
+    return <NotFoundScreen />;
+  }
+  if (result.status !== 'ready') {
+    return (
+      <Screen title={title}>
+        {result.status === 'loading' ? (
+          <SkeletonList rowCount={3} />
+        ) : (
+          <EmptyState
+            icon="cloud-off-outline"
+            title={t('common.loadFailed')}
+            hint={t('rentals.detail.notOnDevice')}
+            action={{label: t('common.retry'), onPress: result.retry}}
+          />
+        )}
+      </Screen>
+    );
+  }
+
+  const rental = result.document;
+  const actionProps = isDesktop
+    ? {
+        action: actions.at(-1),
+        accessory: [correctionAction, ...actions.slice(0, -1)].map(
+          action =>
+            action && (
+              <Button
+                key={action.label}
+                variant="secondary"
+                size="compact"
+                {...action}
+              />
+            ),
+        ),
+      }
+    : {
+        action: correctionAction,
+        footer: actions.length > 0 && <ButtonBar buttons={actions} />,
+      };
+  return (
+    <Screen title={title} subtitle={customerName} {...actionProps}>
+      <RentalNotice rental={rental} />
+      <RentalSummaryCard rental={rental} />
+      <Columns>
+        <RentalSideCard rental={rental} side="out" />
+        {(rental.state === 'active' || rental.returnSignature) && (
+          <RentalSideCard rental={rental} side="return" />
+        )}
+      </Columns>
+    </Screen>
+  );
+}

@@ -1,0 +1,133 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {
+  CardList,
+  EmptyState,
+  ListToolbar,
+  NoMatchState,
+  Pill,
+  Screen,
+  SkeletonList,
+  Button,
+} from '../../../shared/components';
+import {HistoryStatus} from '../../../shared/components/lists/HistoryStatus';
+import {useIsOnline} from '../../../shared/hooks/data';
+import {RENTAL_CARD_HEIGHT, RentalCard} from '../components/RentalCard';
+import {RentalFilterFields} from '../components/RentalFilterFields';
+import {UnfinishedFlows} from '../components/UnfinishedFlows';
+import {useRentalList, type RentalList} from '../hooks/useRentalList';
+
+const STATE_PILLS = [
+  undefined,
+  'active',
+  'overdue',
+  'returned',
+  'draft',
+  'cancelled',
+] as const;
+
+function RentalToolbar({list}: {list: RentalList}): ReactNode {
+  const {t} = useTranslation();
+  const {state, overdue, ...sheetFilters} = list.filters;
+  const count = list.rentals.length;
+  return (
+    <ListToolbar
+      search={{
+        label: t('rentals.list.search'),
+        value: list.searchText,
+        onChangeText: list.setSearchText,
+      }}
+      pills={STATE_PILLS.map(value => (
+        <Pill
+          key={value ?? ''}
+          role="radio"
+          label={value ? t(`domain.rentalState.${value}`) : t('common.all')}
+          isSelected={value === (overdue ? 'overdue' : state)}
+          onPress={() =>
+            list.changeFilters(
+              value === 'overdue'
+                ? {state: undefined, overdue: 'true'}
+                : {state: value, overdue: undefined},
+            )
+          }
+        />
+      ))}
+      countText={
+        list.isLoading
+          ? t('common.loading')
+          : t(
+              list.history.isComplete
+                ? 'domain.rentalCount'
+                : 'rentals.list.partialCount',
+              {count},
+            )
+      }
+      filterSheet={{
+        content: <RentalFilterFields list={list} />,
+        activeCount: Object.values(sheetFilters).filter(Boolean).length,
+        onReset: list.resetFiltersAndSort,
+      }}
+    />
+  );
+}
+
+export function RentalListScreen(): ReactNode {
+  const {t} = useTranslation();
+  const isOnline = useIsOnline();
+  const list = useRentalList();
+  const {history} = list;
+
+  function renderEmptyState(): ReactNode {
+    if (list.isLoading) {
+      return <SkeletonList />;
+    }
+    if (history.status === 'failed' || history.isLoadingOlder) {
+      return null;
+    }
+    return list.isFiltered ? (
+      <NoMatchState onReset={list.clearSearchAndFilters} />
+    ) : (
+      <EmptyState
+        icon="truck-outline"
+        title={t('rentals.list.empty')}
+        hint={t('rentals.list.emptyHint')}
+        action={{label: t('rentals.rentOut.title'), link: {name: 'RentOut'}}}
+      />
+    );
+  }
+
+  function renderFooter(): ReactNode {
+    return history.loadOlder && isOnline ? (
+      <Button
+        variant="secondary"
+        label={t('rentals.list.loadOlder')}
+        isLoading={history.isLoadingOlder}
+        onPress={history.loadOlder}
+      />
+    ) : (
+      <HistoryStatus history={history} emptyText={undefined} />
+    );
+  }
+
+  return (
+    <Screen
+      title={t('domain.collection.rentals')}
+      isTopLevel
+      isScrollable={false}>
+      <CardList
+        items={list.rentals}
+        getItemKey={rental => rental.id}
+        renderItem={rental => <RentalCard rental={rental} />}
+        itemHeight={RENTAL_CARD_HEIGHT}
+        header={
+          <>
+            <UnfinishedFlows />
+            <RentalToolbar list={list} />
+          </>
+        }
+        emptyState={renderEmptyState()}
+        footer={!list.isLoading && renderFooter()}
+      />
+    </Screen>
+  );
+}

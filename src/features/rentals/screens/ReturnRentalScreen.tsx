@@ -1,0 +1,62 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Columns, Stack, type FormStep} from '../../../shared/components';
+import {EvidenceFields} from '../components/flow/EvidenceFields';
+import {FlowGate, type FlowFormProps} from '../components/flow/FlowGate';
+import {FlowStepForm} from '../components/flow/FlowStepForm';
+import {ReturnedRentalsFields} from '../components/flow/ReturnedRentalsFields';
+import {ReturnFields} from '../components/flow/ReturnFields';
+import {SignatureFields} from '../components/signature/SignatureFields';
+import {useRentalFlow} from '../hooks/useRentalFlow';
+
+function ReturnRentalForm({start}: FlowFormProps): ReactNode {
+  const {t} = useTranslation();
+  const flow = useRentalFlow(start);
+  const {isRentalFixed} = flow.values.details;
+  const rentals = (
+    <ReturnedRentalsFields
+      flow={flow}
+      label={t('rentals.returnRental.plants')}
+    />
+  );
+  const selectionStep: FormStep = {
+    title: t('domain.collection.plants'),
+    icon: 'sprout-outline',
+    missingItems: flow.describeMissing('return', ['customer', 'plant']),
+    content: rentals,
+  };
+  const returnStep: FormStep = {
+    title: t('domain.rentalSide.return'),
+    icon: 'draw-pen',
+    missingItems: [
+      ...(isRentalFixed ? selectionStep.missingItems : []),
+      ...flow.describeMissing('return', [
+        'returnDate',
+        'photo',
+        'condition',
+        'signerName',
+        'signature',
+      ]),
+    ],
+    content: (
+      <Columns>
+        <Stack gap="lg">
+          {isRentalFixed && rentals}
+          <ReturnFields flow={flow} />
+          <EvidenceFields flow={flow} side="return" />
+        </Stack>
+        <SignatureFields flow={flow} />
+      </Columns>
+    ),
+  };
+  return (
+    <FlowStepForm
+      flow={flow}
+      steps={isRentalFixed ? [returnStep] : [selectionStep, returnStep]}
+    />
+  );
+}
+
+export function ReturnRentalScreen(): ReactNode {
+  return <FlowGate kind="returnRental" Form={ReturnRentalForm} />;
+}

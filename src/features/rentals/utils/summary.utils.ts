@@ -1,0 +1,66 @@
+import type {RentalSide, SignatureSnapshot} from '@frondlet/core/documents';
+import {sumMoney, type Money} from '@frondlet/core/money';
+import type {FlowLine} from '../flow.types';
+
+const MAX_LISTED_CODE_COUNT = 8;
+
+export type Group<Item> = [Item, ...Item[]];
+
+/** Keeps the order of first occurrence. */
+export function groupItems<Item>(
+  items: readonly Item[],
+  getKey: (item: Item) => unknown,
+): Group<Item>[] {
+  const groupsByKey = new Map<unknown, Group<Item>>();
+  for (const item of items) {
+    const key = getKey(item);
+    const group = groupsByKey.get(key);
+    if (group) {
+      group.push(item);
+    } else {
+      groupsByKey.set(key, [item]);
+    }
+  }
+  return [...groupsByKey.values()];
+}
+
+export function listSnapshots(
+  lines: readonly FlowLine[],
+  side: RentalSide,
+): SignatureSnapshot[] {
+  return lines.filter(line => line.side === side).map(line => line.snapshot);
+}
+
+/** Groups the plants that differ in code and placement only. */
+export function groupSnapshots(
+  snapshots: readonly SignatureSnapshot[],
+): Group<SignatureSnapshot>[] {
+  return groupItems(snapshots, snapshot =>
+    [
+      snapshot.speciesName,
+      snapshot.startDate,
+      snapshot.returnDate ?? snapshot.plannedReturnDate,
+      snapshot.dailyRate,
+      snapshot.plantRating,
+      snapshot.potRating,
+      snapshot.conditionNote,
+    ].join('\0'),
+  );
+}
+
+/** Returns undefined while any snapshot lacks the amount. */
+export function sumSnapshots(
+  snapshots: readonly SignatureSnapshot[],
+  fieldName: 'dailyRate' | 'amountDue',
+): Money | undefined {
+  const amounts = snapshots.flatMap(snapshot => snapshot[fieldName] ?? []);
+  return amounts.length > 0 && amounts.length === snapshots.length
+    ? sumMoney(amounts)
+    : undefined;
+}
+
+export function abbreviateList(texts: readonly (string | undefined)[]): string {
+  return texts.length > MAX_LISTED_CODE_COUNT
+    ? `${texts.slice(0, MAX_LISTED_CODE_COUNT).join(', ')}, …`
+    : texts.join(', ');
+}
