@@ -33,7 +33,7 @@ export function CustomerRentals({
   return (
     <Stack gap="sm">
       <AppText variant="sectionLabel" headingLevel={2}>
-        {t('customers.detail.rentals', {total: rentals.length})}
+        {history.isComplete ? t('customers.detail.rentals', {total: rentals.length}) : t('domain.collection.rentals')}
       </AppText>
       {!isEmpty && (
         <>

@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Customer} from '@frondlet/core/documents';
-import {Card, NotFoundScreen} from '../../../shared/components';
+import {NotFoundScreen} from '../../../shared/components';
 import {RecordFormScreen} from '../../../shared/components/forms/RecordForm';
 import {useDocument} from '../../../shared/hooks/data';
 import {
@@ -27,9 +27,9 @@ function CustomerFormPage({
     <RecordFormScreen
       title={t(customer ? 'customers.edit' : 'customers.add')}
       form={form}>
-      <Card>
+      
         <CustomerFormFields form={form} />
-      </Card>
+      
     </RecordFormScreen>
   );
 }

@@ -11,6 +11,8 @@ interface PhotoGridProps {
   photoIds: readonly string[];
   /** Shows the first photo at full width. */
   hasCover?: boolean;
+  /** Limits the tiles; the gallery still has every photo. */
+  isTileShown?: (index: number) => boolean;
   onRemove?: (photoId: string) => void;
 }
 
@@ -18,6 +20,7 @@ interface PhotoGridProps {
 export function PhotoGrid({
   photoIds,
   hasCover,
+  isTileShown = () => true,
   onRemove,
 }: PhotoGridProps): ReactNode {
   const [openIndex, setOpenIndex] = useState<number>();
@@ -28,7 +31,7 @@ export function PhotoGrid({
     <Row isWrapping>
       {photoIds.map((photoId, index) => {
         const isCover = hasCover && index === 0;
-        return (
+        return isTileShown(index) && (
           <PhotoTile
             key={photoId}
             photoId={photoId}

@@ -19,12 +19,13 @@ import {
   type RentalSummary,
 } from '../../../shared/hooks/data';
 import {useFormatters} from '../../../shared/hooks/useFormatters';
+import {useIsDesktop} from '../../../shared/hooks/useIsDesktop';
 import {colors, spacing} from '../../../theme';
 import {ConditionChips} from './ConditionChips';
-import {PlantThumbnail} from './PlantThumbnail';
 
 interface PlantSummaryCardProps {
   plant: Plant;
+  picture: ReactNode;
   species: Species | undefined;
   latestCondition: ConditionEntry | undefined;
 }
@@ -71,16 +72,18 @@ function CurrentRentalRows({rental}: {rental: RentalSummary}): ReactNode {
 
 export function PlantSummaryCard({
   plant,
+  picture,
   species,
   latestCondition,
 }: PlantSummaryCardProps): ReactNode {
   const {t} = useTranslation();
   const {formatNumber} = useFormatters();
+  const buttonStyle = !useIsDesktop() && styles.phoneButton;
   const rental = useDocument('openRentals', plant.currentRentalId);
   return (
     <Card>
       <Row gap="md" style={styles.identity}>
-        <PlantThumbnail plant={plant} size={72} />
+        {picture}
         <View style={styles.names}>
           <AppText variant="heading" headingLevel={2}>
             {species?.commonName ?? plant.code}
@@ -114,6 +117,7 @@ export function PlantSummaryCard({
           icon="clipboard-check-outline"
           label={t('plants.actions.logCondition')}
           link={{name: 'LogCondition', params: {plantId: plant.id}}}
+style={buttonStyle}
         />
         {rental && (
           <Button
@@ -122,6 +126,7 @@ export function PlantSummaryCard({
             icon="swap-horizontal"
             label={t('plants.actions.replace')}
             link={{name: 'ReplacePlant', params: {rentalId: rental.id}}}
+style={buttonStyle}
           />
         )}
       </Row>
@@ -139,5 +144,6 @@ const styles = StyleSheet.create({
   botanicalName: {fontStyle: 'italic'},
   status: {marginTop: 6},
   wrappingValue: {maxWidth: '100%'},
+  phoneButton: {flexGrow: 1},
   actions: {marginTop: spacing.xs},
 });

@@ -4,27 +4,26 @@ import type {Plant} from '@frondlet/core/documents';
 import {
   Banner,
   Card,
-  DetailRow,
   NotFoundScreen,
 } from '../../../shared/components';
 import {RecordScreen} from '../../../shared/components/layout/RecordScreen';
 import {useDocument} from '../../../shared/hooks/data';
 import {useRouteParams} from '../../../shared/hooks/useAppNavigation';
-import {useFormatters} from '../../../shared/hooks/useFormatters';
 import {useIsDesktop} from '../../../shared/hooks/useIsDesktop';
 import {PhotoGrid} from '../../photos/components/PhotoGrid';
 import {PlantAdministration} from '../components/PlantAdministration';
+import {PlantFactsCard} from '../components/PlantFactsCard';
 import {PlantSummaryCard} from '../components/PlantSummaryCard';
+import {PlantThumbnail} from '../components/PlantThumbnail';
 import {PlantTimeline} from '../components/PlantTimeline';
 import {usePlantDetail} from '../hooks/usePlantDetail';
 
 function PlantDetailPage({plant}: {plant: Plant}): ReactNode {
   const {t} = useTranslation();
-  const {formatDate, formatDateTime} = useFormatters();
   const isDesktop = useIsDesktop();
   const {species, history, events, latestCondition, actions} =
     usePlantDetail(plant);
-  const {code, requestedCode, photoIds, purchaseDate} = plant;
+  const {code, requestedCode, photoIds} = plant;
   const editLink = {name: 'PlantEdit', params: {plantId: plant.id}} as const;
   return (
     <RecordScreen
@@ -44,37 +43,18 @@ function PlantDetailPage({plant}: {plant: Plant}): ReactNode {
       summary={
         <PlantSummaryCard
           plant={plant}
+          picture={!isDesktop && photoIds.length > 0 ? <PhotoGrid photoIds={photoIds} isTileShown={index => index === 0} /> : <PlantThumbnail plant={plant} size={72} />}
           species={species}
           latestCondition={latestCondition}
         />
       }
       details={
         <>
-          {photoIds.length > 0 && (
-            <Card title={t('photos.label')}>
-              <PhotoGrid photoIds={photoIds} hasCover={isDesktop} />
-            </Card>
-          )}
-          <Card title={t('plants.details')}>
-            <DetailRow
-              label={t('plants.fields.potDescription')}
-              value={plant.potDescription}
-            />
-            <DetailRow label={t('plants.fields.notes')} value={plant.notes} />
-            <DetailRow
-              label={t('species.fields.careNotes')}
-              value={species?.careNotes}
-            />
-            <DetailRow
-              label={t('plants.fields.purchaseDate')}
-              value={purchaseDate && formatDate(purchaseDate)}
-            />
-            <DetailRow
-              label={t('plants.fields.createdAt')}
-              value={formatDateTime(plant.createdAt)}
-            />
-          </Card>
-        </>
+          {isDesktop && photoIds.length > 0 && (
+<Card title={t('photos.label')}><PhotoGrid photoIds={photoIds} hasCover /></Card>)}
+{!isDesktop && photoIds.length > 1 && (
+<Card title={t('plants.morePhotos')}><PhotoGrid photoIds={photoIds} isTileShown={index => index > 0} /></Card>)}
+<PlantFactsCard plant={plant} careNotes={species?.careNotes} /></>
       }
       history={<PlantTimeline events={events} history={history} />}
       administration={

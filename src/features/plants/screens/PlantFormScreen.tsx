@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Plant} from '@frondlet/core/documents';
-import {Card, NotFoundScreen} from '../../../shared/components';
+import {NotFoundScreen} from '../../../shared/components';
 import {RecordFormScreen} from '../../../shared/components/forms/RecordForm';
 import {useDocument} from '../../../shared/hooks/data';
 import {useRouteParams} from '../../../shared/hooks/useAppNavigation';
@@ -15,9 +15,9 @@ function PlantFormPage({plant}: {plant: Plant | undefined}): ReactNode {
     <RecordFormScreen
       title={t(plant ? 'plants.edit' : 'plants.add')}
       form={form}>
-      <Card>
+      
         <PlantFormFields form={form} />
-      </Card>
+      
     </RecordFormScreen>
   );
 }

@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Species} from '@frondlet/core/documents';
-import {Card, NotFoundScreen} from '../../../shared/components';
+import {NotFoundScreen} from '../../../shared/components';
 import {RecordFormScreen} from '../../../shared/components/forms/RecordForm';
 import {useDocument} from '../../../shared/hooks/data';
 import {
@@ -22,11 +22,10 @@ function SpeciesFormPage({species}: {species: Species | undefined}): ReactNode {
   return (
     <RecordFormScreen
       title={species?.commonName ?? t('species.add')}
-      form={form}>
-      <Card>
+      form={form} relatedActions={species && <SpeciesActions species={species} />}>
+      
         <SpeciesFormFields form={form} />
-      </Card>
-      {species && <SpeciesActions species={species} />}
+      
     </RecordFormScreen>
   );
 }

@@ -12,6 +12,9 @@ export const customers = {
     emptyHint: 'Add them here, or while you rent out a plant.',
   },
   detail: {
+    call: 'Call',
+    writeMail: 'Write an e-mail',
+    noApp: 'This device has no app for that.',
     noContact: 'No contact details yet. Choose Edit to add them.',
     plants: 'Plants now · {{total, number}}',
     noPlants: 'This customer has none of your plants at the moment.',

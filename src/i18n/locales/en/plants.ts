@@ -1,6 +1,7 @@
 export const plants = {
   add: 'Add plant',
   edit: 'Edit plant',
+  morePhotos: 'More photos',
   details: 'Details',
   showMore_one: 'Show {{count}} more',
   showMore_other: 'Show {{count}} more',

@@ -5,7 +5,8 @@ import {spacing} from '../../../theme';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import type {RecordFormActions} from '../../hooks/useRecordForm';
 import {ButtonBar} from '../layout/ButtonBar';
-import {Screen, type ScreenProps} from '../layout/Screen';
+import {Card} from '../layout/Card';
+import {Screen} from '../layout/Screen';
 import {OverlayFooter} from '../overlays/OverlayFooter';
 import {Banner} from '../ui/Banner';
 import type {InlineFormProps} from './PickerField';
@@ -13,6 +14,14 @@ import type {InlineFormProps} from './PickerField';
 interface RecordFormProps {
   form: RecordFormActions;
   onCancel: () => void;
+}
+
+interface RecordFormScreenProps {
+ title: string;
+ form: RecordFormActions;
+ /** Shown below the form. */
+ relatedActions?: ReactNode;
+ children: ReactNode;
 }
 
 interface InlineRecordFormProps
@@ -41,19 +50,19 @@ function RecordFormFooter({form, onCancel}: RecordFormProps): ReactNode {
   );
 }
 
-/** The screen around the fields of a useRecordForm form. */
+/** The screen around the fields of a useRecordForm form. On desktop its buttons follow the fields. */
 export function RecordFormScreen({
+  title,
   form,
+  relatedActions,
   children,
-  ...screenProps
-}: Pick<RecordFormProps, 'form'> & ScreenProps): ReactNode {
+}: RecordFormScreenProps): ReactNode {
   const {t} = useTranslation();
   const {goBack} = useAppNavigation();
+  const isDesktop = useIsDesktop();
+  const footer = <RecordFormFooter form={form} onCancel={goBack} />;
   return (
-    <Screen
-      width="form"
-      footer={<RecordFormFooter form={form} onCancel={goBack} />}
-      {...screenProps}>
+    <Screen title={title} width="form" footer={!isDesktop && footer}>
       {form.discardRestoredInput && (
         <Banner
           tone="info"
@@ -67,8 +76,7 @@ export function RecordFormScreen({
           ]}
         />
       )}
-      {children}
-    </Screen>
+<Card style={isDesktop && styles.desktopCard}>{children}{isDesktop && footer}</Card>{relatedActions}</Screen>
   );
 }
 
@@ -96,5 +104,6 @@ export function InlineRecordForm({
 }
 
 const styles = StyleSheet.create({
+  desktopCard: {gap: spacing.xxl, padding: spacing.xxl},
   fields: {padding: spacing.lg},
 });

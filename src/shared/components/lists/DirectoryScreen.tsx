@@ -79,7 +79,7 @@ export function DirectoryScreen<Document extends {id: string}>({
     <Screen
       title={t(`domain.collection.${collection}`)}
       action={hasDocuments ? createAction : undefined}
-      isScrollable={false}>
+      isTopLevel isScrollable={false}>
       <CardList
         {...listProps}
         items={matchingDocuments}
