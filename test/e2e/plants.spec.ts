@@ -1,5 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import type {Page} from '@playwright/test';
+import {subDays} from 'date-fns/subDays';
 import sharp from 'sharp';
 import {
   buildHandover,
@@ -24,6 +25,10 @@ import {createTestImage} from '../support/server';
 
 function getButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', {name, exact: true});
+}
+
+function getPastInstant(dayCount: number) {
+  return subDays(new Date(), dayCount).toISOString();
 }
 
 async function checkPage(page: Page, screenshotName: string) {
@@ -54,7 +59,11 @@ test('acceptance check 1: Empty start', async ({page, organisation}) => {
   await checkPage(page, 'plants-empty');
 });
 
-test('acceptance check 2: Add a plant', async ({page, organisation, server}) => {
+test('acceptance check 2: Add a plant', async ({
+  page,
+  organisation,
+  server,
+}) => {
   const codeInput = page.getByRole('textbox', {name: 'Code'});
   await signIn(page, organisation.staff);
   await page.getByRole('link', {name: 'Add plant'}).click();
@@ -96,7 +105,10 @@ test('acceptance check 2: Add a plant', async ({page, organisation, server}) => 
   }).toPass();
 });
 
-test('P-2 sorts before P-10, filters survive a reload, and Enter opens a code', async ({page, organisation}) => {
+test('P-2 sorts before P-10, filters survive a reload, and Enter opens a code', async ({
+  page,
+  organisation,
+}) => {
   const ficus = buildSpecies();
   const palm = buildSpecies({commonName: 'Areca palm'});
   const plants = [
@@ -128,7 +140,11 @@ test('P-2 sorts before P-10, filters survive a reload, and Enter opens a code', 
   await expect(page.getByRole('heading', {name: 'P-10'})).toBeVisible();
 });
 
-test('photos are resized to 1600 px and open in a second browser’s gallery', async ({page, organisation, openPage}) => {
+test('photos are resized to 1600 px and open in a second browser’s gallery', async ({
+  page,
+  organisation,
+  openPage,
+}) => {
   const {client} = organisation.admin;
   const {plant, items} = buildMasterData();
   await pushItems(client, items);
@@ -140,7 +156,9 @@ test('photos are resized to 1600 px and open in a second browser’s gallery', a
   await getButton(page, 'Take photo').click();
   await getButton(page, 'Shutter').click();
   await getButton(page, 'Shutter').click();
-  await expect(page.getByRole('heading', {name: '3 of 10 photos'})).toBeVisible();
+  await expect(
+    page.getByRole('heading', {name: '3 of 10 photos'}),
+  ).toBeVisible();
   await checkPage(page, 'camera');
   await getButton(page, 'Done').click();
   await getButton(page, 'Save').click();
@@ -152,24 +170,40 @@ test('photos are resized to 1600 px and open in a second browser’s gallery', a
   const {data} = await client.get(`/media/${storedPlant?.photoIds[0]}`, {
     responseType: 'arraybuffer',
   });
-  expect(await sharp(data).metadata()).toMatchObject({width: 1200, height: 1600});
+  expect(await sharp(data).metadata()).toMatchObject({
+    width: 1200,
+    height: 1600,
+  });
   await saveScreenshot(page, 'plant-photos');
 
   await getButton(page, 'Photo 1 of 3').click();
   await expect(page.getByRole('heading', {name: 'Photo 1 of 3'})).toBeVisible();
   const devtools = await page.context().newCDPSession(page);
-  await devtools.send('Input.dispatchTouchEvent', {type: 'touchStart', touchPoints: [{x: 350, y: 300}]});
+  await devtools.send('Input.dispatchTouchEvent', {
+    type: 'touchStart',
+    touchPoints: [{x: 350, y: 300}],
+  });
   for (const x of [300, 200, 100, 40]) {
-    await devtools.send('Input.dispatchTouchEvent', {type: 'touchMove', touchPoints: [{x, y: 300}]});
+    await devtools.send('Input.dispatchTouchEvent', {
+      type: 'touchMove',
+      touchPoints: [{x, y: 300}],
+    });
   }
-  await devtools.send('Input.dispatchTouchEvent', {type: 'touchEnd', touchPoints: []});
-  await expect(page.getByRole('heading', {name: /Photo [23] of 3/})).toBeVisible();
+  await devtools.send('Input.dispatchTouchEvent', {
+    type: 'touchEnd',
+    touchPoints: [],
+  });
+  await expect(
+    page.getByRole('heading', {name: /Photo [23] of 3/}),
+  ).toBeVisible();
 
   const officePage = await openPage(DESKTOP);
   await signIn(officePage, organisation.admin, `/app/plants/${plant.id}`);
   await getButton(officePage, 'Photo 2 of 3').click();
   const gallery = officePage.getByRole('dialog', {name: 'Photo gallery'});
-  await expect(gallery.getByAltText('Photo 2 of 3')).toBeInViewport({ratio: 0.9});
+  await expect(gallery.getByAltText('Photo 2 of 3')).toBeInViewport({
+    ratio: 0.9,
+  });
   for (const [key, expectedName] of [
     ['ArrowRight', 'Photo 3 of 3'],
     ['ArrowRight', 'Photo 1 of 3'],
@@ -177,7 +211,9 @@ test('photos are resized to 1600 px and open in a second browser’s gallery', a
   ] as const) {
     await officePage.keyboard.press(key);
     await expect(gallery.getByRole('heading')).toHaveText(expectedName);
-    await expect(gallery.getByAltText(expectedName)).toBeInViewport({ratio: 0.9});
+    await expect(gallery.getByAltText(expectedName)).toBeInViewport({
+      ratio: 0.9,
+    });
   }
   await checkPage(officePage, 'gallery');
   await officePage.keyboard.press('Escape');
@@ -188,11 +224,16 @@ test('photos are resized to 1600 px and open in a second browser’s gallery', a
 test.describe('without camera permission', () => {
   test.use({permissions: []});
 
-  test('the library is offered, and an eleventh photo is refused', async ({page, organisation}) => {
+  test('the library is offered, and an eleventh photo is refused', async ({
+    page,
+    organisation,
+  }) => {
     const photos = getButton(page, /^Photo \d+ of/);
     await signIn(page, organisation.staff, '/app/plants/new');
     await getButton(page, 'Take photo').click();
-    await expect(page.getByText('isn’t allowed to use the camera')).toBeVisible();
+    await expect(
+      page.getByText('isn’t allowed to use the camera'),
+    ).toBeVisible();
     await saveScreenshot(page, 'camera-denied');
 
     await pickFromLibrary(page, [Buffer.from('not an image')]);
@@ -208,20 +249,50 @@ test.describe('without camera permission', () => {
   });
 });
 
-test('record pages with the longest names fit 360 px and are accessible', async ({page, organisation, monitor}) => {
+test('record pages with the longest names fit 360 px and are accessible', async ({
+  page,
+  organisation,
+  monitor,
+}) => {
   // GET /media answers 404 for a photo that its device has not uploaded.
   monitor.allowHttpStatus(404);
   const {species, plant, customer, parties} = buildMasterData();
-  const createdAt = new Date().toISOString();
-  const name = 'Donaudampfschifffahrtsgesellschaftskapitän & Partner '.repeat(3);
-  const firstHandover = buildHandover(parties);
+  const createdAt = getPastInstant(4);
+  const name = 'Donaudampfschifffahrtsgesellschaftskapitän & Partner '.repeat(
+    3,
+  );
+  const firstHandover = buildHandover({...parties, signedAt: getPastInstant(3)});
   await pushItems(organisation.admin.client, [
-    createUpsertItem('species', {...species, commonName: name.slice(0, 80), botanicalName: name}),
-    createUpsertItem('plants', {...plant, createdAt, code: 'W'.repeat(20), notes: name, photoIds: [randomUUID()]}),
-    createUpsertItem('customers', {...customer, createdAt, name, contact: 'Reception, +44 117 496 0000', email: `${'accounts'.repeat(7)}@example.test`, billingAddress: name}),
+    createUpsertItem('species', {
+      ...species,
+      commonName: name.slice(0, 80),
+      botanicalName: name,
+    }),
+    createUpsertItem('plants', {
+      ...plant,
+      createdAt,
+      code: 'W'.repeat(20),
+      notes: name,
+      photoIds: [randomUUID()],
+    }),
+    createUpsertItem('customers', {
+      ...customer,
+      createdAt,
+      name,
+      contact: 'Reception, +44 117 496 0000',
+      email: `${'accounts'.repeat(7)}@example.test`,
+      billingAddress: name,
+    }),
     ...createRentalItems(firstHandover),
-    ...createRentalItems(buildReturn(firstHandover.rental)),
-    ...createRentalItems(buildHandover({...parties, placement: name, startDate: '2026-03-20', signedAt: '2026-03-20T10:00:00.000Z'})),
+    ...createRentalItems(buildReturn(firstHandover.rental, {returnDate: '2026-03-10', returnedAt: getPastInstant(2)})),
+    ...createRentalItems(
+      buildHandover({
+        ...parties,
+        placement: name,
+        startDate: '2026-03-20',
+        signedAt: getPastInstant(1),
+      }),
+    ),
   ]);
 
   async function checkNarrowPage(heading: string, screenshotName: string) {
@@ -241,7 +312,9 @@ test('record pages with the longest names fit 360 px and are accessible', async 
   await signIn(page, organisation.admin);
   await page.getByRole('link', {name: 'WWW'}).click();
   await expect(getButton(page, /Not uploaded yet/)).toBeVisible();
-  await expect(page.getByRole('link', {name: 'Collected from'})).toContainText('25.00');
+  await expect(page.getByRole('link', {name: 'Collected from'})).toContainText(
+    '25.00',
+  );
   await checkNarrowPage('History', 'long-plant');
   await page.getByRole('link', {name: /^Donau/}).click();
   await checkNarrowPage('Rentals · 2', 'long-customer');

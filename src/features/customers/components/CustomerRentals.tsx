@@ -33,7 +33,9 @@ export function CustomerRentals({
   return (
     <Stack gap="sm">
       <AppText variant="sectionLabel" headingLevel={2}>
-        {history.isComplete ? t('customers.detail.rentals', {total: rentals.length}) : t('domain.collection.rentals')}
+        {history.isComplete
+          ? t('customers.detail.rentals', {total: rentals.length})
+          : t('domain.collection.rentals')}
       </AppText>
       {!isEmpty && (
         <>

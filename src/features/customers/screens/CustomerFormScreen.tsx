@@ -27,9 +27,7 @@ function CustomerFormPage({
     <RecordFormScreen
       title={t(customer ? 'customers.edit' : 'customers.add')}
       form={form}>
-      
-        <CustomerFormFields form={form} />
-      
+      <CustomerFormFields form={form} />
     </RecordFormScreen>
   );
 }

@@ -31,17 +31,19 @@ export function PhotoGrid({
     <Row isWrapping>
       {photoIds.map((photoId, index) => {
         const isCover = hasCover && index === 0;
-        return isTileShown(index) && (
-          <PhotoTile
-            key={photoId}
-            photoId={photoId}
-            index={index}
-            photoCount={photoIds.length}
-            size={isCover ? 'full' : 'thumbnail'}
-            onOpen={() => setOpenIndex(index)}
-            onRemove={onRemove && (() => onRemove(photoId))}
-            style={isCover ? styles.cover : styles.tile}
-          />
+        return (
+          isTileShown(index) && (
+            <PhotoTile
+              key={photoId}
+              photoId={photoId}
+              index={index}
+              photoCount={photoIds.length}
+              size={isCover ? 'full' : 'thumbnail'}
+              onOpen={() => setOpenIndex(index)}
+              onRemove={onRemove && (() => onRemove(photoId))}
+              style={isCover ? styles.cover : styles.tile}
+            />
+          )
         );
       })}
       {openIndex !== undefined && (

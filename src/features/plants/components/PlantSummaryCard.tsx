@@ -117,7 +117,7 @@ export function PlantSummaryCard({
           icon="clipboard-check-outline"
           label={t('plants.actions.logCondition')}
           link={{name: 'LogCondition', params: {plantId: plant.id}}}
-style={buttonStyle}
+          style={buttonStyle}
         />
         {rental && (
           <Button
@@ -126,7 +126,7 @@ style={buttonStyle}
             icon="swap-horizontal"
             label={t('plants.actions.replace')}
             link={{name: 'ReplacePlant', params: {rentalId: rental.id}}}
-style={buttonStyle}
+            style={buttonStyle}
           />
         )}
       </Row>

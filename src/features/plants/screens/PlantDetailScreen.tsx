@@ -1,11 +1,7 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Plant} from '@frondlet/core/documents';
-import {
-  Banner,
-  Card,
-  NotFoundScreen,
-} from '../../../shared/components';
+import {Banner, Card, NotFoundScreen} from '../../../shared/components';
 import {RecordScreen} from '../../../shared/components/layout/RecordScreen';
 import {useDocument} from '../../../shared/hooks/data';
 import {useRouteParams} from '../../../shared/hooks/useAppNavigation';
@@ -43,7 +39,16 @@ function PlantDetailPage({plant}: {plant: Plant}): ReactNode {
       summary={
         <PlantSummaryCard
           plant={plant}
-          picture={!isDesktop && photoIds.length > 0 ? <PhotoGrid photoIds={photoIds} isTileShown={index => index === 0} /> : <PlantThumbnail plant={plant} size={72} />}
+          picture={
+            !isDesktop && photoIds.length > 0 ? (
+              <PhotoGrid
+                photoIds={photoIds}
+                isTileShown={index => index === 0}
+              />
+            ) : (
+              <PlantThumbnail plant={plant} size={72} />
+            )
+          }
           species={species}
           latestCondition={latestCondition}
         />
@@ -51,10 +56,17 @@ function PlantDetailPage({plant}: {plant: Plant}): ReactNode {
       details={
         <>
           {isDesktop && photoIds.length > 0 && (
-<Card title={t('photos.label')}><PhotoGrid photoIds={photoIds} hasCover /></Card>)}
-{!isDesktop && photoIds.length > 1 && (
-<Card title={t('plants.morePhotos')}><PhotoGrid photoIds={photoIds} isTileShown={index => index > 0} /></Card>)}
-<PlantFactsCard plant={plant} careNotes={species?.careNotes} /></>
+            <Card title={t('photos.label')}>
+              <PhotoGrid photoIds={photoIds} hasCover />
+            </Card>
+          )}
+          {!isDesktop && photoIds.length > 1 && (
+            <Card title={t('plants.morePhotos')}>
+              <PhotoGrid photoIds={photoIds} isTileShown={index => index > 0} />
+            </Card>
+          )}
+          <PlantFactsCard plant={plant} careNotes={species?.careNotes} />
+        </>
       }
       history={<PlantTimeline events={events} history={history} />}
       administration={

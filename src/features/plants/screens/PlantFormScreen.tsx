@@ -15,9 +15,7 @@ function PlantFormPage({plant}: {plant: Plant | undefined}): ReactNode {
     <RecordFormScreen
       title={t(plant ? 'plants.edit' : 'plants.add')}
       form={form}>
-      
-        <PlantFormFields form={form} />
-      
+      <PlantFormFields form={form} />
     </RecordFormScreen>
   );
 }

@@ -22,10 +22,9 @@ function SpeciesFormPage({species}: {species: Species | undefined}): ReactNode {
   return (
     <RecordFormScreen
       title={species?.commonName ?? t('species.add')}
-      form={form} relatedActions={species && <SpeciesActions species={species} />}>
-      
-        <SpeciesFormFields form={form} />
-      
+      form={form}
+      relatedActions={species && <SpeciesActions species={species} />}>
+      <SpeciesFormFields form={form} />
     </RecordFormScreen>
   );
 }

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet} from 'react-native';
 import {spacing} from '../../../theme';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
+import {useIsDesktop} from '../../hooks/useIsDesktop';
 import type {RecordFormActions} from '../../hooks/useRecordForm';
 import {ButtonBar} from '../layout/ButtonBar';
 import {Card} from '../layout/Card';
@@ -17,11 +18,11 @@ interface RecordFormProps {
 }
 
 interface RecordFormScreenProps {
- title: string;
- form: RecordFormActions;
- /** Shown below the form. */
- relatedActions?: ReactNode;
- children: ReactNode;
+  title: string;
+  form: RecordFormActions;
+  /** Shown below the form. */
+  relatedActions?: ReactNode;
+  children: ReactNode;
 }
 
 interface InlineRecordFormProps
@@ -76,7 +77,12 @@ export function RecordFormScreen({
           ]}
         />
       )}
-<Card style={isDesktop && styles.desktopCard}>{children}{isDesktop && footer}</Card>{relatedActions}</Screen>
+      <Card style={isDesktop && styles.desktopCard}>
+        {children}
+        {isDesktop && footer}
+      </Card>
+      {relatedActions}
+    </Screen>
   );
 }
 

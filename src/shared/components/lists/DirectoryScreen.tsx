@@ -79,7 +79,8 @@ export function DirectoryScreen<Document extends {id: string}>({
     <Screen
       title={t(`domain.collection.${collection}`)}
       action={hasDocuments ? createAction : undefined}
-      isTopLevel isScrollable={false}>
+      isTopLevel
+      isScrollable={false}>
       <CardList
         {...listProps}
         items={matchingDocuments}

@@ -14,7 +14,12 @@ interface FactRowProps {
 }
 
 /** A label above its text, for values that are too long for DetailRow's column. */
-export function FactRow({icon, label, text, trailing}: FactRowProps): ReactNode {
+export function FactRow({
+  icon,
+  label,
+  text,
+  trailing,
+}: FactRowProps): ReactNode {
   if (!text) {
     return null;
   }
