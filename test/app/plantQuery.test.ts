@@ -24,9 +24,15 @@ function indexById<Document extends {id: string}>(documents: Document[]) {
 
 const customer = buildCustomer({name: 'Café Süd'});
 const species = indexById(
-  ['Ficus', 'ficus', 'Éfeu'].map(commonName => buildSpecies({id: commonName, commonName})),
+  ['Ficus', 'ficus', 'Éfeu'].map(commonName =>
+    buildSpecies({id: commonName, commonName}),
+  ),
 );
-const references = {species, customers: indexById([customer]), openRentals: new Map()};
+const references = {
+  species,
+  customers: indexById([customer]),
+  openRentals: new Map(),
+};
 
 test('an incrementally updated index has the order of a full sort', () => {
   const changeArbitrary = fc.record({
@@ -44,7 +50,11 @@ test('an incrementally updated index has the order of a full sort', () => {
         const index = new PlantIndex();
         const plants = new Map<string, Plant>();
         const getKey = (plant: Plant) =>
-          ({code: '', speciesName: createSortKey(plant.speciesId), rentalCount: plant.rentalCount})[sort];
+          ({
+            code: '',
+            speciesName: createSortKey(plant.speciesId),
+            rentalCount: plant.rentalCount,
+          })[sort];
         for (const changes of batches) {
           for (const {deleted, ...fields} of changes) {
             plants.set(fields.id, buildPlant(fields));
@@ -55,10 +65,19 @@ test('an incrementally updated index has the order of a full sort', () => {
           const expectedPlants = [...plants.values()].sort(
             (left, right) =>
               compareKeys(getKey(left), getKey(right)) ||
-              compareKeys(createSortKey(left.code), createSortKey(right.code)) ||
+              compareKeys(
+                createSortKey(left.code),
+                createSortKey(right.code),
+              ) ||
               compareKeys(left.id, right.id),
           );
-          expect(queryPlants(index, {...references, plants: new Map(plants)}, {sort})).toEqual(expectedPlants);
+          expect(
+            queryPlants(
+              index,
+              {...references, plants: new Map(plants)},
+              {sort},
+            ),
+          ).toEqual(expectedPlants);
         }
       },
     ),
@@ -68,12 +87,22 @@ test('an incrementally updated index has the order of a full sort', () => {
 
 test('a plant is found by its customer once its rental arrives', () => {
   const {rental} = buildHandover({plantId: 'a', customerId: customer.id});
-  const plant = buildPlant({id: 'a', speciesId: 'Ficus', currentRentalId: rental.id});
+  const plant = buildPlant({
+    id: 'a',
+    speciesId: 'Ficus',
+    currentRentalId: rental.id,
+  });
   const index = new PlantIndex();
   const collections = {...references, plants: indexById([plant])};
   const query = {search: 'sud FIC'};
   expect(queryPlants(index, collections, query)).toEqual([]);
-  expect(queryPlants(index, {...collections, openRentals: indexById([rental])}, query)).toEqual([plant]);
+  expect(
+    queryPlants(
+      index,
+      {...collections, openRentals: indexById([rental])},
+      query,
+    ),
+  ).toEqual([plant]);
 });
 
 test.each([
@@ -85,5 +114,7 @@ test.each([
 });
 
 test('createMailUrl escapes URL delimiters', () => {
-  expect(createMailUrl('r&d?@example.test')).toBe('mailto:r%26d%3F@example.test');
+  expect(createMailUrl('r&d?@example.test')).toBe(
+    'mailto:r%26d%3F@example.test',
+  );
 });

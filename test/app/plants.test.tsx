@@ -16,7 +16,11 @@ import {
 const {species: ficus, customer} = buildMasterData();
 const palm = buildSpecies({commonName: 'Areca palm'});
 const rentedPlant = buildPlant({code: 'P-2', speciesId: ficus.id});
-const unusedPlant = buildPlant({code: 'P-10', speciesId: palm.id, notes: 'Heavy'});
+const unusedPlant = buildPlant({
+  code: 'P-10',
+  speciesId: palm.id,
+  notes: 'Heavy',
+});
 
 /** P-2 was rented from 1 to 10 March, is rented again since 12 March, and was watered on 15 March. */
 async function renderSeededApp(options: RenderAppOptions = {}) {
@@ -34,15 +38,27 @@ async function renderSeededApp(options: RenderAppOptions = {}) {
         ...createRentalItems(firstHandover),
         ...createRentalItems(buildReturn(firstHandover.rental)),
         ...createRentalItems(
-          buildHandover({...parties, startDate: '2026-03-12', signedAt: '2026-03-12T10:00:00.000Z'}),
+          buildHandover({
+            ...parties,
+            startDate: '2026-03-12',
+            signedAt: '2026-03-12T10:00:00.000Z',
+          }),
         ),
-        createUpsertItem('careEntries', buildCareEntry({plantId: rentedPlant.id, capturedAt: '2026-03-15T10:00:00.000Z'})),
+        createUpsertItem(
+          'careEntries',
+          buildCareEntry({
+            plantId: rentedPlant.id,
+            capturedAt: '2026-03-15T10:00:00.000Z',
+          }),
+        ),
       ]),
     ...options,
   });
   return {
     ...app,
-    async listStored<Name extends 'plants' | 'species' | 'customers'>(collection: Name) {
+    async listStored<Name extends 'plants' | 'species' | 'customers'>(
+      collection: Name,
+    ) {
       await app.syncNow();
       return app.server
         .listDocuments(app.organisation.id, collection)
@@ -86,7 +102,12 @@ describe('Plants list', () => {
     await pressControl('button', 'Filter and sort');
     await pressControl('button', 'Rental count');
     await pressControl('button', 'Done');
-    expect(listTexts(/^(P-\d+|\d rentals)$/)).toEqual(['P-10', '0 rentals', 'P-2', '2 rentals']);
+    expect(listTexts(/^(P-\d+|\d rentals)$/)).toEqual([
+      'P-10',
+      '0 rentals',
+      'P-2',
+      '2 rentals',
+    ]);
   });
 });
 
@@ -121,17 +142,28 @@ describe('Plant form', () => {
   });
 
   test('clears a field without undoing an edit that synced in meanwhile', async () => {
-    const app = await renderSeededApp({route: {name: 'PlantEdit', params: {plantId: unusedPlant.id}}});
+    const app = await renderSeededApp({
+      route: {name: 'PlantEdit', params: {plantId: unusedPlant.id}},
+    });
     await fillField('Notes', '');
     await app.server.pushItems(app.user, [
-      createUpsertItem('plants', {...unusedPlant, potDescription: 'Terracotta', updatedAt: '2026-03-20T11:00:00.000Z'}),
+      createUpsertItem('plants', {
+        ...unusedPlant,
+        potDescription: 'Terracotta',
+        updatedAt: '2026-03-20T11:00:00.000Z',
+      }),
     ]);
     await app.syncNow();
     await pressControl('button', 'Save');
     await screen.findByText('Terracotta');
 
-    const storedPlant = (await app.listStored('plants')).find(({id}) => id === unusedPlant.id);
-    expect([storedPlant?.potDescription, storedPlant?.notes]).toEqual(['Terracotta', undefined]);
+    const storedPlant = (await app.listStored('plants')).find(
+      ({id}) => id === unusedPlant.id,
+    );
+    expect([storedPlant?.potDescription, storedPlant?.notes]).toEqual([
+      'Terracotta',
+      undefined,
+    ]);
   });
 
   test('offers the settings and the library for a denied camera, and asks before discarding', async () => {
@@ -153,13 +185,23 @@ describe('Plant form', () => {
 
 describe('Plant detail', () => {
   const listActions = () =>
-    listTexts(/^(Rent out|Collect\/return|Record care|Log condition|Replace|Retire|Delete plant)$/);
+    listTexts(
+      /^(Rent out|Collect\/return|Record care|Log condition|Replace|Retire|Delete plant)$/,
+    );
 
   test('shows staff the timeline and the actions of a rented plant', async () => {
-    await renderSeededApp({role: 'staff', route: createDetailRoute(rentedPlant)});
+    await renderSeededApp({
+      role: 'staff',
+      route: createDetailRoute(rentedPlant),
+    });
     await screen.findByText('Watering');
     await screen.findByText('Last condition');
-    expect(listActions()).toEqual(['Log condition', 'Replace', 'Record care', 'Collect/return']);
+    expect(listActions()).toEqual([
+      'Log condition',
+      'Replace',
+      'Record care',
+      'Collect/return',
+    ]);
     const listEvents = () => listTexts(/^(Watering|Rented to|Collected from)/);
     expect(listEvents()).toEqual([
       'Watering',
@@ -177,7 +219,11 @@ describe('Plant detail', () => {
     await screen.findByText('Retire P-10?');
     await pressControl('button', 'Retire');
     await screen.findByText('P-10 was retired');
-    expect(listActions()).toEqual(['Log condition', 'Delete plant', 'Record care']);
+    expect(listActions()).toEqual([
+      'Log condition',
+      'Delete plant',
+      'Record care',
+    ]);
     await pressControl('button', /^Delete plant/);
     await pressControl('button', 'Delete');
     await screen.findByText('1 plant');
@@ -191,7 +237,9 @@ describe('Plant detail', () => {
   test('asks for a new code after two devices created the same one', async () => {
     const app = await renderSeededApp();
     const duplicate = buildPlant({code: 'P-2', speciesId: ficus.id});
-    await app.server.pushItems(app.user, [createUpsertItem('plants', duplicate)]);
+    await app.server.pushItems(app.user, [
+      createUpsertItem('plants', duplicate),
+    ]);
     await app.syncNow();
     await app.navigateTo(createDetailRoute(duplicate));
     await screen.findByText(/this one was saved as P-2~2/);
@@ -214,7 +262,9 @@ describe('Customers', () => {
     expect(listStates()).toEqual(['Active', 'Returned']);
     await pressControl('button', 'Return date');
     expect(listStates()).toEqual(['Returned', 'Active']);
-    expect(screen.getByRole('button', {name: /^Delete customer/, disabled: true})).toBeTruthy();
+    expect(
+      screen.getByRole('button', {name: /^Delete customer/, disabled: true}),
+    ).toBeTruthy();
   });
 
   test('the form validates, and a customer without rentals can be deleted', async () => {
@@ -249,7 +299,11 @@ describe('Species', () => {
     await pressControl('button', 'Save');
     await screen.findByText('3 species');
     expect(await app.listStored('species')).toContainEqual(
-      expect.objectContaining({commonName: 'Monstera', defaultDailyRate: '2.50', careIntervalDays: 7}),
+      expect.objectContaining({
+        commonName: 'Monstera',
+        defaultDailyRate: '2.50',
+        careIntervalDays: 7,
+      }),
     );
 
     await pressControl('link', /Monstera/);
@@ -259,6 +313,9 @@ describe('Species', () => {
     await fillField('Search species', 'fic');
     await screen.findByText('1 species');
     await pressControl('link', /Ficus/);
-    await screen.findByRole('button', {name: /^Delete species/, disabled: true});
+    await screen.findByRole('button', {
+      name: /^Delete species/,
+      disabled: true,
+    });
   });
 });

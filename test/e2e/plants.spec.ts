@@ -261,7 +261,10 @@ test('record pages with the longest names fit 360 px and are accessible', async 
   const name = 'Donaudampfschifffahrtsgesellschaftskapitän & Partner '.repeat(
     3,
   );
-  const firstHandover = buildHandover({...parties, signedAt: getPastInstant(3)});
+  const firstHandover = buildHandover({
+    ...parties,
+    signedAt: getPastInstant(3),
+  });
   await pushItems(organisation.admin.client, [
     createUpsertItem('species', {
       ...species,
@@ -284,7 +287,12 @@ test('record pages with the longest names fit 360 px and are accessible', async 
       billingAddress: name,
     }),
     ...createRentalItems(firstHandover),
-    ...createRentalItems(buildReturn(firstHandover.rental, {returnDate: '2026-03-10', returnedAt: getPastInstant(2)})),
+    ...createRentalItems(
+      buildReturn(firstHandover.rental, {
+        returnDate: '2026-03-10',
+        returnedAt: getPastInstant(2),
+      }),
+    ),
     ...createRentalItems(
       buildHandover({
         ...parties,
