@@ -112,7 +112,11 @@ test('P-2 sorts before P-10, filters survive a reload, and Enter opens a code', 
   const ficus = buildSpecies();
   const palm = buildSpecies({commonName: 'Areca palm'});
   const plants = [
-    buildPlant({code: 'P-10', speciesId: palm.id}),
+    buildPlant({
+      code: 'P-10',
+      speciesId: palm.id,
+      createdAt: getPastInstant(1),
+    }),
     buildPlant({code: 'P-2', speciesId: ficus.id}),
     buildPlant({code: 'P-1', speciesId: ficus.id}),
   ];
@@ -146,8 +150,11 @@ test('photos are resized to 1600 px and open in a second browser’s gallery', a
   openPage,
 }) => {
   const {client} = organisation.admin;
-  const {plant, items} = buildMasterData();
-  await pushItems(client, items);
+  const {species, plant} = buildMasterData();
+  await pushItems(client, [
+    createUpsertItem('species', species),
+    createUpsertItem('plants', {...plant, createdAt: getPastInstant(1)}),
+  ]);
   await signIn(page, organisation.staff, `/app/plants/${plant.id}/edit`);
   await pickFromLibrary(page, [
     await createTestImage({width: 3000, height: 4000}),

@@ -136,6 +136,8 @@ export function useRecordForm<
         changes: [{op: 'upsert', collection, docId: recordId, fields}],
         formDraft,
       });
+    } else {
+      formDraft?.closeDraft();
     }
     disableGuard();
     onSaved(recordId);

@@ -1,12 +1,16 @@
+import {useTranslation} from 'react-i18next';
 import {
   customerFieldsSchema,
   type Customer,
   type CustomerFields,
 } from '@frondlet/core/documents';
+import {normalizeName} from '@frondlet/core/text';
+import {useDataReader} from '../../../shared/hooks/data';
 import {
   useRecordForm,
   type RecordForm,
 } from '../../../shared/hooks/useRecordForm';
+import {isIdentityTaken} from '../../../shared/utils/identity.utils';
 
 type CustomerValues = Record<keyof CustomerFields, string>;
 export type CustomerForm = RecordForm<CustomerValues, CustomerFields>;
@@ -17,10 +21,16 @@ interface CustomerFormOptions {
   onSaved: (customerId: string) => void;
 }
 
+function createIdentity({name, billingAddress = ''}: CustomerFields): string {
+  return `${normalizeName(name)}\n${normalizeName(billingAddress)}`;
+}
+
 export function useCustomerForm({
   customer,
   ...options
 }: CustomerFormOptions): CustomerForm {
+  const {t} = useTranslation();
+  const reader = useDataReader();
   return useRecordForm<CustomerValues, CustomerFields>({
     ...options,
     collection: 'customers',
@@ -32,5 +42,14 @@ export function useCustomerForm({
       email: customer?.email ?? '',
       billingAddress: customer?.billingAddress ?? '',
     },
+    findFieldError: fields =>
+      isIdentityTaken(
+        reader.getCollection('customers'),
+        customer,
+        fields,
+        createIdentity,
+      )
+        ? {name: 'name', message: t('customers.form.duplicate')}
+        : undefined,
   });
 }

@@ -41,7 +41,15 @@ export function MediaImage({
   style,
 }: MediaImageProps): ReactNode {
   const {t} = useTranslation();
-  const source = useMediaSource(mediaId, size);
+  const requestedSource = useMediaSource(mediaId, size);
+  // Offline, the device often has the thumbnail of a photo that was never opened.
+  const thumbnailSource = useMediaSource(
+    size === 'full' && requestedSource.status === 'unavailable'
+      ? mediaId
+      : undefined,
+    'thumbnail',
+  );
+  const source = thumbnailSource.uri ? thumbnailSource : requestedSource;
   const contentColor = isOnDark ? colors.onPrimary : colors.textOnTint;
   const isFullSize = size === 'full';
 

@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import {useMemo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {PLANT_STATUSES} from '@frondlet/core/documents';
 import {
@@ -13,6 +13,7 @@ import {
   Stack,
 } from '../../../shared/components';
 import {useDocument} from '../../../shared/hooks/data';
+import {PrintLabelsButton} from '../../labels/components/PrintLabelsButton';
 import {SpeciesPickerField} from '../../species/components/SpeciesPickerField';
 import type {PlantList} from '../hooks/usePlantList';
 import {PLANT_SORT_KEYS} from '../utils/plantQuery.utils';
@@ -62,6 +63,10 @@ function PlantFilterFields({
 export function PlantListToolbar({list}: PlantListToolbarProps): ReactNode {
   const {t} = useTranslation();
   const {status, speciesId, customerId} = list.query;
+  const plantIds = useMemo(
+    () => list.plants.map(plant => plant.id),
+    [list.plants],
+  );
   const filterLabels = {
     status: status && t(`domain.plantStatus.${status}`),
     speciesId: useDocument('species', speciesId)?.commonName,
@@ -113,6 +118,7 @@ export function PlantListToolbar({list}: PlantListToolbarProps): ReactNode {
       <ListToolbar
         pills={filterPills.length > 0 && filterPills}
         countText={t('domain.plantCount', {count: list.plants.length})}
+        accessory={<PrintLabelsButton variant="icon" selection={{plantIds}} />}
         filterSheet={{
           content: <PlantFilterFields list={list} />,
           activeCount: filterPills.length,

@@ -21,6 +21,7 @@ import {
 import {useFormatters} from '../../../shared/hooks/useFormatters';
 import {useIsDesktop} from '../../../shared/hooks/useIsDesktop';
 import {colors, spacing} from '../../../theme';
+import {PrintLabelsButton} from '../../labels/components/PrintLabelsButton';
 import {ConditionChips} from './ConditionChips';
 
 interface PlantSummaryCardProps {
@@ -78,7 +79,8 @@ export function PlantSummaryCard({
 }: PlantSummaryCardProps): ReactNode {
   const {t} = useTranslation();
   const {formatNumber} = useFormatters();
-  const buttonStyle = !useIsDesktop() && styles.phoneButton;
+  const isDesktop = useIsDesktop();
+  const buttonStyle = !isDesktop && styles.phoneButton;
   const rental = useDocument('openRentals', plant.currentRentalId);
   return (
     <Card>
@@ -99,6 +101,12 @@ export function PlantSummaryCard({
           <Row style={styles.status}>
             <PlantStatusChip status={plant.status} />
           </Row>
+        </View>
+        <View style={[styles.printButton, !isDesktop && styles.cornerButton]}>
+          <PrintLabelsButton
+            variant={isDesktop ? 'text' : 'icon'}
+            selection={{plantIds: [plant.id]}}
+          />
         </View>
       </Row>
       {rental && <CurrentRentalRows rental={rental} />}
@@ -141,6 +149,8 @@ const styles = StyleSheet.create({
     borderBottomColor: colors.border,
   },
   names: {flex: 1},
+  printButton: {alignSelf: 'flex-start'},
+  cornerButton: {margin: -spacing.md},
   botanicalName: {fontStyle: 'italic'},
   status: {marginTop: 6},
   wrappingValue: {maxWidth: '100%'},

@@ -10,6 +10,7 @@ import {
   useRecordForm,
   type RecordForm,
 } from '../../../shared/hooks/useRecordForm';
+import {isIdentityTaken} from '../../../shared/utils/identity.utils';
 import {acceptIntegerText} from '../../../shared/utils/validation.utils';
 
 const speciesFormSchema = speciesFieldsSchema.extend({
@@ -27,23 +28,16 @@ interface SpeciesFormOptions {
   onSaved: (speciesId: string) => void;
 }
 
+function createIdentity({commonName}: SpeciesFields): string {
+  return normalizeName(commonName);
+}
+
 export function useSpeciesForm({
   species,
   ...options
 }: SpeciesFormOptions): SpeciesForm {
   const {t} = useTranslation();
   const reader = useDataReader();
-
-  // Offline devices can create one name twice; each of those species stays editable.
-  function isNameTaken(commonName: string): boolean {
-    const hasName = (candidate: Species): boolean =>
-      normalizeName(candidate.commonName) === normalizeName(commonName);
-    return (
-      !(species && hasName(species)) &&
-      [...reader.getCollection('species').values()].some(hasName)
-    );
-  }
-
   return useRecordForm<SpeciesValues, SpeciesFields>({
     ...options,
     collection: 'species',
@@ -56,8 +50,13 @@ export function useSpeciesForm({
       defaultDailyRate: species?.defaultDailyRate ?? '',
       careIntervalDays: String(species?.careIntervalDays ?? ''),
     },
-    findFieldError: ({commonName}) =>
-      isNameTaken(commonName)
+    findFieldError: fields =>
+      isIdentityTaken(
+        reader.getCollection('species'),
+        species,
+        fields,
+        createIdentity,
+      )
         ? {name: 'commonName', message: t('species.form.duplicateName')}
         : undefined,
   });

@@ -30,6 +30,11 @@ export const common = {
   stepProgress: 'Step {{number}} of {{total}}: {{title}}',
   missingItems: 'Still needed: {{items}}',
   noOptions: 'Nothing to choose from yet',
+  showMore_one: 'Show {{count}} more',
+  showMore_other: 'Show {{count}} more',
+  historyIncomplete: 'Older history appears once the server can be reached.',
+  inputRestored: 'What you entered last time wasn’t saved, so it’s still here.',
+  startOver: 'Start over',
   noMatch: {
     title: 'Nothing matches',
     hint: 'Try another search or fewer filters.',

@@ -40,6 +40,7 @@ export const customers = {
     billingAddress: 'Billing address',
   },
   form: {
+    duplicate: 'Another customer already has this name and billing address.',
     contactHint: 'Who to ask for, and their phone number.',
     emailHint: 'For receipts and statements.',
   },

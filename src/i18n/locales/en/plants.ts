@@ -3,8 +3,6 @@ export const plants = {
   edit: 'Edit plant',
   morePhotos: 'More photos',
   details: 'Details',
-  showMore_one: 'Show {{count}} more',
-  showMore_other: 'Show {{count}} more',
   fields: {
     code: 'Code',
     speciesName: 'Species',
@@ -12,7 +10,6 @@ export const plants = {
     potDescription: 'Pot description',
     purchaseDate: 'Purchase date',
     notes: 'Notes',
-    createdAt: 'Added',
     customer: 'Customer',
     placement: 'Placement',
     plannedReturnDate: 'Due back',
@@ -29,8 +26,6 @@ export const plants = {
   form: {
     codePlaceholder: 'e.g. P-001',
     potPlaceholder: 'e.g. White ceramic, 40 cm',
-    restored: 'What you entered last time wasn’t saved, so it’s still here.',
-    startOver: 'Start over',
   },
   actions: {
     rentOut: 'Rent out',
@@ -54,7 +49,6 @@ export const plants = {
       careEntries: 'No care has been recorded for this plant.',
       conditionEntries: 'This plant’s condition hasn’t been checked yet.',
     },
-    incomplete: 'Older history appears once the server can be reached.',
     rental: 'Rental',
     rentedTo: 'Rented to {{name}}',
     collectedFrom: 'Collected from {{name}}',

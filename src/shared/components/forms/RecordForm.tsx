@@ -68,10 +68,10 @@ export function RecordFormScreen({
         <Banner
           tone="info"
           icon="history"
-          message={t('plants.form.restored')}
+          message={t('common.inputRestored')}
           actions={[
             {
-              label: t('plants.form.startOver'),
+              label: t('common.startOver'),
               onPress: form.discardRestoredInput,
             },
           ]}

@@ -33,7 +33,7 @@ export function ExpandableList<Item extends {id: string}>({
           variant="text"
           size="compact"
           icon="chevron-down"
-          label={t('plants.showMore', {count: nextCount})}
+          label={t('common.showMore', {count: nextCount})}
           onPress={() => setVisibleCount(visibleCount + nextCount)}
         />
       )}

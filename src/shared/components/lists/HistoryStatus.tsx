@@ -35,7 +35,7 @@ export function HistoryStatus({
       <Banner
         tone="neutral"
         icon="cloud-off-outline"
-        message={t('plants.history.incomplete')}
+        message={t('common.historyIncomplete')}
         actions={actions}
       />
     );
