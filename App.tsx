@@ -1,3 +1,4 @@
+import './src/config/zod.config';
 import {useState, type ReactNode} from 'react';
 import {StatusBar} from 'react-native';
 import {

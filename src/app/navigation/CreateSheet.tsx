@@ -7,6 +7,7 @@ const CREATE_ROUTE_NAMES = [
   'RentOut',
   'ReturnRental',
   'RecordCare',
+  'ReplacePlant',
   'PlantCreate',
   'ScanPlant',
 ] as const;

@@ -39,6 +39,7 @@ const MENU_ENTRIES = {
   About: {icon: 'information-outline'},
   RentOut: {icon: 'truck-delivery-outline'},
   ReturnRental: {icon: 'keyboard-return'},
+  ReplacePlant: {icon: 'swap-horizontal'},
   RecordCare: {icon: 'watering-can-outline'},
   PlantCreate: {icon: 'sprout-outline'},
   ScanPlant: {icon: 'qrcode-scan'},

@@ -55,6 +55,10 @@ export const navigation = {
       label: 'Care visit',
       description: 'Water, feed or trim a customer’s plants',
     },
+    ReplacePlant: {
+      label: 'Replace plant',
+      description: 'Swap a customer’s plant for another',
+    },
     PlantCreate: {label: 'Add plant', description: 'Register a new plant'},
     ScanPlant: {
       label: 'Scan label',
