@@ -1,0 +1,2 @@
+export type * from './spreadsheet.types';
+export {sendSpreadsheet, SPREADSHEET_RESPONSE} from './spreadsheetResponse';
