@@ -3,9 +3,9 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {countDaysBetween} from '@frondlet/core/dates';
 import {
-  Avatar,
   CardList,
   EmptyState,
+  IconTile,
   LIST_CARD_HEIGHTS,
   ListCard,
   ListToolbar,
@@ -46,7 +46,7 @@ export function CareDueList({onSelectCustomer}: CareDueListProps): ReactNode {
     const {customerId, plantCount: count, duePlantCount, addresses} = row;
     return (
       <ListCard
-        leading={<Avatar name={row.customerName} />}
+        leading={<IconTile icon="office-building-outline" />}
         title={row.customerName}
         metadata={[
           duePlantCount > 0

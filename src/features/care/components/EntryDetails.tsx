@@ -28,8 +28,8 @@ import {CARE_TYPE_ICONS} from '../../../shared/utils/appearance.utils';
 import {LocationText} from '../../location/components/LocationText';
 import {PhotoGrid} from '../../photos/components/PhotoGrid';
 import {PlantCard} from '../../plants/components/PlantCard';
-import {DeleteEntriesButton} from './DeleteEntriesButton';
-import {VisitCard} from './VisitCard';
+import {EntryDeletionMenu} from './EntryDeletionMenu';
+import {VisitSection} from './VisitSection';
 
 interface EntryDetailsProps {
   entry: CareEntry | ConditionEntry;
@@ -50,6 +50,7 @@ export function EntryDetails({entry}: EntryDetailsProps): ReactNode {
     side => rental?.[`${side}ConditionId`] === entry.id,
   );
   const isCare = 'type' in entry;
+  const menuProps = {entry, documentsRental: documentedSide !== undefined};
 
   return (
     <Columns>
@@ -91,8 +92,12 @@ export function EntryDetails({entry}: EntryDetailsProps): ReactNode {
             value={<LocationText location={entry.location} />}
           />
           <DetailRow label={t('care.fields.note')} value={entry.note} />
-          <PhotoGrid photoIds={entry.photoIds} />
         </Card>
+        {entry.photoIds.length > 0 && (
+          <Card title={t('photos.label')}>
+            <PhotoGrid photoIds={entry.photoIds} hasCover />
+          </Card>
+        )}
       </Stack>
       <Stack gap="lg">
         <Stack gap="sm">
@@ -116,14 +121,9 @@ export function EntryDetails({entry}: EntryDetailsProps): ReactNode {
           )}
         </Stack>
         {entry.visitId ? (
-          <VisitCard visitId={entry.visitId} capturedAt={entry.capturedAt} />
-        ) : null}
-        {(isCare || rentalStatus !== 'loading') && (
-          <DeleteEntriesButton
-            scope="entry"
-            entries={[entry]}
-            refusalText={documentedSide && t('care.deletion.documentsRental')}
-          />
+          <VisitSection {...menuProps} visitId={entry.visitId} />
+        ) : (
+          rentalStatus !== 'loading' && <EntryDeletionMenu {...menuProps} />
         )}
       </Stack>
     </Columns>

@@ -2,9 +2,8 @@ import {addCalendarDays, type Instant} from '@frondlet/core/dates';
 import type {CareEntry, ConditionEntry} from '@frondlet/core/documents';
 import {useHistory} from '../../../shared/hooks/data';
 
-interface VisitEntries {
-  careEntries: readonly CareEntry[];
-  conditionEntries: readonly ConditionEntry[];
+export interface VisitEntries {
+  entries: (CareEntry | ConditionEntry)[];
   /** False when the server may hold further entries of the visit. */
   isComplete: boolean;
   isLoading: boolean;
@@ -23,8 +22,7 @@ export function useVisitEntries(
   const care = useHistory('careEntries', {visitId}, dateRange);
   const condition = useHistory('conditionEntries', {visitId}, dateRange);
   return {
-    careEntries: care.documents,
-    conditionEntries: condition.documents,
+    entries: [...care.documents, ...condition.documents],
     isComplete: care.isComplete && condition.isComplete,
     isLoading: [care, condition].some(
       ({status, isLoadingOlder}) => status === 'loading' || isLoadingOlder,

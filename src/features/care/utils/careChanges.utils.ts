@@ -2,6 +2,7 @@ import {applyDeliveryAddress} from '@frondlet/core/care';
 import type {Instant} from '@frondlet/core/dates';
 import {CARE_TYPES, type Location} from '@frondlet/core/documents';
 import {LIMITS} from '@frondlet/core/limits';
+import {isPlantEventAllowed} from '@frondlet/core/plants';
 import type {ResidentCollections} from '../../../services/documents/documents.types';
 import {createId} from '../../../services/id.utils';
 import type {UpsertChange} from '../../../services/outbox/outbox.types';
@@ -71,7 +72,10 @@ export function createCareChanges(
     const location = applyOwnAddress(capture.location);
     const pendingLocation = capture.pendingLocation?.then(applyOwnAddress);
     const entryFields = {plantId, rentalId, visitId, capturedAt, location};
-    const inCare = values.inCare ?? plants.get(plantId)?.status === 'inCare';
+    const status = plants.get(plantId)?.status ?? 'available';
+    const inCare =
+      isPlantEventAllowed(status, 'setInCare') &&
+      (values.inCare ?? status === 'inCare');
     const attachments = mergeAttachments(values, plantId);
     const changes = careTypes.map((type): UpsertChange => ({
       op: 'upsert',

@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {AppText, Banner} from '../../../shared/components';
+import {AppText, Banner, type Action} from '../../../shared/components';
 import {useDeviceServices} from '../../../shared/hooks/useDeviceServices';
 import {colors, radii, spacing} from '../../../theme';
 import {useQrCamera} from '../hooks/useQrCamera';
@@ -13,25 +13,20 @@ interface QrViewfinderProps {
 export function QrViewfinder({onDecodeText}: QrViewfinderProps): ReactNode {
   const {t} = useTranslation();
   const {camera, openSystemSettings} = useDeviceServices();
-  const {permission, previewProps} = useQrCamera(onDecodeText);
+  const {permission, requestPermission, previewProps} = useQrCamera(onDecodeText);
 
   if (permission === 'denied' || permission === 'unavailable') {
+    const actions: Action[] = [{label: t('common.retry'), onPress: requestPermission}];
+    if (permission === 'denied' && openSystemSettings) {
+      actions.unshift({label: t('scanning.camera.openSettings'), onPress: openSystemSettings});
+    }
     return (
       <Banner
         tone="neutral"
         icon="camera-off-outline"
         title={t(`scanning.camera.${permission}`)}
         message={t('scanning.camera.alternative')}
-        actions={
-          permission === 'denied' && openSystemSettings
-            ? [
-                {
-                  label: t('scanning.camera.openSettings'),
-                  onPress: openSystemSettings,
-                },
-              ]
-            : undefined
-        }
+        actions={actions}
       />
     );
   }

@@ -1,4 +1,4 @@
-import {useEffect, useEffectEvent, useRef, useState} from 'react';
+import {useCallback, useEffect, useEffectEvent, useRef, useState} from 'react';
 import type {
   CameraPermission,
   CameraPreviewHandle,
@@ -14,6 +14,7 @@ const REPEAT_DELAY_MS = 2_000;
 export interface QrCamera {
   /** Undefined while the permission request is open. */
   permission: CameraPermission | undefined;
+  requestPermission: () => void;
   previewProps: CameraPreviewProps;
 }
 
@@ -24,11 +25,13 @@ export function useQrCamera(onDecodeText: (text: string) => void): QrCamera {
   const [isReady, setIsReady] = useState(false);
   const reportText = useEffectEvent(onDecodeText);
 
-  useEffect(() => {
+  const requestPermission = useCallback(() => {
     camera
       .requestPermission()
       .then(setPermission, () => setPermission('unavailable'));
   }, [camera]);
+
+  useEffect(requestPermission, [requestPermission]);
 
   useEffect(() => {
     if (!isReady) {
@@ -66,6 +69,7 @@ export function useQrCamera(onDecodeText: (text: string) => void): QrCamera {
 
   return {
     permission,
+    requestPermission,
     previewProps: {
       ref: previewRef,
       onReady: () => setIsReady(true),
