@@ -44,13 +44,43 @@ function createRental(overrides: Partial<CareRental> = {}): CareRental {
   };
 }
 
-const DUE_DATE_CASES: [string, Partial<CareRental>, Record<string, string>, string][] = [
+const DUE_DATE_CASES: [
+  string,
+  Partial<CareRental>,
+  Record<string, string>,
+  string,
+][] = [
   ["the handover plus the organisation's interval", {}, {}, '2027-03-15'],
-  ["the species' interval when it has one", {plantId: 'fern'}, {}, '2027-03-08'],
-  ["the care entry's date in the organisation's time zone", {}, {palm: '2027-03-04T20:00:00.000Z'}, '2027-03-19'],
-  ['the handover when the care entry precedes it', {}, {palm: '2027-01-04T20:00:00.000Z'}, '2027-03-15'],
-  ['startDate for a handover that was entered late', {startDate: '2027-02-01'}, {}, '2027-02-15'],
-  ['the signature date for a rental that starts later', {startDate: '2027-03-02'}, {}, '2027-03-15'],
+  [
+    "the species' interval when it has one",
+    {plantId: 'fern'},
+    {},
+    '2027-03-08',
+  ],
+  [
+    "the care entry's date in the organisation's time zone",
+    {},
+    {palm: '2027-03-04T20:00:00.000Z'},
+    '2027-03-19',
+  ],
+  [
+    'the handover when the care entry precedes it',
+    {},
+    {palm: '2027-01-04T20:00:00.000Z'},
+    '2027-03-15',
+  ],
+  [
+    'startDate for a handover that was entered late',
+    {startDate: '2027-02-01'},
+    {},
+    '2027-02-15',
+  ],
+  [
+    'the signature date for a rental that starts later',
+    {startDate: '2027-03-02'},
+    {},
+    '2027-03-15',
+  ],
 ];
 
 for (const [title, fields, careTimes, expectedDate] of DUE_DATE_CASES) {
@@ -69,7 +99,12 @@ test('listCustomerCareSchedules counts active rentals only, as due from dueDate 
   const listSchedules = (today: string) =>
     listCustomerCareSchedules(rentals, createSources(), today);
   expect(listSchedules('2027-03-08')).toEqual([
-    {customerId: 'hotel', plantCount: 2, duePlantCount: 1, dueDate: '2027-03-08'},
+    {
+      customerId: 'hotel',
+      plantCount: 2,
+      duePlantCount: 1,
+      dueDate: '2027-03-08',
+    },
   ]);
   expect(listSchedules('2027-03-07')).toMatchObject([{duePlantCount: 0}]);
 });
@@ -90,20 +125,32 @@ test('applyDeliveryAddress takes the nearest address within 150 m and never repl
   expect(getAddress(fix, 149)).toBe('149 m');
   expect(getAddress(fix, 151)).toBeUndefined();
   expect(getAddress(fix, 100, 20, 90)).toBe('20 m');
-  expect(getAddress({...fix, address: 'Typed', source: 'manual'}, 5)).toBe('Typed');
+  expect(getAddress({...fix, address: 'Typed', source: 'manual'}, 5)).toBe(
+    'Typed',
+  );
   expect(getAddress({source: 'none'}, 5)).toBeUndefined();
 });
 
 test('a label payload decodes to its plant id on US, French, Czech, Thai and Persian layouts', () => {
-  const digitRows = ['0123456789', 'à&é"\'(-è_ç', 'é+ěščřžýáí', 'จๅ/-ภถุึคต', '۰۱۲۳۴۵۶۷۸۹'];
+  const digitRows = [
+    '0123456789',
+    'à&é"\'(-è_ç',
+    'é+ěščřžýáí',
+    'จๅ/-ภถุึคต',
+    '۰۱۲۳۴۵۶۷۸۹',
+  ];
   fc.assert(
-    fc.property(fc.uuid(), fc.constantFrom(...digitRows), (plantId, digitRow) => {
-      const typedText = encodeLabelPayload(plantId).replace(
-        /./g,
-        digit => digitRow[Number(digit)]!,
-      );
-      expect(decodeLabelPayload(`${typedText}\r`)).toBe(plantId);
-    }),
+    fc.property(
+      fc.uuid(),
+      fc.constantFrom(...digitRows),
+      (plantId, digitRow) => {
+        const typedText = encodeLabelPayload(plantId).replace(
+          /./g,
+          digit => digitRow[Number(digit)]!,
+        );
+        expect(decodeLabelPayload(`${typedText}\r`)).toBe(plantId);
+      },
+    ),
     {seed: 1},
   );
 });

@@ -46,10 +46,16 @@ export function EntryDeletionMenu({
   return (
     <>
       <MenuGroup title={t('care.deletion.title')}>
-        {renderRow('entry', documentsRental && t('care.deletion.documentsRental'))}
+        {renderRow(
+          'entry',
+          documentsRental && t('care.deletion.documentsRental'),
+        )}
         {visit &&
           deletions.visit.isPermitted &&
-          renderRow('visit', !visit.isComplete && t('care.deletion.needsConnection'))}
+          renderRow(
+            'visit',
+            !visit.isComplete && t('care.deletion.needsConnection'),
+          )}
       </MenuGroup>
       {errorText ? <Banner tone="danger" message={errorText} /> : null}
     </>

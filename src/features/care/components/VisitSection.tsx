@@ -36,7 +36,9 @@ export function VisitSection({
         />
         <DetailRow
           label={t('care.entry.visitCare')}
-          value={joinMetadata(careTypes.map(type => t(`domain.careType.${type}`)))}
+          value={joinMetadata(
+            careTypes.map(type => t(`domain.careType.${type}`)),
+          )}
         />
       </Card>
       <EntryDeletionMenu {...menuProps} visit={visit} />

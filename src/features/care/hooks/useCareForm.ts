@@ -60,6 +60,7 @@ export function useCareForm({
         title: t('care.inCare.retired.title', {code: plant.code}),
         message: t('care.inCare.retired.message'),
         confirmLabel: t('care.inCare.set'),
+        cancelLabel: t('common.discard.cancel'),
         icon: 'medical-bag',
       });
     }

@@ -13,12 +13,18 @@ interface QrViewfinderProps {
 export function QrViewfinder({onDecodeText}: QrViewfinderProps): ReactNode {
   const {t} = useTranslation();
   const {camera, openSystemSettings} = useDeviceServices();
-  const {permission, requestPermission, previewProps} = useQrCamera(onDecodeText);
+  const {permission, requestPermission, previewProps} =
+    useQrCamera(onDecodeText);
 
   if (permission === 'denied' || permission === 'unavailable') {
-    const actions: Action[] = [{label: t('common.retry'), onPress: requestPermission}];
+    const actions: Action[] = [
+      {label: t('common.retry'), onPress: requestPermission},
+    ];
     if (permission === 'denied' && openSystemSettings) {
-      actions.unshift({label: t('scanning.camera.openSettings'), onPress: openSystemSettings});
+      actions.unshift({
+        label: t('scanning.camera.openSettings'),
+        onPress: openSystemSettings,
+      });
     }
     return (
       <Banner

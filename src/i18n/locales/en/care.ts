@@ -138,13 +138,13 @@ export const care = {
     title: 'Recorded by mistake?',
     entry: {
       action: 'Delete entry',
- description: 'Entries can’t be edited. Delete it and record it again.',
+      description: 'Entries can’t be edited. Delete it and record it again.',
       title: 'Delete this entry?',
       done: 'Entry deleted',
     },
     visit: {
       action: 'Delete whole visit',
- description: 'Removes every entry that was saved with this one.',
+      description: 'Removes every entry that was saved with this one.',
       title: 'Delete the whole visit?',
       done: 'Visit deleted',
     },
