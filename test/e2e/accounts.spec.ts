@@ -229,7 +229,7 @@ test('erasure removes a customer and a user from the server and from a device at
   await getButton(page, 'Send request').click();
   await expect(page.getByText(/is waiting for review/)).toBeVisible();
   await inspectScreen(page, 'request-deletion');
-  await getButton(page, 'Back').click();
+  await getButton(page, 'Go back').click();
   await expect.poll(() => readDeviceStorage(page)).toContain('7 Zanzibar Row');
 
   const officePage = await openPage(DESKTOP);
