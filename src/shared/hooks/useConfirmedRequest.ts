@@ -12,7 +12,7 @@ interface ConfirmedRequestOptions {
 
 /** The props of the button that starts the request. */
 export interface ConfirmedRequest {
-  onPress: () => Promise<void>;
+  onPress: () => void;
   isLoading: boolean;
 }
 
@@ -31,11 +31,16 @@ export function useConfirmedRequest({
       error => showToast(getErrorText(error), 'danger'),
     ),
   );
+
+  async function confirmAndSend(): Promise<void> {
+    if (!confirmation || (await requestConfirmation(confirmation))) {
+      await runAction();
+    }
+  }
+
   return {
-    onPress: async () => {
-      if (!confirmation || (await requestConfirmation(confirmation))) {
-        await runAction();
-      }
+    onPress: () => {
+      void confirmAndSend();
     },
     isLoading: isRunning,
   };
