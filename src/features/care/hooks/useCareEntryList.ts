@@ -1,4 +1,4 @@
-import {useDeferredValue, useMemo} from 'react';
+import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   calendarDateSchema,
@@ -41,7 +41,8 @@ export function useCareEntryList(): CareEntryListState {
   const {t} = useTranslation();
   const [params, setParams] = useRouteParams<'CareList'>();
   const [searchText, setSearchText] = useSearchText();
-  const deferredSearchText = useDeferredValue(searchText);
+  // The parameter follows the field after a pause, so a keystroke does not scan every entry.
+  const {search} = params;
   const plants = useFocusedValue(useCollection('plants'));
   const species = useCollection('species');
   const users = useCollection('users');
@@ -63,22 +64,12 @@ export function useCareEntryList(): CareEntryListState {
   const entries = useMemo(() => {
     const collections = {plants, species, users};
     return sortCareEntries(
-      filterCareEntries(newestEntries, collections, filter, deferredSearchText),
+      filterCareEntries(newestEntries, collections, filter, search),
       collections,
       {key, order},
       type => t(`domain.careType.${type}`),
     );
-  }, [
-    newestEntries,
-    plants,
-    species,
-    users,
-    filter,
-    deferredSearchText,
-    key,
-    order,
-    t,
-  ]);
+  }, [newestEntries, plants, species, users, filter, search, key, order, t]);
 
   return {
     history,

@@ -4,11 +4,17 @@ import {
   type CalendarDate,
   type Instant,
 } from '@frondlet/core/dates';
-import type {CareEntry, CareType} from '@frondlet/core/documents';
+import type {
+  CareEntry,
+  CareType,
+  Plant,
+  Species,
+} from '@frondlet/core/documents';
 import {compareKeys, createSortKey} from '@frondlet/core/text';
 import type {ResidentCollections} from '../../../services/documents/documents.types';
 import {
   createTextMatcher,
+  findMatchingIds,
   splitSearchTerms,
 } from '../../../shared/utils/textIndex.utils';
 
@@ -34,14 +40,9 @@ export type CareEntryFilter = {
   toDate?: CalendarDate;
 };
 
-const matchesTerm = createTextMatcher(
-  (document: {
-    id: string;
-    code?: string;
-    commonName?: string;
-    note?: string;
-  }) => [document.code ?? document.commonName ?? document.note],
-);
+const matchPlant = createTextMatcher(({code}: Plant) => [code]);
+const matchSpecies = createTextMatcher(({commonName}: Species) => [commonName]);
+const matchNote = createTextMatcher(({note}: CareEntry) => [note]);
 
 function getStartOfDay(date: CalendarDate): Instant {
   return new Date(convertToLocalDate(date).setHours(0)).toISOString();
@@ -56,37 +57,45 @@ export function sortNewestFirst(entries: readonly CareEntry[]): CareEntry[] {
   );
 }
 
+function filterByTerm(
+  entries: readonly CareEntry[],
+  {plants, species}: EntryCollections,
+  term: string,
+): CareEntry[] {
+  const speciesIds = findMatchingIds(species, matchSpecies, term);
+  const plantIds = findMatchingIds(
+    plants,
+    plant => speciesIds.has(plant.speciesId) || matchPlant(plant, term),
+    term,
+  );
+  return entries.filter(
+    entry =>
+      plantIds.has(entry.plantId) || (entry.note && matchNote(entry, term)),
+  );
+}
+
 /** Every word of `searchText` must occur in the plant code, the species name or the note. */
 export function filterCareEntries(
   entries: readonly CareEntry[],
-  {plants, species}: EntryCollections,
+  collections: EntryCollections,
   {type, speciesId, userId, fromDate, toDate}: CareEntryFilter,
   searchText = '',
 ): CareEntry[] {
-  const terms = splitSearchTerms(searchText);
+  const {plants} = collections;
   const startTime = fromDate && getStartOfDay(fromDate);
   const endTime = toDate && getStartOfDay(addCalendarDays(toDate, 1));
-
-  function matchesSearch(entry: CareEntry): boolean {
-    const plant = plants.get(entry.plantId);
-    const plantSpecies = plant && species.get(plant.speciesId);
-    return terms.every(
-      term =>
-        (plant && matchesTerm(plant, term)) ||
-        (plantSpecies && matchesTerm(plantSpecies, term)) ||
-        (entry.note && matchesTerm(entry, term)),
-    );
-  }
-
-  return entries.filter(
+  let matchingEntries = entries.filter(
     entry =>
       (!type || entry.type === type) &&
       (!userId || entry.userId === userId) &&
       (!startTime || entry.capturedAt >= startTime) &&
       (!endTime || entry.capturedAt < endTime) &&
-      (!speciesId || plants.get(entry.plantId)?.speciesId === speciesId) &&
-      (terms.length === 0 || matchesSearch(entry)),
+      (!speciesId || plants.get(entry.plantId)?.speciesId === speciesId),
   );
+  for (const term of splitSearchTerms(searchText)) {
+    matchingEntries = filterByTerm(matchingEntries, collections, term);
+  }
+  return matchingEntries;
 }
 
 /** Reorders the result of sortNewestFirst in linear time. Entries with one name stay newest first. */
