@@ -2,6 +2,9 @@ import {availableParallelism} from 'node:os';
 import {defineConfig} from '@playwright/test';
 import {PHONE} from './test/support/e2e/viewports';
 
+// Before Node 22, @fastify/autoload does not detect that Playwright transpiles TypeScript.
+process.env.FASTIFY_AUTOLOAD_TYPESCRIPT = '1';
+
 export default defineConfig({
   testDir: 'test/e2e',
   globalSetup: './test/support/e2e/buildWebApp.ts',

@@ -84,7 +84,7 @@ async function runDevelopmentServer(): Promise<void> {
   const server = await startLocalServer(settings);
 
   // Registered before seeding, so that a signal never leaves a partial history.
-  // The listeners stay, because npm and tsx each forward a terminal's signal.
+  // The listeners stay, because npm forwards a terminal's signal a second time.
   const shutdownSignal = new Promise<NodeJS.Signals>(onSignal => {
     process.on('SIGINT', onSignal).on('SIGTERM', onSignal);
   });

@@ -24,7 +24,11 @@ function spawnDevelopmentServer(
 ) {
   const child = spawn(
     process.execPath,
-    [require.resolve('tsx/cli'), resolve(__dirname, '../../dev/main.ts')],
+    [
+      '--require',
+      require.resolve('tsx/cjs'),
+      resolve(__dirname, '../../dev/main.ts'),
+    ],
     {
       cwd: temporaryDirectory,
       env: {
