@@ -47,10 +47,7 @@ const ENTRY_COLUMNS: ColumnDefinitions<CareEntry | ConditionEntry> = {
   user_id: ['uuid', entry => entry.userId],
   visit_id: ['uuid', entry => entry.visitId],
   captured_at: ['timestamptz', entry => entry.capturedAt],
-  search_key: [
-    'text',
-    entry => joinSearchKeys(entry.note, entry.location.address),
-  ],
+  search_key: ['text', entry => joinSearchKeys(entry.note)],
 };
 
 export const COLUMNS_BY_COLLECTION: {
@@ -70,7 +67,7 @@ export const COLUMNS_BY_COLLECTION: {
     active: ['boolean', user => user.active],
     erased_at: ['timestamptz', user => user.erasedAt],
     sort_key: ['text', user => createSortKey(user.displayName)],
-    search_key: ['text', user => joinSearchKeys(user.displayName, user.email)],
+    search_key: ['text', user => joinSearchKeys(user.displayName)],
   },
   species: {
     common_name: ['text', species => species.commonName],
@@ -104,10 +101,7 @@ export const COLUMNS_BY_COLLECTION: {
     rental_count: ['integer', plant => plant.rentalCount],
     purchase_date: ['date', plant => plant.purchaseDate],
     sort_key: ['text', plant => createSortKey(plant.code)],
-    search_key: [
-      'text',
-      plant => joinSearchKeys(plant.code, plant.potDescription, plant.notes),
-    ],
+    search_key: ['text', plant => joinSearchKeys(plant.code)],
   },
   rentals: {
     plant_id: ['uuid', rental => rental.plantId],
@@ -130,16 +124,7 @@ export const COLUMNS_BY_COLLECTION: {
     ],
     replaces_rental_id: ['uuid', rental => rental.replacesRentalId],
     conflict_reason: ['text', rental => rental.conflictReason],
-    search_key: [
-      'text',
-      rental =>
-        joinSearchKeys(
-          rental.placement,
-          rental.deliveryLocation.address,
-          rental.outSignature?.signerName,
-          rental.returnSignature?.signerName,
-        ),
-    ],
+    created_at: ['timestamptz', rental => rental.createdAt],
   },
   careEntries: {...ENTRY_COLUMNS, type: ['text', entry => entry.type]},
   conditionEntries: {

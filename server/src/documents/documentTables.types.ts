@@ -94,7 +94,7 @@ interface RentalsTable extends DocumentColumns<'rentals'> {
   returnSignatureGroupId: string | null;
   replacesRentalId: string | null;
   conflictReason: ConflictReason | null;
-  searchKey: string;
+  createdAt: Instant;
 }
 
 interface EntryColumns {

@@ -120,7 +120,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       return_signature_group_id uuid,
       replaces_rental_id uuid,
       conflict_reason text,
-      search_key text COLLATE "C" NOT NULL,
+      created_at timestamptz NOT NULL,
       FOREIGN KEY (plant_id, org_id) REFERENCES plants ${DEFERRED},
       FOREIGN KEY (customer_id, org_id) REFERENCES customers ${DEFERRED},
       FOREIGN KEY (lender_user_id, org_id) REFERENCES users ${DEFERRED},

@@ -1,0 +1,39 @@
+import {sql, type Kysely} from 'kysely';
+
+// An index-only scan visits the table for every page that changed since the last vacuum.
+const FREQUENT_VACUUM = sql`SET (
+  autovacuum_vacuum_scale_factor = 0.02,
+  autovacuum_vacuum_insert_scale_factor = 0.02
+)`;
+
+// A B-tree entry holds at most 2,704 bytes. Longer notes are found through a partial index.
+const SHORT_SEARCH_KEY = sql`ADD short_search_key text COLLATE "C" GENERATED ALWAYS AS (
+  CASE WHEN octet_length(search_key) <= 1000 THEN search_key END
+) STORED`;
+
+/** One covering index per large table holds every column that a report filters or sorts by. */
+export async function up(database: Kysely<unknown>): Promise<void> {
+  await sql`
+    ALTER TABLE rentals ${FREQUENT_VACUUM};
+    CREATE INDEX rentals_report_idx ON rentals (org_id, state, start_date)
+      INCLUDE (id, customer_id, plant_id, lender_user_id, planned_return_date, return_date,
+        daily_rate, amount_due, returned_at, created_at, updated_at)
+      WHERE NOT deleted;
+
+    ALTER TABLE care_entries ${SHORT_SEARCH_KEY}, ${FREQUENT_VACUUM};
+    CREATE INDEX care_entries_report_idx ON care_entries (org_id, captured_at, id)
+      INCLUDE (plant_id, user_id, rental_id, type, short_search_key)
+      WHERE NOT deleted;
+    CREATE INDEX ON care_entries (org_id) WHERE short_search_key IS NULL;
+
+    ALTER TABLE condition_entries ${SHORT_SEARCH_KEY}, ${FREQUENT_VACUUM};
+    CREATE INDEX condition_entries_report_idx ON condition_entries (org_id, captured_at, id)
+      INCLUDE (plant_id, user_id, rental_id, plant_rating, pot_rating, short_search_key)
+      WHERE NOT deleted;
+    CREATE INDEX ON condition_entries (org_id) WHERE short_search_key IS NULL;
+
+    DROP INDEX condition_entries_plant_id_captured_at_idx;
+    CREATE INDEX condition_entries_latest_idx ON condition_entries (plant_id, captured_at, id)
+      INCLUDE (org_id, deleted, plant_rating, pot_rating);
+  `.execute(database);
+}

@@ -1,0 +1,91 @@
+import {PLANT_RATINGS, POT_RATINGS} from '@frondlet/core/documents';
+import {sql} from 'kysely';
+import {
+  appendTieBreakers,
+  createEqualityFilter,
+  createNameTerm,
+  createPositionTerm,
+  createSpeciesFilter,
+  createTerm,
+  ID_TERM,
+  joinById,
+  selectIds,
+  selectPlantIdsByPattern,
+} from './reportExpressions';
+import type {ReportContext, ReportSource, SortTerm} from './reportSource.types';
+
+const TIME_TERMS: SortTerm[] = [
+  {expression: sql`record.captured_at`, type: 'timestamptz'},
+  ID_TERM,
+];
+
+const NEWEST_FIRST_TERMS = TIME_TERMS.map((term): SortTerm => ({
+  ...term,
+  order: 'desc',
+}));
+
+/** Serves both entry tables. A query names only the filters and sorts that its own table has. */
+export function createEntrySource(
+  table: 'care_entries' | 'condition_entries',
+  {orgId, timeZone, query}: ReportContext,
+): ReportSource<'careEntries' | 'conditionEntries'> {
+  return {
+    joins: {
+      plant: joinById(orgId, 'plants', 'plant', 'record.plant_id'),
+      species: joinById(orgId, 'species', 'species', 'plant.species_id'),
+      rental: sql`${joinById(orgId, 'rentals', 'rental', 'record.rental_id')} AND NOT rental.deleted`,
+      customer: joinById(orgId, 'customers', 'customer', 'rental.customer_id'),
+      author: joinById(orgId, 'users', 'author', 'record.user_id'),
+    },
+    fields: {
+      plantCode: sql`plant.code`,
+      speciesId: sql`plant.species_id`,
+      speciesName: sql`species.common_name`,
+      customerId: sql`rental.customer_id`,
+      customerName: sql`customer.name`,
+      userName: sql`author.display_name`,
+    },
+    filters: {
+      search: pattern => ({
+        expression: sql`record.plant_id IN ${selectPlantIdsByPattern(orgId, pattern)}
+          OR coalesce(record.short_search_key LIKE ${pattern}, record.id IN ${selectIds(orgId, table, sql`short_search_key IS NULL AND search_key LIKE ${pattern}`)})`,
+      }),
+      id: createEqualityFilter('record.id'),
+      plantId: createEqualityFilter('record.plant_id'),
+      speciesId: createSpeciesFilter(orgId),
+      customerId: customerId => ({
+        expression: sql`record.rental_id IN ${selectIds(orgId, 'rentals', sql`customer_id = ${customerId}`)}`,
+      }),
+      rentalId: createEqualityFilter('record.rental_id'),
+      visitId: createEqualityFilter('record.visit_id'),
+      userId: createEqualityFilter('record.user_id'),
+      type: createEqualityFilter('record.type'),
+      plantRating: createEqualityFilter('record.plant_rating'),
+      potRating: createEqualityFilter('record.pot_rating'),
+      fromDate: date => ({
+        expression: sql`record.captured_at >= ${date}::timestamp AT TIME ZONE ${timeZone}`,
+      }),
+      toDate: date => ({
+        expression: sql`record.captured_at < (${date}::date + 1)::timestamp AT TIME ZONE ${timeZone}`,
+      }),
+    },
+    sorts: {
+      capturedAt: TIME_TERMS,
+      ...appendTieBreakers(
+        {
+          plantCode: createNameTerm('plant'),
+          speciesName: createNameTerm('plant', 'species'),
+          customerName: createNameTerm('rental', 'customer'),
+          userName: createNameTerm('author'),
+          rentalId: createTerm(sql`record.rental_id`, 'uuid'),
+          type: query.typeOrder
+            ? createPositionTerm('record.type', query.typeOrder.split(','))
+            : createTerm(sql`record.type COLLATE "C"`, 'text'),
+          plantRating: createPositionTerm('record.plant_rating', PLANT_RATINGS),
+          potRating: createPositionTerm('record.pot_rating', POT_RATINGS),
+        },
+        NEWEST_FIRST_TERMS,
+      ),
+    },
+  };
+}

@@ -1,0 +1,1 @@
+export {selectReportPage, streamReportRows} from './reports.repository';

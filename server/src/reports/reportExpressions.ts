@@ -1,0 +1,120 @@
+import {sql} from 'kysely';
+import type {
+  JoinAlias,
+  JoinedExpression,
+  SortTerm,
+  SortValueType,
+  SqlExpression,
+} from './reportSource.types';
+
+/** Bounds the length of a cursor. */
+const FREE_TEXT_SORT_LENGTH = 200;
+
+type Filter = (value: string) => JoinedExpression;
+
+export const ID_TERM: SortTerm = {expression: sql`record.id`, type: 'uuid'};
+
+export function joinById(
+  orgId: string,
+  table: string,
+  alias: JoinAlias,
+  idColumn: string,
+): SqlExpression {
+  const target = sql.id(alias);
+  return sql`LEFT JOIN ${sql.table(table)} AS ${target}
+    ON ${target}.id = ${sql.ref(idColumn)} AND ${target}.org_id = ${orgId}`;
+}
+
+export function selectIds(
+  orgId: string,
+  table: string,
+  condition: SqlExpression,
+): SqlExpression {
+  return sql`(SELECT id FROM ${sql.table(table)}
+    WHERE org_id = ${orgId} AND NOT deleted AND (${condition}))`;
+}
+
+/** Matches the name of a species or customer, which is the first line of its search_key. */
+export function matchName(pattern: string): SqlExpression {
+  return sql`split_part(search_key, chr(10), 1) LIKE ${pattern}`;
+}
+
+export function selectPlantIdsByPattern(
+  orgId: string,
+  pattern: string,
+): SqlExpression {
+  const speciesIds = selectIds(orgId, 'species', matchName(pattern));
+  return selectIds(
+    orgId,
+    'plants',
+    sql`search_key LIKE ${pattern} OR species_id IN ${speciesIds}`,
+  );
+}
+
+export function createEqualityFilter(
+  column: string,
+  joins?: JoinAlias[],
+): Filter {
+  return value => ({
+    expression: sql`${sql.ref(column)} IN (${sql.join(value.split(','))})`,
+    joins,
+  });
+}
+
+export function createSpeciesFilter(orgId: string): Filter {
+  return speciesId => ({
+    expression: sql`record.plant_id IN ${selectIds(orgId, 'plants', sql`species_id = ${speciesId}`)}`,
+  });
+}
+
+export function createTerm(
+  expression: SqlExpression,
+  type: SortValueType,
+  joins?: JoinAlias[],
+): SortTerm {
+  return {expression, type, joins, isNullable: true};
+}
+
+/** Orders by the name of the last of `joins`. */
+export function createNameTerm(...joins: JoinAlias[]): SortTerm {
+  return createTerm(sql.ref(`${joins.at(-1)}.sort_key`), 'text', joins);
+}
+
+/** Orders by the position of `column` in `values`. */
+export function createPositionTerm(
+  column: string,
+  values: readonly string[],
+  joins?: JoinAlias[],
+): SortTerm {
+  return createTerm(
+    sql`array_position(${values}::text[], ${sql.ref(column)})`,
+    'integer',
+    joins,
+  );
+}
+
+/** Parses every matching document, which is too slow for rentals and entries. */
+export function createDocumentTerm(
+  field: string,
+  type: SortValueType = 'text',
+): SortTerm {
+  const value = sql`(record.document ->> ${sql.lit(field)})`;
+  return createTerm(
+    type === 'text'
+      ? sql`lower(left(${value}, ${sql.lit(FREE_TEXT_SORT_LENGTH)})) COLLATE "C"`
+      : sql`${value}::${sql.raw(type)}`,
+    type,
+  );
+}
+
+export function appendTieBreakers<Key extends string>(
+  firstTerms: Record<Key, SortTerm>,
+  tieBreakers: readonly SortTerm[],
+): Record<Key, SortTerm[]> {
+  return Object.fromEntries(
+    Object.entries<SortTerm>(firstTerms).map(([key, term]) => [
+      key,
+      [term, ...tieBreakers],
+    ]),
+  ) as Record<Key, SortTerm[]>;
+}

@@ -1,0 +1,61 @@
+import type {CalendarDate} from '@frondlet/core/dates';
+import type {
+  ReportCollection,
+  ReportFilterNameOf,
+  ReportQuery,
+  ReportSortKey,
+  SortOrder,
+} from '@frondlet/core/reports';
+import type {RawBuilder} from 'kysely';
+
+export type SqlExpression = RawBuilder<unknown>;
+
+export type JoinAlias =
+  | 'plant'
+  | 'species'
+  | 'rental'
+  | 'customer'
+  | 'author'
+  | 'condition'
+  | 'counts';
+
+/** An expression over the report's table, aliased `record`, and the joins that it reads. */
+export interface JoinedExpression {
+  expression: SqlExpression;
+  joins?: readonly JoinAlias[];
+}
+
+export type SortValueType =
+  'text' | 'uuid' | 'integer' | 'numeric' | 'date' | 'timestamptz';
+
+export interface SortTerm extends JoinedExpression {
+  type: SortValueType;
+  /** Nulls come last in both orders. Only the first term of a sort may be nullable. */
+  isNullable?: boolean;
+  /** Overrides the requested order. All terms after the first must have one order. */
+  order?: SortOrder;
+}
+
+export interface ReportContext {
+  orgId: string;
+  timeZone: string;
+  today: CalendarDate;
+  query: ReportQuery;
+}
+
+/** The SQL behind the columns, filters and sorts that core declares for one collection. */
+export interface ReportSource<Name extends ReportCollection> {
+  /** In dependency order. No join changes the number of rows. */
+  joins: Partial<Record<JoinAlias, SqlExpression>>;
+  /** The fields that a row has in addition to its document. They may read every join. */
+  fields: Record<string, SqlExpression>;
+  /** Aggregates over the matching rows, besides their count. They may read no join. */
+  totals?: Record<string, SqlExpression>;
+  /** `search` is called once per word, with a LIKE pattern. */
+  filters: Record<
+    ReportFilterNameOf<Name>,
+    (value: string) => JoinedExpression
+  >;
+  /** The terms of each sort, the last of which is ID_TERM. */
+  sorts: Record<ReportSortKey<Name>, readonly SortTerm[]>;
+}

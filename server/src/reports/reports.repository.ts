@@ -1,0 +1,95 @@
+import {getDateInTimeZone} from '@frondlet/core/dates';
+import type {
+  ReportCollection,
+  ReportPage,
+  ReportPageQuery,
+  ReportQuery,
+  ReportRow,
+  ReportTotals,
+} from '@frondlet/core/reports';
+import {sql} from 'kysely';
+import type {Database} from '../database/database.types';
+import type {RequestAuth} from '../http/http.types';
+import type {SqlExpression} from './reportSource.types';
+import {ReportStatements, type StoredRow} from './ReportStatements';
+
+const STREAM_CHUNK_SIZE = 1_000;
+
+// The default random_page_cost models a spinning disk, and would prefer the table to its covering index.
+const PLANNER_SETTINGS = sql`SET LOCAL random_page_cost = 1.1; SET LOCAL work_mem = '32MB'`;
+
+type ReportScope = Pick<RequestAuth, 'orgId' | 'timeZone'>;
+
+function createStatements(
+  {orgId, timeZone}: ReportScope,
+  collection: ReportCollection,
+  query: ReportQuery,
+): ReportStatements {
+  const today = getDateInTimeZone(Date.now(), timeZone);
+  return new ReportStatements(collection, {orgId, timeZone, today, query});
+}
+
+function executeStatement<Row>(
+  database: Database,
+  statement: SqlExpression,
+): Promise<Row[]> {
+  return database.transaction().execute(async transaction => {
+    await PLANNER_SETTINGS.execute(transaction);
+    return (await statement.execute(transaction)).rows as Row[];
+  });
+}
+
+/** `query` must have passed createReportQuerySchema(collection). `database` must not be a transaction. */
+export async function selectReportPage<Name extends ReportCollection>(
+  database: Database,
+  scope: ReportScope,
+  collection: Name,
+  {limit, cursor: cursorText, ...query}: ReportPageQuery,
+): Promise<ReportPage<ReportRow<Name>>> {
+  const statements = createStatements(scope, collection, query);
+  const cursor =
+    cursorText === undefined ? undefined : statements.parseCursor(cursorText);
+  const [storedRows, [totals]] = await Promise.all([
+    executeStatement<StoredRow>(
+      database,
+      statements.selectRows({limit: limit + 1, cursor}),
+    ),
+    executeStatement<ReportTotals>(database, statements.selectTotals()),
+  ]);
+  const isBackward = cursor?.direction === 'before';
+  const hasMore = storedRows.splice(limit).length > 0;
+  if (isBackward) {
+    storedRows.reverse();
+  }
+  const [firstRow, lastRow] = [storedRows.at(0), storedRows.at(-1)];
+  const hasPrevious = isBackward ? hasMore : cursor !== undefined;
+  return {
+    rows: storedRows.map(row => statements.convertRow(row)),
+    ...totals!,
+    nextCursor:
+      lastRow && (isBackward || hasMore)
+        ? statements.createCursor('after', lastRow)
+        : null,
+    previousCursor:
+      firstRow && hasPrevious
+        ? statements.createCursor('before', firstRow)
+        : null,
+  };
+}
+
+/** Yields every matching row from one snapshot, and holds a connection until the iteration ends. */
+export async function* streamReportRows<Name extends ReportCollection>(
+  database: Database,
+  scope: ReportScope,
+  collection: Name,
+  query: ReportQuery,
+): AsyncGenerator<ReportRow<Name>> {
+  const statements = createStatements(scope, collection, query);
+  const storedRows = database
+    .selectFrom(sql<StoredRow>`(${statements.selectRows()})`.as('report'))
+    .selectAll()
+    .stream(STREAM_CHUNK_SIZE);
+  for await (const storedRow of storedRows) {
+    yield statements.convertRow<ReportRow<Name>>(storedRow as StoredRow);
+  }
+}
