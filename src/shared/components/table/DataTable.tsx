@@ -1,0 +1,160 @@
+import {useEffect, useRef, useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {
+  Platform,
+  ScrollView,
+  StyleSheet,
+  View,
+  type ScrollViewInstance,
+  type ViewInstance,
+  type ViewStyle,
+} from 'react-native';
+import {colors, MIN_TARGET_SIZE, radii, spacing} from '../../../theme';
+import {useIsDesktop} from '../../hooks/useIsDesktop';
+import {ROW_PADDING, SELECTION_COLUMN_WIDTH} from './table.styles';
+import type {DataTableProps, TableColumn} from './table.types';
+import {TableCard} from './TableCard';
+import {TableHeader} from './TableHeader';
+import {TableRow} from './TableRow';
+
+const SKELETON_ROW_COUNT = 8;
+const SCROLLBAR_WIDTH = 18;
+
+/** Returns the required columns and the optional ones that fit, with the width that they need. */
+function fitColumns<Row>(
+  {columns, selection}: DataTableProps<Row>,
+  availableWidth: number,
+): {columns: TableColumn<Row>[]; minWidth: number} {
+  let minWidth = columns.reduce(
+    (total, {width, isOptional}) => total + (isOptional ? 0 : width),
+    2 * ROW_PADDING +
+      SCROLLBAR_WIDTH +
+      (selection ? SELECTION_COLUMN_WIDTH : 0),
+  );
+  const fittingColumns: TableColumn<Row>[] = [];
+  for (const column of columns) {
+    if (!column.isOptional) {
+      fittingColumns.push(column);
+    } else if (minWidth + column.width <= availableWidth) {
+      fittingColumns.push(column);
+      minWidth += column.width;
+    }
+  }
+  return {columns: fittingColumns, minWidth};
+}
+
+function SkeletonRows(): ReactNode {
+  const {t} = useTranslation();
+  return (
+    <View role="progressbar" aria-label={t('common.loading')}>
+      {Array.from({length: SKELETON_ROW_COUNT}, (_, index) => (
+        <View key={index} style={styles.skeletonRow} />
+      ))}
+    </View>
+  );
+}
+
+/** Scrolls under its header when its parent bounds its height. At phone width the rows are cards. */
+export function DataTable<Row>(props: DataTableProps<Row>): ReactNode {
+  const {label, rows, getRowKey, getRowAction, getRowTone, selection} = props;
+  const {isLoading, placeholder, bar, scrollKey} = props;
+  const isDesktop = useIsDesktop();
+  const [frameWidth, setFrameWidth] = useState(0);
+  const scrollRef = useRef<ScrollViewInstance>(null);
+  const actionRefs = useRef<(ViewInstance | null)[]>([]);
+  const {columns, minWidth} = fitColumns(props, isDesktop ? frameWidth : 0);
+  const emptyContent =
+    rows.length === 0 && (isLoading ? <SkeletonRows /> : placeholder);
+
+  useEffect(() => {
+    scrollRef.current?.scrollTo({y: 0, animated: false});
+  }, [scrollKey]);
+
+  function renderRow(row: Row, index: number): ReactNode {
+    const rowKey = getRowKey(row);
+    const rowProps = {
+      row,
+      columns,
+      action: getRowAction?.(row),
+      tone: getRowTone?.(row),
+      isStriped: index % 2 === 1,
+    };
+    return isDesktop ? (
+      <TableRow
+        key={rowKey}
+        {...rowProps}
+        rowKey={rowKey}
+        selection={selection}
+        actionRef={instance => {
+          actionRefs.current[index] = instance;
+        }}
+        onMoveFocus={rowOffset =>
+          actionRefs.current[index + rowOffset]?.focus()
+        }
+      />
+    ) : (
+      <TableCard key={rowKey} {...rowProps} />
+    );
+  }
+
+  return (
+    <View
+      style={styles.frame}
+      // A hidden screen reports a width of 0.
+      onLayout={({nativeEvent}) =>
+        setFrameWidth(nativeEvent.layout.width || frameWidth)
+      }>
+      {bar}
+      {isDesktop ? (
+        <ScrollView
+          horizontal
+          contentContainerStyle={[styles.content, {minWidth}]}>
+          <ScrollView
+            ref={scrollRef}
+            style={styles.rows}
+            tabIndex={getRowAction ? undefined : 0}>
+            <View role="table" aria-label={label} aria-busy={isLoading}>
+              <TableHeader {...props} columns={columns} />
+              {rows.length > 0 && (
+                <View role="rowgroup">{rows.map(renderRow)}</View>
+              )}
+            </View>
+            {emptyContent}
+          </ScrollView>
+        </ScrollView>
+      ) : (
+        <ScrollView ref={scrollRef}>
+          {emptyContent || (
+            <View role="list" aria-label={label}>
+              {rows.map(renderRow)}
+            </View>
+          )}
+        </ScrollView>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    flexShrink: 1,
+    overflow: 'hidden',
+    borderRadius: radii.control,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  content: {width: '100%'},
+  // Keeps a focused row clear of the sticky header.
+  rows: {
+    ...Platform.select({
+      web: {scrollPaddingTop: 2 * MIN_TARGET_SIZE} as ViewStyle,
+    }),
+  },
+  skeletonRow: {
+    height: spacing.md,
+    margin: spacing.lg,
+    borderRadius: radii.xs,
+    backgroundColor: colors.skeleton,
+  },
+});

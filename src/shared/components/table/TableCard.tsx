@@ -1,0 +1,74 @@
+import type {ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {colors, spacing, tones, type Tone} from '../../../theme';
+import {Row as FlexRow} from '../layout/Flex';
+import {AppText} from '../ui/AppText';
+import {Touchable} from '../ui/Touchable';
+import type {RowAction, TableColumn} from './table.types';
+import {CellValue} from './TableText';
+
+interface TableCardProps<Row> {
+  row: Row;
+  columns: readonly TableColumn<Row>[];
+  action?: RowAction;
+  tone?: Tone;
+  isStriped: boolean;
+}
+
+/** A row at phone width: the first cell, then one labelled line per further cell that has a value. */
+export function TableCard<Row>({
+  row,
+  columns,
+  action,
+  tone,
+  isStriped,
+}: TableCardProps<Row>): ReactNode {
+  const style = [
+    styles.card,
+    isStriped && styles.striped,
+    tone && {backgroundColor: tones[tone].background},
+  ];
+  const lines = columns
+    .filter(column => (column.renderCell(row) ?? '') !== '')
+    .map((column, index) => (
+      <FlexRow key={column.key}>
+        {index > 0 && (
+          <AppText
+            variant="hint"
+            color={colors.textOnTint}
+            style={styles.label}>
+            {column.title}
+          </AppText>
+        )}
+        <FlexRow isFlexible gap="xs">
+          <CellValue column={column} row={row} isPrimary={index === 0} />
+        </FlexRow>
+      </FlexRow>
+    ));
+  return action ? (
+    <View role="listitem">
+      <Touchable
+        link={action.link}
+        onPress={() => action.onPress?.()}
+        style={style}
+        activeStyle={styles.active}>
+        {lines}
+      </Touchable>
+    </View>
+  ) : (
+    <View role="listitem" style={style}>
+      {lines}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    gap: spacing.xs,
+    paddingVertical: spacing.md,
+    paddingHorizontal: spacing.lg,
+  },
+  striped: {backgroundColor: colors.page},
+  active: {backgroundColor: colors.primaryTint},
+  label: {width: 96},
+});

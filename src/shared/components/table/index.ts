@@ -1,0 +1,4 @@
+export * from './DataTable';
+export * from './TableBar';
+export * from './TableText';
+export type * from './table.types';
