@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {ProfileSummary} from '../../features/settings/components/ProfileSummary';
 import {SignOutRow} from '../../features/settings/components/SignOutRow';
-import {Avatar, Sheet, Touchable} from '../../shared/components';
+import {Avatar, getInitials, Sheet, Touchable} from '../../shared/components';
 import {useSession} from '../../shared/hooks/data';
 import {useDisclosure} from '../../shared/hooks/useDisclosure';
 import {radii} from '../../theme';
@@ -18,7 +18,7 @@ export function AccountMenu(): ReactNode {
   return (
     <>
       <Touchable
-        aria-label={t('navigation.account')}
+        aria-label={`${t('navigation.account')} ${getInitials(user.displayName)}`}
         onPress={sheet.onOpen}
         style={styles.button}>
         <Avatar name={user.displayName} />

@@ -8,7 +8,7 @@ interface AvatarProps {
   isOnPrimary?: boolean;
 }
 
-function getInitials(name: string): string {
+export function getInitials(name: string): string {
   return name
     .split(/\s+/)
     .map(word => Array.from(word)[0] ?? '')
