@@ -85,6 +85,8 @@ export async function writeWorkbook<Row>(
     );
     newSheet.columns = columns.map(column => ({
       width: measureColumn(column, sampleRows),
+      // Applies to the rows that the user adds, so that a typed 007 stays text.
+      style: CELL_STYLES[column.type],
     }));
     newSheet.addRow(columns.map(column => column.header)).font = {
       name: 'Calibri',

@@ -1,0 +1,3 @@
+export * from './customerIdentity';
+export * from './importFields';
+export * from './imports.schemas';

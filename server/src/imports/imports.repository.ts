@@ -1,0 +1,42 @@
+import type {ImportCollection, ImportValues} from '@frondlet/core/imports';
+import {sql} from 'kysely';
+import type {Database} from '../database/database.types';
+
+const IDENTITY_COLUMNS = {
+  plants: sql`code`,
+  customers: sql`name, coalesce(billing_address, '') AS billing_address`,
+  species: sql`common_name`,
+};
+
+export interface SpeciesName {
+  id: string;
+  commonName: string;
+  botanicalName?: string | null;
+}
+
+/** Returns the values that identify each stored document of `collection`. */
+export async function listStoredIdentities(
+  database: Database,
+  orgId: string,
+  collection: ImportCollection,
+): Promise<ImportValues[]> {
+  const {rows} = await sql<ImportValues>`
+    SELECT ${IDENTITY_COLUMNS[collection]} FROM ${sql.table(collection)}
+    WHERE org_id = ${orgId} AND NOT deleted
+  `.execute(database);
+  return rows;
+}
+
+/** Ordered from newest to oldest. */
+export function listStoredSpecies(
+  database: Database,
+  orgId: string,
+): Promise<SpeciesName[]> {
+  return database
+    .selectFrom('species')
+    .select(['id', 'commonName', 'botanicalName'])
+    .where('orgId', '=', orgId)
+    .where(sql<boolean>`NOT deleted`)
+    .orderBy('serverUpdatedAt', 'desc')
+    .execute();
+}
