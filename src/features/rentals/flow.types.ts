@@ -56,6 +56,8 @@ export interface SavedDraft {
 }
 
 export interface FlowDetails {
+  /** The day on which the flow was opened; startDate and returnDate begin with this value. */
+  defaultDate: CalendarDate;
   customerId?: string;
   outPlants: OutPlant[];
   /** Typed for all plants; a plant that is added later starts with these. */

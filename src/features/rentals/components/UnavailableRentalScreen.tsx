@@ -1,30 +1,17 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {
-  EmptyState,
-  NotFoundScreen,
-  Screen,
-  SkeletonList,
-} from '../../../shared/components';
+import {EmptyState, Screen} from '../../../shared/components';
 import {useSyncStatus} from '../../../shared/hooks/data';
 import {useRouteParams} from '../../../shared/hooks/useAppNavigation';
+import {PendingRecordScreen} from '../../care/components/PendingRecordScreen';
 
 /** Stands in for a form whose record has not arrived yet, does not exist or has changed its state. */
 export function UnavailableRentalScreen({title}: {title: string}): ReactNode {
   const {t} = useTranslation();
   const [{rentalId}] = useRouteParams<'RentOut'>();
-  const isLoading = useSyncStatus(
-    ({firstSync}) => firstSync !== undefined && firstSync.phase !== 'history',
-  );
-  if (isLoading) {
-    return (
-      <Screen title={title}>
-        <SkeletonList rowCount={3} />
-      </Screen>
-    );
-  }
-  if (!rentalId) {
-    return <NotFoundScreen />;
+  const isFirstSync = useSyncStatus(({firstSync}) => firstSync !== undefined);
+  if (isFirstSync || !rentalId) {
+    return <PendingRecordScreen title={title} />;
   }
   return (
     <Screen title={title}>

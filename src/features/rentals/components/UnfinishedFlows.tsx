@@ -12,7 +12,7 @@ import {
 import {ExpandableList} from '../../../shared/components/lists/ExpandableList';
 import {useUnfinishedFlows} from '../hooks/useUnfinishedFlows';
 
-const INITIAL_FLOW_COUNT = 3;
+const INITIAL_FLOW_COUNT = 2;
 
 /** The flows and saved drafts that wait for a signature. Renders nothing when there are none. */
 export function UnfinishedFlows(): ReactNode {

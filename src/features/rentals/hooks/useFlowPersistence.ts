@@ -7,7 +7,11 @@ import {useRouteParams} from '../../../shared/hooks/useAppNavigation';
 import {useDiscardGuard} from '../../../shared/hooks/useDiscardGuard';
 import {useToast} from '../../../shared/hooks/useToast';
 import type {FlowStart, FlowValues, StoredFlow} from '../flow.types';
-import {extractTypedLocation, listPhotoIds} from '../utils/flowDetails.utils';
+import {
+  extractTypedLocation,
+  hasEvidence,
+  listPhotoIds,
+} from '../utils/flowDetails.utils';
 
 export interface FlowPersistence {
   stepIndex: number;
@@ -49,16 +53,15 @@ export function useFlowPersistence(
 
   useEffect(() => {
     if (isStarted) {
-      const photoIds = listPhotoIds(values.details);
-      // A photo or signature shows that the device is at the customer's.
-      const isOnSite = photoIds.length > 0 || values.signature !== undefined;
       saveDraft(
         {
           ...values,
           stepIndex,
-          location: isOnSite ? location : extractTypedLocation(location),
+          location: hasEvidence(values)
+            ? location
+            : extractTypedLocation(location),
         },
-        photoIds,
+        listPhotoIds(values.details),
       );
     }
   }, [isStarted, saveDraft, values, stepIndex, location]);

@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {createId} from '../../../shared/hooks/data';
 import {useRouteParams} from '../../../shared/hooks/useAppNavigation';
 import type {FlowKind, FlowStart} from '../flow.types';
+import {hasEvidence, refreshDefaultDates} from '../utils/flowDetails.utils';
 import {
   createNewFlow,
   findSavedDraft,
@@ -28,7 +29,21 @@ export function useFlowStart(kind: FlowKind): FlowStart | undefined {
     );
     if (formDraft) {
       const {key, values} = formDraft;
-      return {kind, formId: key, origin: 'formDraft', values};
+      // A return that waits for its signature keeps the day on which the plants were collected.
+      const details = hasEvidence(values)
+        ? values.details
+        : refreshDefaultDates(values.details, references.today);
+      return {
+        kind,
+        formId: key,
+        origin: 'formDraft',
+        values: {
+          ...values,
+          details: params.customerId
+            ? {...details, isRentalFixed: false}
+            : details,
+        },
+      };
     }
     const draft = kind === 'rentOut' && findSavedDraft(params, references);
     const values = draft

@@ -9,6 +9,7 @@ import {
 } from '../../../shared/hooks/data';
 import {useRouteParams} from '../../../shared/hooks/useAppNavigation';
 import {useSearchText} from '../../../shared/hooks/useSearchText';
+import {useFocusedValue} from '../../care/hooks/useFocusedValue';
 import {
   filterRentals,
   parseRentalFilters,
@@ -65,13 +66,16 @@ export function useRentalList(): RentalList {
       ? {fromDate: today}
       : {...filters, search: params.search, sort: key, order},
   );
-  const references = useMemo(
-    () => ({plants, species, customers, users}),
-    [plants, species, customers, users],
+  const documents = useFocusedValue(history.documents);
+  const references = useFocusedValue(
+    useMemo(
+      () => ({plants, species, customers, users}),
+      [plants, species, customers, users],
+    ),
   );
   const sortedRentals = useMemo(
-    () => sortRentals(history.documents, {key, order}, references),
-    [history.documents, key, order, references],
+    () => sortRentals(documents, {key, order}, references),
+    [documents, key, order, references],
   );
   const filteredRentals = useMemo(
     () => filterRentals(sortedRentals, filters, references, today),

@@ -28,11 +28,11 @@ export function useRentalTexts(): RentalTexts {
     formatCondition: ({plantRating, potRating}) =>
       joinMetadata([
         plantRating &&
-          t('rentals.condition.plant', {
+          t('plants.condition.plant', {
             rating: t(`domain.plantRating.${plantRating}`),
           }),
         potRating &&
-          t('rentals.condition.pot', {
+          t('plants.condition.pot', {
             rating: t(`domain.potRating.${potRating}`),
           }),
       ]),

@@ -1,11 +1,12 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Banner, Columns, Stack} from '../../../shared/components';
+import {CustomerLocationField} from '../components/flow/CustomerLocationField';
 import {EvidenceFields} from '../components/flow/EvidenceFields';
 import {FlowGate, type FlowFormProps} from '../components/flow/FlowGate';
 import {FlowStepForm} from '../components/flow/FlowStepForm';
+import {ReturnDateField} from '../components/flow/ReturnDateField';
 import {ReturnedRentalsFields} from '../components/flow/ReturnedRentalsFields';
-import {ReturnFields} from '../components/flow/ReturnFields';
 import {OutPlantsField} from '../components/selection/OutPlantsField';
 import {SignatureFields} from '../components/signature/SignatureFields';
 import {useRentalFlow} from '../hooks/useRentalFlow';
@@ -68,7 +69,8 @@ function ReplacePlantForm({start}: FlowFormProps): ReactNode {
           content: (
             <Columns>
               <Stack gap="lg">
-                <ReturnFields flow={flow} />
+                <ReturnDateField flow={flow} />
+                <CustomerLocationField flow={flow} />
                 <Banner
                   tone="neutral"
                   message={t('rentals.replacePlant.terms')}

@@ -1,11 +1,12 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Columns, Stack, type FormStep} from '../../../shared/components';
+import {CustomerLocationField} from '../components/flow/CustomerLocationField';
 import {EvidenceFields} from '../components/flow/EvidenceFields';
 import {FlowGate, type FlowFormProps} from '../components/flow/FlowGate';
 import {FlowStepForm} from '../components/flow/FlowStepForm';
+import {ReturnDateField} from '../components/flow/ReturnDateField';
 import {ReturnedRentalsFields} from '../components/flow/ReturnedRentalsFields';
-import {ReturnFields} from '../components/flow/ReturnFields';
 import {SignatureFields} from '../components/signature/SignatureFields';
 import {useRentalFlow} from '../hooks/useRentalFlow';
 
@@ -42,8 +43,9 @@ function ReturnRentalForm({start}: FlowFormProps): ReactNode {
       <Columns>
         <Stack gap="lg">
           {isRentalFixed && rentals}
-          <ReturnFields flow={flow} />
+          <ReturnDateField flow={flow} />
           <EvidenceFields flow={flow} side="return" />
+          <CustomerLocationField flow={flow} />
         </Stack>
         <SignatureFields flow={flow} />
       </Columns>

@@ -6,6 +6,7 @@ import type {
   Evidence,
   FlowDetails,
   FlowReferences,
+  FlowValues,
   PlantTerms,
 } from '../flow.types';
 
@@ -17,6 +18,7 @@ const EMPTY_EVIDENCE: Evidence = {
 
 export function createEmptyDetails(today: CalendarDate): FlowDetails {
   return {
+    defaultDate: today,
     outPlants: [],
     sharedTerms: {},
     startDate: today,
@@ -28,7 +30,10 @@ export function createEmptyDetails(today: CalendarDate): FlowDetails {
   };
 }
 
-/** Plants that stay selected keep their terms; a new one takes the shared terms, or its species' rate. */
+/**
+ * Plants that stay selected keep their terms. A new one takes the shared terms, else the
+ * rate of a selected plant of its species, else its species' default.
+ */
 export function selectOutPlants(
   details: FlowDetails,
   plantIds: readonly string[],
@@ -36,6 +41,14 @@ export function selectOutPlants(
 ): FlowDetails {
   const selectedPlants = new Map(
     details.outPlants.map(outPlant => [outPlant.plantId, outPlant]),
+  );
+  const getSpeciesId = (plantId: string): string =>
+    plants.get(plantId)?.speciesId ?? '';
+  const ratesBySpeciesId = new Map(
+    details.outPlants.map(({plantId, dailyRate}) => [
+      getSpeciesId(plantId),
+      dailyRate,
+    ]),
   );
   return {
     ...details,
@@ -45,8 +58,9 @@ export function selectOutPlants(
           plantId,
           rentalId: createId(),
           dailyRate:
-            species.get(plants.get(plantId)?.speciesId ?? '')
-              ?.defaultDailyRate ?? '',
+            ratesBySpeciesId.get(getSpeciesId(plantId)) ??
+            species.get(getSpeciesId(plantId))?.defaultDailyRate ??
+            '',
           placement: '',
           ...details.sharedTerms,
         },
@@ -103,6 +117,25 @@ export function listPhotoIds({evidence}: FlowDetails): string[] {
       exception => exception?.photoIds ?? [],
     ),
   ]);
+}
+
+/** A photo or a signature shows that the flow got as far as the customer's site. */
+export function hasEvidence({details, signature}: FlowValues): boolean {
+  return listPhotoIds(details).length > 0 || signature !== undefined;
+}
+
+/** Moves the dates that the user has not changed to `today`. */
+export function refreshDefaultDates(
+  details: FlowDetails,
+  today: CalendarDate,
+): FlowDetails {
+  const {defaultDate, startDate, returnDate} = details;
+  return {
+    ...details,
+    defaultDate: today,
+    startDate: startDate === defaultDate ? today : startDate,
+    returnDate: returnDate === defaultDate ? today : returnDate,
+  };
 }
 
 /** Drops the device's position, which is not the customer's while a flow is prepared elsewhere. */

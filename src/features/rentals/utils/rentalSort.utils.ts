@@ -4,6 +4,7 @@ import type {
   RentalSummary,
   ResidentCollections,
 } from '../../../services/documents/documents.types';
+import {groupItems} from './summary.utils';
 
 /** Named as the `sort` values of GET /reports/rentals. */
 export const RENTAL_SORT_KEYS = [
@@ -15,7 +16,6 @@ export const RENTAL_SORT_KEYS = [
   'plantCode',
 ] as const;
 export type RentalSortKey = (typeof RENTAL_SORT_KEYS)[number];
-export type RentalNameKey = Exclude<RentalSortKey, 'startDate' | 'returnDate'>;
 
 export interface RentalSort {
   key: RentalSortKey;
@@ -27,21 +27,26 @@ export type RentalReferences = Partial<
   Pick<ResidentCollections, 'plants' | 'species' | 'customers' | 'users'>
 >;
 
-export function getRentalName(
+function getSortValue(
   rental: RentalSummary,
-  key: RentalNameKey,
-  {plants, species, customers, users}: RentalReferences,
+  key: RentalSortKey,
+  references: RentalReferences,
 ): string | undefined {
   switch (key) {
+    case 'startDate':
+      return rental.startDate;
+    case 'returnDate':
+      return getEffectiveReturnDate(rental);
     case 'lenderName':
-      return users?.get(rental.lenderUserId)?.displayName;
+      return references.users?.get(rental.lenderUserId)?.displayName;
     case 'customerName':
-      return customers?.get(rental.customerId ?? '')?.name;
+      return references.customers?.get(rental.customerId ?? '')?.name;
     case 'plantCode':
-      return plants?.get(rental.plantId)?.code;
+      return references.plants?.get(rental.plantId)?.code;
     case 'speciesName':
-      return species?.get(plants?.get(rental.plantId)?.speciesId ?? '')
-        ?.commonName;
+      return references.species?.get(
+        references.plants?.get(rental.plantId)?.speciesId ?? '',
+      )?.commonName;
   }
 }
 
@@ -52,29 +57,29 @@ export function sortRentals<Row extends RentalSummary>(
   references: RentalReferences = {},
 ): Row[] {
   const direction = order === 'asc' ? 1 : -1;
-  const sortKeysByName = new Map<string, string>();
+  const sortKeysByValue = new Map<string, string>();
 
-  function getSortValue(rental: Row): string {
-    if (key === 'startDate') {
-      return rental.startDate ?? '';
+  function getSortKey(rental: Row): string {
+    const value = getSortValue(rental, key, references) ?? '';
+    let sortKey = sortKeysByValue.get(value);
+    if (sortKey === undefined) {
+      sortKey = createSortKey(value);
+      sortKeysByValue.set(value, sortKey);
     }
-    if (key === 'returnDate') {
-      return getEffectiveReturnDate(rental) ?? '';
-    }
-    const name = getRentalName(rental, key, references) ?? '';
-    const sortKey = sortKeysByName.get(name) ?? createSortKey(name);
-    sortKeysByName.set(name, sortKey);
     return sortKey;
   }
 
-  return rentals
-    .map(rental => ({rental, value: getSortValue(rental)}))
+  // Many rentals share each value, so sorting groups needs far fewer comparisons.
+  return groupItems(rentals, getSortKey)
+    .map(group => ({group, sortKey: getSortKey(group[0])}))
     .sort(
       (left, right) =>
-        Number(!left.value) - Number(!right.value) ||
-        direction *
-          (compareKeys(left.value, right.value) ||
-            compareKeys(left.rental.id, right.rental.id)),
+        Number(!left.sortKey) - Number(!right.sortKey) ||
+        direction * compareKeys(left.sortKey, right.sortKey),
     )
-    .map(({rental}) => rental);
+    .flatMap(({group}) =>
+      group.sort((left, right) =>
+        left.id < right.id ? -direction : direction,
+      ),
+    );
 }

@@ -48,6 +48,18 @@ export function groupSnapshots(
   );
 }
 
+/** Returns one line for each placement. */
+export function formatPlantCodes(
+  snapshots: readonly SignatureSnapshot[],
+): string {
+  return groupItems(snapshots, ({placement}) => placement)
+    .map(group => {
+      const codes = group.map(({plantCode}) => plantCode).join(', ');
+      return group[0].placement ? `${group[0].placement}: ${codes}` : codes;
+    })
+    .join('\n');
+}
+
 /** Returns undefined while any snapshot lacks the amount. */
 export function sumSnapshots(
   snapshots: readonly SignatureSnapshot[],

@@ -38,6 +38,7 @@ export const rentals = {
   returnRental: {
     title: 'Collect',
     plants: 'Plants coming back',
+    today: 'Today',
     amountHint: '{{amount}} is owed up to this day.',
     completed_one: '{{code}} is back. Amount due: {{amount}}',
     completed_other: '{{count}} plants are back. Amount due: {{amount}}',
@@ -72,6 +73,7 @@ export const rentals = {
     choose: 'Choose plants',
     chooseOne: 'Choose plant',
     addMore: 'Add plants',
+    deliverMore: 'Deliver more plants',
     scan: 'Scan',
     search: 'Search by code or species',
     onlySelected: 'Selected only',
@@ -82,7 +84,7 @@ export const rentals = {
     omitted_one: 'and {{count}} more plant',
     omitted_other: 'and {{count}} more plants',
     remove: 'Remove {{name}}',
-    until: 'until {{date}}',
+    until: 'Until {{date}}',
     customerFirst: 'Choose the customer, or scan one of their plants.',
     noneRented: 'This customer has no plants at the moment.',
     noneAvailable: 'No plants are available',
@@ -109,11 +111,11 @@ export const rentals = {
     unavailable_one: '{{codes}} isn’t available.',
     unavailable_other: 'These plants aren’t available: {{codes}}',
     removeUnavailable: 'Remove from the list',
-    poorChip: 'Poor condition',
+    poorLabel: 'Poor condition',
     poorTitle_one: 'Check this plant first',
     poorTitle_other: 'Check these plants first',
     poor: 'Latest rating: {{ratings}}',
-    inOtherDraftChip: 'In a draft',
+    inOtherDraftLabel: 'In a draft',
     inOtherDraft_one: '{{codes}} is also planned for another delivery.',
     inOtherDraft_other:
       'These plants are also planned for another delivery: {{codes}}',
@@ -132,8 +134,6 @@ export const rentals = {
   condition: {
     title_one: 'Condition check',
     title_other: 'Condition of all {{count}} plants',
-    plant: 'Plant: {{rating}}',
-    pot: 'Pot: {{rating}}',
   },
   exceptions: {
     label: 'Exceptions',
@@ -176,7 +176,7 @@ export const rentals = {
     kept: 'Kept on this device. You can finish it from Rentals.',
     notKept:
       'The device’s storage is full, so what you enter here is lost if you leave. Free some space.',
-    resumed: 'You started this earlier. Everything is as you left it.',
+    resumed: 'You started this earlier, so it continues here.',
     startNew: 'Start a new one',
     keep: 'Keep',
     discardFor: 'Discard what you started for {{name}}',
@@ -204,7 +204,7 @@ export const rentals = {
     action: 'Resolve',
   },
   unavailable: {
-    title: 'This rental has moved on',
+    title: 'This rental has changed',
     hint: 'It has been completed, collected or cancelled in the meantime.',
     action: 'Open the rental',
   },

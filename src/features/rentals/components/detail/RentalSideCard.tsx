@@ -15,6 +15,7 @@ import {useFormatters} from '../../../../shared/hooks/useFormatters';
 import {colors, radii} from '../../../../theme';
 import {LocationText} from '../../../location/components/LocationText';
 import {PhotoGrid} from '../../../photos/components/PhotoGrid';
+import {ReceiptActions} from '../../../receipts/components/ReceiptActions';
 import {SIGNATURE_ASPECT_RATIO, SignatureInk} from '../signature/SignatureInk';
 
 const SIDE_ICONS = {
@@ -90,6 +91,7 @@ function SignedDetails({
           <SignatureInk svgPath={svgPath} />
         </View>
       ) : null}
+      <ReceiptActions rental={rental} side={side} />
     </>
   );
 }

@@ -15,10 +15,10 @@ import {joinMetadata} from '../../../../shared/utils/metadata.utils';
 import {spacing} from '../../../../theme';
 import {ConditionFields} from '../../../care/components/ConditionFields';
 import {PhotoField} from '../../../photos/components/PhotoField';
-import {PlantCard} from '../../../plants/components/PlantCard';
 import type {Condition, Evidence, FlowLine} from '../../flow.types';
 import {useRentalTexts} from '../../hooks/useRentalTexts';
 import {PlantSearchList} from '../selection/PlantSearchList';
+import {SelectablePlantCard} from '../selection/SelectablePlantCard';
 
 interface ConditionExceptionsProps {
   /** The lines of one side. */
@@ -139,10 +139,9 @@ export function ConditionExceptions({
           <PlantSearchList
             candidateIds={candidateIds}
             renderPlant={plant => (
-              <PlantCard
+              <SelectablePlantCard
                 plant={plant}
-                metadata={[plant.potDescription]}
-                trailing={null}
+                detail={[plant.potDescription]}
                 onPress={() => editException(plant)}
               />
             )}

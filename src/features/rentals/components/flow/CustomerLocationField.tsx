@@ -7,13 +7,13 @@ import {sortRentals} from '../../utils/rentalSort.utils';
 
 interface SuggestingFieldProps {
   capture: LocationCapture;
-  label: string;
+  label?: string;
   customerId: string;
 }
 
 interface CustomerLocationFieldProps {
   flow: RentalFlow;
-  label: string;
+  label?: string;
 }
 
 function SuggestingField({

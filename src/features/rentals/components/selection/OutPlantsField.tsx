@@ -1,13 +1,14 @@
-import type {ReactNode} from 'react';
+import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Plant} from '@frondlet/core/documents';
-import {Field, Stack, StatusChip} from '../../../../shared/components';
+import {Button, Field, Row, Stack} from '../../../../shared/components';
 import {useDisclosure} from '../../../../shared/hooks/useDisclosure';
 import {usePlantCautions} from '../../hooks/usePlantCautions';
 import {usePlantSelection} from '../../hooks/usePlantSelection';
 import type {RentalFlow} from '../../hooks/useRentalFlow';
 import {selectOutPlants} from '../../utils/flowDetails.utils';
 import {OutPlantWarnings} from './OutPlantWarnings';
+import type {PlantDescription} from './SelectablePlantCard';
 import {SelectedPlants} from './SelectedPlants';
 import {SelectionButtons} from './SelectionButtons';
 import {SpeciesQuantityPanel} from './SpeciesQuantityPanel';
@@ -29,6 +30,8 @@ export function OutPlantsField({
   const {outPlants, savedDraft} = flow.values.details;
   const cautions = usePlantCautions(savedDraft?.groupId);
   const count = outPlants.length;
+  // A flow that opens with its one plant shows the tools for more only on request.
+  const [isCollapsed, setIsCollapsed] = useState(count === 1 && !isSingle);
   const selection = usePlantSelection({
     plantIds: outPlants.map(outPlant => outPlant.plantId),
     isSingle,
@@ -43,11 +46,14 @@ export function OutPlantsField({
   });
   const multipleLabelKey = count > 0 ? 'addMore' : 'choose';
 
-  function renderCaution({id}: Plant): ReactNode {
+  function describePlant({id, potDescription}: Plant): PlantDescription {
     const cautionText = cautions.findPoorCondition(id)
-      ? t('rentals.warnings.poorChip')
-      : cautions.isInOtherDraft(id) && t('rentals.warnings.inOtherDraftChip');
-    return cautionText && <StatusChip label={cautionText} tone="warning" />;
+      ? t('rentals.warnings.poorLabel')
+      : cautions.isInOtherDraft(id) && t('rentals.warnings.inOtherDraftLabel');
+    return {
+      detail: [cautionText, potDescription],
+      alertTone: cautionText ? 'warning' : undefined,
+    };
   }
 
   return (
@@ -59,25 +65,34 @@ export function OutPlantsField({
           cautions={cautions}
           onRemovePlants={selection.removePlants}
         />
-        <SelectionButtons
-          selection={selection}
-          describePlant={plant => ({
-            metadata: [plant.potDescription],
-            trailing: renderCaution(plant),
-          })}
-          checklistLabel={t(
-            `rentals.selection.${isSingle ? 'chooseOne' : multipleLabelKey}`,
-          )}
-          furtherAction={
-            isSingle
-              ? undefined
-              : {
-                  label: t('rentals.bySpecies.action'),
-                  icon: 'leaf',
-                  onPress: speciesPanel.onOpen,
-                }
-          }
-        />
+        {isCollapsed && count === 1 ? (
+          <Row>
+            <Button
+              variant="text"
+              size="compact"
+              icon="plus"
+              label={t('rentals.selection.deliverMore')}
+              onPress={() => setIsCollapsed(false)}
+            />
+          </Row>
+        ) : (
+          <SelectionButtons
+            selection={selection}
+            describePlant={describePlant}
+            checklistLabel={t(
+              `rentals.selection.${isSingle ? 'chooseOne' : multipleLabelKey}`,
+            )}
+            furtherAction={
+              isSingle
+                ? undefined
+                : {
+                    label: t('rentals.bySpecies.action'),
+                    icon: 'leaf',
+                    onPress: speciesPanel.onOpen,
+                  }
+            }
+          />
+        )}
       </Stack>
       {speciesPanel.isOpen && (
         <SpeciesQuantityPanel

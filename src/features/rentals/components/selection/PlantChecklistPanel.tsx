@@ -11,20 +11,19 @@ import {
   Row,
   Stack,
 } from '../../../../shared/components';
-import type {MetadataPart} from '../../../../shared/utils/metadata.utils';
-import {PlantCard} from '../../../plants/components/PlantCard';
 import type {ScanPlantHandler} from '../../../scanning/scanning.types';
 import type {PlantSelection} from '../../hooks/usePlantSelection';
 import {PlantSearchList} from './PlantSearchList';
+import {
+  SelectablePlantCard,
+  type PlantDescription,
+} from './SelectablePlantCard';
 
 export interface PlantChecklistProps {
   selection: PlantSelection;
   /** The plants to choose from; all available plants by default. */
   candidateIds?: ReadonlySet<string>;
-  describePlant: (plant: Plant) => {
-    metadata: MetadataPart[];
-    trailing: ReactNode;
-  };
+  describePlant: (plant: Plant) => PlantDescription;
 }
 
 interface PlantChecklistPanelProps extends PlantChecklistProps {
@@ -94,7 +93,7 @@ export function PlantChecklistPanel({
         candidateIds={reviewedIds ?? candidateIds}
         renderToolbar={isSingle ? undefined : renderToolbar}
         renderPlant={plant => (
-          <PlantCard
+          <SelectablePlantCard
             plant={plant}
             {...describePlant(plant)}
             isChecked={plantIds.has(plant.id)}

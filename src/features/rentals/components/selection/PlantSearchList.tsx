@@ -6,6 +6,7 @@ import {
   Banner,
   CardList,
   EmptyState,
+  LIST_CARD_HEIGHTS,
   NoMatchState,
   SearchField,
   Stack,
@@ -81,6 +82,7 @@ export function PlantSearchList({
       <CardList
         items={matchingPlants}
         getItemKey={plant => plant.id}
+        itemHeight={LIST_CARD_HEIGHTS.threeLines}
         renderItem={renderPlant}
         emptyState={
           search || candidateIds ? (

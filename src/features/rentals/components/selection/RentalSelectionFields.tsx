@@ -1,22 +1,24 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import type {Plant} from '@frondlet/core/documents';
 import {isRentalOverdue} from '@frondlet/core/rentals';
 import {
   Banner,
   Columns,
   Field,
   PickerField,
-  RentalStateChip,
   Stack,
 } from '../../../../shared/components';
 import {useToday} from '../../../../shared/hooks/data';
 import {useFormatters} from '../../../../shared/hooks/useFormatters';
-import {PlantCard} from '../../../plants/components/PlantCard';
 import {
   useRentalSelection,
   type RentalSelectionOptions,
 } from '../../hooks/useRentalSelection';
-import type {PlantChecklistProps} from './PlantChecklistPanel';
+import {
+  SelectablePlantCard,
+  type PlantDescription,
+} from './SelectablePlantCard';
 import {SelectedPlants} from './SelectedPlants';
 import {SelectionButtons} from './SelectionButtons';
 
@@ -37,22 +39,16 @@ export function RentalSelectionFields({
   const count = plantIds.size;
   const isInline = candidates.length <= MAX_INLINE_PLANT_COUNT;
 
-  const describePlant: PlantChecklistProps['describePlant'] = ({id}) => {
+  function describePlant({id}: Plant): PlantDescription {
     const rental = findRental(id);
-    return {
-      metadata: [
-        rental?.placement,
-        rental?.plannedReturnDate &&
-          t('rentals.selection.until', {
-            date: formatShortDate(rental.plannedReturnDate),
-          }),
-      ],
-      trailing:
-        rental && isRentalOverdue(rental, today) ? (
-          <RentalStateChip state="active" isOverdue />
-        ) : null,
-    };
-  };
+    const date = formatShortDate(rental?.plannedReturnDate ?? today);
+    return rental && isRentalOverdue(rental, today)
+      ? {
+          detail: [t('domain.rentalState.overdue'), rental.placement],
+          alertTone: 'danger',
+        }
+      : {detail: [rental?.placement, t('rentals.selection.until', {date})]};
+  }
 
   return (
     <Columns>
@@ -94,7 +90,7 @@ export function RentalSelectionFields({
           )}
           {isInline ? (
             candidates.map(plant => (
-              <PlantCard
+              <SelectablePlantCard
                 key={plant.id}
                 plant={plant}
                 {...describePlant(plant)}

@@ -60,7 +60,10 @@ export function SelectionButtons({
                   index === 0 && plantIds.size === 0 ? 'tinted' : 'secondary'
                 }
                 size="compact"
-                style={styles.button}
+                style={[
+                  styles.button,
+                  index === 0 && furtherAction && styles.wideButton,
+                ]}
                 {...action}
               />
             ),
@@ -85,4 +88,6 @@ export function SelectionButtons({
 
 const styles = StyleSheet.create({
   button: {flexGrow: 1},
+  // Takes a line of its own on a phone, so that the other two buttons share the next.
+  wideButton: {minWidth: 230},
 });

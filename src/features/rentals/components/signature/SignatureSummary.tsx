@@ -7,12 +7,8 @@ import {joinMetadata} from '../../../../shared/utils/metadata.utils';
 import {colors, radii, spacing} from '../../../../theme';
 import type {FlowLine} from '../../flow.types';
 import {useRentalTexts} from '../../hooks/useRentalTexts';
-import {
-  groupSnapshots,
-  listSnapshots,
-  sumSnapshots,
-} from '../../utils/summary.utils';
-import {SummaryGroup} from './SummaryGroup';
+import {listSnapshots, sumSnapshots} from '../../utils/summary.utils';
+import {SummaryPlants} from './SummaryPlants';
 
 interface SideSummaryProps {
   side: RentalSide;
@@ -40,11 +36,7 @@ function SideSummary({side, snapshots}: SideSummaryProps): ReactNode {
           count > 1 && t('domain.plantCount', {count}),
         ])}
       </AppText>
-      <Stack>
-        {groupSnapshots(snapshots).map((group, index) => (
-          <SummaryGroup key={index} snapshots={group} />
-        ))}
-      </Stack>
+      <SummaryPlants snapshots={snapshots} />
       {total ? (
         <Row justify="space-between" isWrapping>
           <AppText variant="bodyStrong">

@@ -1,13 +1,11 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {DateField, Stack} from '../../../../shared/components';
+import {DateField, Pill, Row, Stack} from '../../../../shared/components';
 import type {RentalFlow} from '../../hooks/useRentalFlow';
 import {useRentalTexts} from '../../hooks/useRentalTexts';
 import {listSnapshots, sumSnapshots} from '../../utils/summary.utils';
-import {CustomerLocationField} from './CustomerLocationField';
 
-/** The date and address at which plants come back. */
-export function ReturnFields({flow}: {flow: RentalFlow}): ReactNode {
+export function ReturnDateField({flow}: {flow: RentalFlow}): ReactNode {
   const {t} = useTranslation();
   const {formatAmount} = useRentalTexts();
   const {today} = flow.references;
@@ -29,7 +27,7 @@ export function ReturnFields({flow}: {flow: RentalFlow}): ReactNode {
   }
 
   return (
-    <Stack gap="lg">
+    <Stack gap="xs">
       <DateField
         label={t('rentals.fields.returnDate')}
         hint={
@@ -43,7 +41,14 @@ export function ReturnFields({flow}: {flow: RentalFlow}): ReactNode {
         value={returnDate}
         onChange={date => flow.changeDetails({returnDate: date})}
       />
-      <CustomerLocationField flow={flow} label={t('location.address')} />
+      {returnDate !== today && (
+        <Row>
+          <Pill
+            label={t('rentals.returnRental.today')}
+            onPress={() => flow.changeDetails({returnDate: today})}
+          />
+        </Row>
+      )}
     </Stack>
   );
 }
