@@ -4,6 +4,7 @@ import type {RouteTarget} from '../../src/app/navigation/route.types';
 import type {PositionResult} from '../../src/services/device/device.types';
 import {DEFAULT_FAKE_POSITION} from '../fakes/fakeDeviceServices';
 import {renderApp, type RenderedApp} from '../support/app';
+import {pressAndConfirm} from '../support/app/care.utils';
 import {buildStock} from '../support/documents/stock';
 
 const PAD_WIDTH = 300;
@@ -343,8 +344,8 @@ test('Rentals filters and sorts, links a conflict, and removes unfinished work a
   await pressControls(/^Customer:/, 'Harbour Hotel', 'Go back');
   await screen.findByText(/^Kept on this device/);
   await app.navigateTo({name: 'RentalList'});
-  await pressControls(/^Discard what you started/, 'Discard');
-  await pressControls(/^Cancel the draft/, 'Cancel draft');
+  await pressAndConfirm(/^Discard what you started/, 'Discard');
+  await pressAndConfirm(/^Cancel the draft/, 'Cancel draft');
   await screen.findByText('The draft is cancelled.');
   expect(screen.queryByText('To finish')).toBeNull();
   const {rentals} = await syncDocuments(app);

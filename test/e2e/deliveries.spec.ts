@@ -101,6 +101,7 @@ test('offline: 120 plants are delivered, 117 collected and 1 replaced, one pendi
     await getButton(page, 'Done').click();
     await page.getByRole('checkbox', {name: /in care/}).click();
     await expect(summary).toContainText('Amount due€2,925.00');
+    await expectAccessible(page);
     await signAndComplete(page);
     await expectPendingCount(page, 2);
   });
@@ -118,7 +119,6 @@ test('offline: 120 plants are delivered, 117 collected and 1 replaced, one pendi
     await addPhoto(page);
     await rateCondition(page);
     await goToNextStep(page);
-    await expectAccessible(page);
     await signAndComplete(page);
     await getButton(page, 'Go back').click();
     await expect(

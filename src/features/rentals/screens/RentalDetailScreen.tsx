@@ -5,16 +5,14 @@ import type {Rental} from '@frondlet/core/documents';
 import {isRentalOverdue} from '@frondlet/core/rentals';
 import {
   Banner,
-  Button,
-  ButtonBar,
   Columns,
   EmptyState,
   NotFoundScreen,
   Screen,
   SkeletonList,
 } from '../../../shared/components';
+import {ActionScreen} from '../../../shared/components/layout/ActionScreen';
 import {useToday} from '../../../shared/hooks/data';
-import {useIsDesktop} from '../../../shared/hooks/useIsDesktop';
 import {RentalSideCard} from '../components/detail/RentalSideCard';
 import {RentalSummaryCard} from '../components/detail/RentalSummaryCard';
 import {useRentalDetail} from '../hooks/useRentalDetail';
@@ -52,7 +50,6 @@ function RentalNotice({rental}: {rental: Rental}): ReactNode {
 
 export function RentalDetailScreen(): ReactNode {
   const {t} = useTranslation();
-  const isDesktop = useIsDesktop();
   const {result, title, customerName, actions, correctionAction} =
     useRentalDetail();
 
@@ -77,27 +74,12 @@ export function RentalDetailScreen(): ReactNode {
   }
 
   const rental = result.document;
-  const actionProps = isDesktop
-    ? {
-        action: actions.at(-1),
-        accessory: [correctionAction, ...actions.slice(0, -1)].map(
-          action =>
-            action && (
-              <Button
-                key={action.label}
-                variant="secondary"
-                size="compact"
-                {...action}
-              />
-            ),
-        ),
-      }
-    : {
-        action: correctionAction,
-        footer: actions.length > 0 && <ButtonBar buttons={actions} />,
-      };
   return (
-    <Screen title={title} subtitle={customerName} {...actionProps}>
+    <ActionScreen
+      title={title}
+      subtitle={customerName}
+      editAction={correctionAction}
+      actions={actions}>
       <RentalNotice rental={rental} />
       <RentalSummaryCard rental={rental} />
       <Columns>
@@ -106,6 +88,6 @@ export function RentalDetailScreen(): ReactNode {
           <RentalSideCard rental={rental} side="return" />
         )}
       </Columns>
-    </Screen>
+    </ActionScreen>
   );
 }

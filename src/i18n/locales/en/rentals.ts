@@ -144,9 +144,11 @@ export const rentals = {
     notListed: '{{code}} isn’t among the selected plants.',
   },
   care: {
-    offer_one: 'Put the plant in poor condition in care',
-    offer_other: 'Put the {{count}} plants in poor condition in care',
-    hint: 'A plant in care can’t be rented out until a care entry releases it.',
+    offer_one: 'Put {{codes}} in care',
+    offer_other: 'Put {{count}} plants in care',
+    hint_one: 'It’s in poor condition. Otherwise it becomes available to rent.',
+    hint_other:
+      '{{codes}} are in poor condition. Otherwise they become available to rent.',
     note: 'Put in care after its return.',
   },
   summary: {

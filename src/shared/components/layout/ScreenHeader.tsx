@@ -91,7 +91,11 @@ const styles = StyleSheet.create({
   },
   row: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
   phoneRow: {minHeight: 58, paddingLeft: spacing.lg, paddingRight: spacing.md},
-  desktopRow: {minHeight: 68, paddingTop: spacing.xl},
+  desktopRow: {
+    minHeight: 76,
+    paddingTop: spacing.xl,
+    paddingBottom: spacing.sm,
+  },
   backButton: {marginLeft: -spacing.md, marginRight: -spacing.xs},
   titles: {flex: 1},
   actionPill: {borderRadius: radii.pill},

@@ -10,6 +10,7 @@ import type {Evidence} from '../../flow.types';
 import type {RentalFlow} from '../../hooks/useRentalFlow';
 import {changeEvidence} from '../../utils/flowDetails.utils';
 import {listPoorReturns} from '../../utils/signedChanges.utils';
+import {abbreviateList} from '../../utils/summary.utils';
 import {ConditionExceptions} from './ConditionExceptions';
 
 interface EvidenceFieldsProps {
@@ -26,7 +27,11 @@ export function EvidenceFields({flow, side}: EvidenceFieldsProps): ReactNode {
     () => flow.lines.filter(line => line.side === side),
     [flow.lines, side],
   );
-  const poorCount = listPoorReturns(lines).length;
+  const poorCodes = listPoorReturns(lines).map(line => line.snapshot.plantCode);
+  const poorPlants = {
+    count: poorCodes.length,
+    codes: abbreviateList(poorCodes),
+  };
 
   function handleChange(changes: Partial<Evidence>): void {
     flow.changeDetails(current => changeEvidence(current, side, changes));
@@ -57,11 +62,11 @@ export function EvidenceFields({flow, side}: EvidenceFieldsProps): ReactNode {
           onChange={handleChange}
         />
       )}
-      {poorCount > 0 && (
+      {poorPlants.count > 0 && (
         <View style={styles.careOffer}>
           <Checkbox
-            label={t('rentals.care.offer', {count: poorCount})}
-            description={t('rentals.care.hint')}
+            label={t('rentals.care.offer', poorPlants)}
+            description={t('rentals.care.hint', poorPlants)}
             isChecked={details.isCareRequested}
             onChange={isCareRequested => flow.changeDetails({isCareRequested})}
           />
