@@ -299,3 +299,25 @@ test('the last admin cannot be erased, and a rejected request cannot be complete
     reason: 'request_resolved',
   });
 });
+
+test('a promoted user receives earlier requests, and after demotion still their anonymised versions', async () => {
+  const {admin, staff} = await createTestOrganisation(server);
+  const {customer, items} = buildMasterData();
+  await pushItems(admin.client, items);
+  const requestPath = await fileRequest(admin, {
+    subjectId: customer.id,
+    note: 'By letter',
+  });
+  let since: string | undefined;
+  const pullNotes = async () => {
+    const page = await pullAllPages(staff.client, {since});
+    since = page.nextSince;
+    return page.changes.deletionRequests.map(({note}) => note ?? null);
+  };
+  expect(await pullNotes()).toEqual([]);
+  await admin.client.patch(`/users/${staff.id}`, {role: 'admin'});
+  expect(await pullNotes()).toEqual(['By letter']);
+  await admin.client.patch(`/users/${staff.id}`, {role: 'staff'});
+  await admin.client.post(`${requestPath}/complete`);
+  expect(await pullNotes()).toEqual([null]);
+});

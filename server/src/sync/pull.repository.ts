@@ -46,7 +46,10 @@ const HISTORY_CONDITIONS: Partial<Record<Collection, string>> = {
 };
 
 const VISIBILITY_CONDITIONS: Partial<Record<Collection, string>> = {
-  deletionRequests: '$6::uuid IS NULL OR requested_by = $6',
+  // Anonymised requests go to everyone, which replaces the notes on a former admin's device.
+  deletionRequests: `$6::uuid IS NULL OR requested_by = $6 OR subject_id IN (
+    SELECT subject_id FROM deletion_requests WHERE org_id = $1 AND state = 'completed'
+  )`,
 };
 
 function buildChangesSql(

@@ -103,6 +103,21 @@ export async function isLastActiveAdmin(
   return admins.length === 1 && admins[0]?.id === userId;
 }
 
+/** Pulls hide these documents from staff, so a promoted user's cursor has passed them. */
+async function republishDeletionRequests(
+  transaction: DocumentTransaction,
+): Promise<void> {
+  const rows = await transaction.database
+    .selectFrom('deletionRequests')
+    .select('document')
+    .where('orgId', '=', transaction.orgId)
+    .execute();
+  await transaction.writeDocuments(
+    'deletionRequests',
+    rows.map(row => row.document),
+  );
+}
+
 export function updateUser(
   database: Database,
   auth: RequestAuth,
@@ -130,6 +145,9 @@ export function updateUser(
     // An inactive user's sessions are kept so that they get user_inactive. Reactivation must not revive them.
     if (next.active && !previous.active) {
       await revokeCredentials(transaction.database, userId);
+    }
+    if (next.role === 'admin' && previous.role !== 'admin') {
+      await republishDeletionRequests(transaction);
     }
     await transaction.appendAuditEvents([
       createAuditEvent({
