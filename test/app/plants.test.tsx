@@ -1,6 +1,6 @@
 import type {Plant} from '@frondlet/core/documents';
 import {describe, expect, test} from '@jest/globals';
-import {fireEvent, screen} from '@testing-library/react-native';
+import {fireEvent, screen, userEvent} from '@testing-library/react-native';
 import {renderApp, type RenderAppOptions} from '../support/app';
 import {
   buildCareEntry,
@@ -74,7 +74,8 @@ function createDetailRoute({id}: Plant) {
 /** Presses the last match, which is the topmost one while a dialog is open. */
 async function pressControl(role: string, name: string | RegExp) {
   const controls = await screen.findAllByRole(role, {name});
-  await fireEvent.press(controls.at(-1)!);
+  // fireEvent would await the handler, which is pending while a confirmation is open.
+  await userEvent.press(controls.at(-1)!);
 }
 
 function fillField(label: string, text: string) {
