@@ -14,6 +14,8 @@ import {filePartSchema} from '../http/multipart';
 import {generateCsv} from './csvWriter';
 import type {Spreadsheet} from './spreadsheet.types';
 
+const STALL_TIMEOUT_MS = 60_000;
+
 const CONTENT_TYPES: Record<SpreadsheetFormat, string> = {
   csv: 'text/csv; charset=utf-8',
   xlsx: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
@@ -73,6 +75,12 @@ export async function sendSpreadsheet<Row>(
       new ApiError('invalid_request', 'the client closed the connection'),
     ),
   );
+  // A client that stops reading would hold the rows' database connection.
+  reply.raw.setTimeout(STALL_TIMEOUT_MS, () => {
+    if (reply.raw.writableNeedDrain) {
+      reply.raw.destroy();
+    }
+  });
   const body =
     format === 'csv'
       ? Readable.from(generateCsv(content), {objectMode: false})

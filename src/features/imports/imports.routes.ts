@@ -1,3 +1,4 @@
+import {lazy} from 'react';
 import type {NoParams, RouteTable} from '../../app/navigation/route.types';
 
 export interface ImportRouteParams {
@@ -5,4 +6,19 @@ export interface ImportRouteParams {
   Export: NoParams;
 }
 
-export const IMPORT_ROUTES: RouteTable<ImportRouteParams> = {};
+export const IMPORT_ROUTES: RouteTable<ImportRouteParams> = {
+  Import: {
+    path: 'import',
+    component: lazy(async () => ({
+      default: (await import('./screens/ImportScreen')).ImportScreen,
+    })),
+    permission: 'data.import',
+  },
+  Export: {
+    path: 'export',
+    component: lazy(async () => ({
+      default: (await import('../exports/screens/ExportScreen')).ExportScreen,
+    })),
+    permission: 'data.export',
+  },
+};

@@ -1,10 +1,10 @@
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import type {SpreadsheetFormat} from '@frondlet/core/exports';
 import {
-  EXPORT_COLLECTIONS,
-  type ExportCollection,
-  type SpreadsheetFormat,
-} from '@frondlet/core/exports';
+  REPORT_COLLECTIONS,
+  type ReportCollection,
+} from '@frondlet/core/reports';
 import {
   AppText,
   Card,
@@ -19,7 +19,7 @@ import {FormatField} from '../components/FormatField';
 export function ExportScreen(): ReactNode {
   const {t} = useTranslation();
   const {timeZone} = useSession().organisation;
-  const [collection, setCollection] = useState<ExportCollection>('plants');
+  const [collection, setCollection] = useState<ReportCollection>('plants');
   const [format, setFormat] = useState<SpreadsheetFormat>('csv');
   return (
     <Screen
@@ -36,7 +36,7 @@ export function ExportScreen(): ReactNode {
           <ChoiceField
             label={t('dataExports.records')}
             hint={t(`dataExports.contents.${collection}`)}
-            options={EXPORT_COLLECTIONS.map(value => ({
+            options={REPORT_COLLECTIONS.map(value => ({
               value,
               label: t(`domain.collection.${value}`),
             }))}

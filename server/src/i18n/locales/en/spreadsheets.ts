@@ -65,6 +65,7 @@ export const spreadsheets = {
     returnedAt: 'Returned at',
     speciesId: 'Species ID',
     speciesName: 'Species',
+    startDate: 'Start date',
     state: 'State',
     status: 'Status',
     type: 'Care type',

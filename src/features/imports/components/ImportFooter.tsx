@@ -1,0 +1,119 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {listMissingFields} from '@frondlet/core/imports';
+import {
+  AppText,
+  ButtonBar,
+  ProgressBar,
+  Stack,
+} from '../../../shared/components';
+import {useAppNavigation} from '../../../shared/hooks/useAppNavigation';
+import {tones} from '../../../theme';
+import type {ImportFlow} from '../hooks/useImportFlow';
+import {useImportProgress} from '../hooks/useImportProgress';
+
+const LIST_ROUTE_NAMES = {
+  plants: 'PlantList',
+  customers: 'CustomerList',
+  species: 'SpeciesList',
+} as const;
+
+function ImportProgress({totalCount}: {totalCount: number}): ReactNode {
+  const {t} = useTranslation();
+  const storedCount = useImportProgress();
+  const text =
+    storedCount > 0
+      ? t('imports.progress.storing', {storedCount, totalCount})
+      : t('imports.progress.sending');
+  return (
+    <Stack gap="xs">
+      <AppText variant="label">{text}</AppText>
+      <ProgressBar
+        fraction={storedCount / totalCount}
+        accessibilityLabel={text}
+      />
+    </Stack>
+  );
+}
+
+export function ImportFooter({flow}: {flow: ImportFlow}): ReactNode {
+  const {t} = useTranslation();
+  const {replaceWith} = useAppNavigation();
+  const {state, collection, isRunning} = flow;
+  if (state.step === 'file') {
+    return null;
+  }
+  const {draft} = state;
+
+  if (state.step === 'columns') {
+    const {layout, upload} = draft;
+    const missingItems = [
+      ...listMissingFields(collection, layout.columnMapping).map(field =>
+        t(`imports.fields.${field}`),
+      ),
+      ...(layout.ambiguousDate && !upload.options.dateOrder
+        ? [t('imports.dateOrder.title')]
+        : []),
+    ];
+    return (
+      <>
+        {missingItems.length > 0 && (
+          <AppText
+            variant="label"
+            color={tones.warning.text}
+            aria-live="polite">
+            {t('common.missingItems', {items: missingItems.join(', ')})}
+          </AppText>
+        )}
+        <ButtonBar
+          buttons={[
+            {
+              label: t('common.back'),
+              isDisabled: isRunning,
+              onPress: flow.showFileStep,
+            },
+            {
+              label: t('common.next'),
+              isDisabled: missingItems.length > 0,
+              isLoading: isRunning,
+              onPress: () => flow.showPreview(draft),
+            },
+          ]}
+        />
+      </>
+    );
+  }
+
+  const {createdCount} = state.result;
+  return state.step === 'preview' ? (
+    <>
+      {isRunning && <ImportProgress totalCount={createdCount} />}
+      <ButtonBar
+        buttons={[
+          {
+            label: t('common.back'),
+            isDisabled: isRunning,
+            onPress: () => flow.showColumns(draft),
+          },
+          createdCount > 0
+            ? {
+                label: t(`imports.submit.${collection}`, {count: createdCount}),
+                isLoading: isRunning,
+                onPress: () => flow.confirmImport(draft),
+              }
+            : {label: t('imports.otherFile'), onPress: flow.showFileStep},
+        ]}
+      />
+    </>
+  ) : (
+    <ButtonBar
+      buttons={[
+        {label: t('imports.otherFile'), onPress: flow.showFileStep},
+        {
+          label: t(`imports.result.view.${collection}`),
+          onPress: () => replaceWith({name: LIST_ROUTE_NAMES[collection]}),
+        },
+      ]}
+    />
+  );
+}
