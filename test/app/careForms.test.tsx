@@ -98,6 +98,7 @@ describe('plant status', () => {
     const app = await renderWithItems(site.items);
     await app.navigateTo({name: 'RecordCare', params: {plantId}});
     await screen.findByDisplayValue('Lobby');
+    expect(screen.getByText('P-1 · Ficus')).toBeTruthy();
     expect(screen.getByText(site.species.careNotes!)).toBeTruthy();
     expect(screen.queryByText('Put in care')).toBeNull();
     await saveWatering();

@@ -3,6 +3,7 @@ import {after, before, describe, test} from 'node:test';
 import {decodeLabelPayload, MAX_LABEL_COUNT} from '@frondlet/core/labels';
 import {expect} from 'expect';
 import sharp from 'sharp';
+import {runDocumentTransaction} from '../../server/src/documents';
 import {decodeQrFrame} from '../../src/features/scanning/scanning.utils';
 import {
   buildPlant,
@@ -59,8 +60,9 @@ describe('POST /labels', POPPLER_TEST_OPTIONS, () => {
   });
   after(() => server.close());
 
-  async function downloadLabels(body: object): Promise<Buffer> {
+  async function downloadLabels(body: object, params = {}): Promise<Buffer> {
     const response = await staff.client.post('/labels', body, {
+      params,
       responseType: 'arraybuffer',
     });
     expect(response.headers['content-type']).toBe('application/pdf');
@@ -113,6 +115,35 @@ describe('POST /labels', POPPLER_TEST_OPTIONS, () => {
       }
     });
   }
+
+  test("without plantIds, the plants report's query selects and orders the labels", async () => {
+    const pdf = await downloadLabels(
+      {},
+      {speciesId: species.id, search: 'p-2', sort: 'code', order: 'desc'},
+    );
+    expect(extractPdfText(pdf).match(/P-\d+/g)).toEqual([
+      'P-23',
+      'P-22',
+      'P-21',
+      'P-20',
+    ]);
+    const response = await staff.client.post('/labels?status=retired', {});
+    expect(response.status).toBe(404);
+  });
+
+  test('a query that matches more than MAX_LABEL_COUNT plants is refused', async () => {
+    const {orgId, admin} = await createTestOrganisation(server);
+    await runDocumentTransaction(server.database, orgId, async transaction => {
+      await transaction.writeDocument('species', {...species, orgId});
+      await transaction.writeDocuments(
+        'plants',
+        Array.from({length: MAX_LABEL_COUNT + 1}, () =>
+          buildPlant({orgId, speciesId: species.id}),
+        ),
+      );
+    });
+    expect((await admin.client.post('/labels', {})).status).toBe(413);
+  });
 
   test('skipCount leaves the first labels of the sheet blank', async () => {
     const [plantId] = plantIds;

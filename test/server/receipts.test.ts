@@ -141,6 +141,18 @@ describe('receipts', POPPLER_TEST_OPTIONS, () => {
     expect(countPdfImages(pdf)).toBe(2);
   });
 
+  test('a handover that was signed with coordinates only shows the address found at sync', async () => {
+    const fixture = await createFixture();
+    const {rental} = await fixture.deliverPlants(1, {
+      deliveryLocation: {lat: 51.4503, lng: -2.5947, source: 'gps'},
+      outSignature: buildSignature({snapshot: {plantCode: 'AS-SIGNED'}}),
+    });
+    expectTexts(await fixture.downloadReceipt(rental, 'out'), [
+      'AS-SIGNED',
+      'Near Bristol',
+    ]);
+  });
+
   test('a handover of 120 plants and a return of 117 list every line in code order', async () => {
     const fixture = await createFixture();
     const {rental, rentals} = await fixture.deliverPlants(120);

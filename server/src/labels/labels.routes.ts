@@ -1,9 +1,14 @@
 import {idSchema} from '@frondlet/core/documents';
 import {labelOptionsSchema} from '@frondlet/core/labels';
+import {createReportQuerySchema} from '@frondlet/core/reports';
 import * as z from 'zod';
 import type {ApiInstance} from '../http/http.types';
 import {PDF_RESPONSE, sendPdfFile} from '../pdf';
-import {createLabelFile, loadSelectedLabels} from './labels.service';
+import {
+  createLabelFile,
+  loadFilteredLabels,
+  loadSelectedLabels,
+} from './labels.service';
 
 export default async function registerLabelRoutes(
   app: ApiInstance,
@@ -14,19 +19,19 @@ export default async function registerLabelRoutes(
     {
       config: {permission: 'plants.read'},
       schema: {
-        summary: 'Download QR label sheets for the selected plants',
+        summary:
+          'Download QR label sheets for `plantIds`, or else for the query',
+        querystring: createReportQuerySchema('plants'),
         body: labelOptionsSchema.safeExtend({
-          plantIds: z.array(idSchema).min(1),
+          plantIds: z.array(idSchema).min(1).optional(),
         }),
         response: PDF_RESPONSE,
       },
     },
-    async ({auth, body}, reply) => {
-      const labels = await loadSelectedLabels(
-        database,
-        auth.orgId,
-        body.plantIds,
-      );
+    async ({auth, body, query}, reply) => {
+      const labels = body.plantIds
+        ? await loadSelectedLabels(database, auth.orgId, body.plantIds)
+        : await loadFilteredLabels(database, auth, query);
       return sendPdfFile(
         reply,
         await createLabelFile(database, auth, labels, body),

@@ -1,4 +1,5 @@
 import {MAX_LABEL_COUNT, type LabelOptions} from '@frondlet/core/labels';
+import type {ReportQuery} from '@frondlet/core/reports';
 import type {Database} from '../database/database.types';
 import {ApiError, createNotFoundError} from '../http/ApiError';
 import type {RequestAuth} from '../http/http.types';
@@ -6,6 +7,7 @@ import {getServerTexts} from '../i18n/serverTexts';
 import type {MailAttachment} from '../mail/mail.types';
 import {loadOrganisation} from '../organisations/organisations.service';
 import {createPdfFile, renderPdf} from '../pdf';
+import {selectReportPage} from '../reports';
 import type {LabelSheet, PlantLabel} from './labelSheet.pdf';
 
 function assertLabelCount(labelCount: number): void {
@@ -45,6 +47,23 @@ export async function loadSelectedLabels(
     }
     return label;
   });
+}
+
+/** Returns one label per row of the plants report, in its order. */
+export async function loadFilteredLabels(
+  database: Database,
+  auth: RequestAuth,
+  query: ReportQuery,
+): Promise<PlantLabel[]> {
+  const {rows, totalCount} = await selectReportPage(database, auth, 'plants', {
+    ...query,
+    limit: MAX_LABEL_COUNT,
+  });
+  assertLabelCount(totalCount);
+  if (rows.length === 0) {
+    throw new ApiError('not_found', 'no plant matches the query');
+  }
+  return rows.map(({id, code, speciesName}) => ({id, code, speciesName}));
 }
 
 export async function createLabelFile(

@@ -130,7 +130,7 @@ export default function renderReceipt(receipt: Receipt): Promise<Uint8Array> {
       ),
       createFieldRow([
         [texts.customer, formatName(context, snapshot.customerName)],
-        [texts.address, snapshot.address],
+        [texts.address, receipt.lines[0]?.address],
       ]),
       createSideSection(context, 'return'),
       createSideSection(context, 'out'),

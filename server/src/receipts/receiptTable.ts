@@ -38,7 +38,7 @@ const TOTAL_FIELDS = {out: 'dailyRate', return: 'amountDue'} as const;
 
 function defineColumns({
   texts,
-  signatures: [{snapshot}],
+  lines: [firstLine],
   formatDate,
   formatMoney,
   formatNumber,
@@ -53,7 +53,7 @@ function defineColumns({
             ` ${collapseWhitespace(speciesName)}`,
           ],
         },
-        address !== snapshot?.address &&
+        address !== firstLine?.address &&
           createHint(collapseWhitespace(address)),
         createHint(collapseWhitespace(placement)),
       ],

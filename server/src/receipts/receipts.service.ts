@@ -1,4 +1,5 @@
 import {getDateInTimeZone} from '@frondlet/core/dates';
+import type {Language} from '@frondlet/core/documents';
 import type {MailStatus} from '@frondlet/core/mail';
 import {loadDocument} from '../documents';
 import {ApiError} from '../http/ApiError';
@@ -7,7 +8,7 @@ import {getServerTexts} from '../i18n/serverTexts';
 import {queueMail} from '../mail/mail.service';
 import type {MailAttachment} from '../mail/mail.types';
 import {createPdfFile, createPdfFormatters, renderPdf} from '../pdf';
-import type {Receipt} from './receipt.types';
+import type {Receipt, ReceiptLine} from './receipt.types';
 import {loadReceiptPhotos} from './receiptPhotos';
 import {
   getReceiptId,
@@ -15,7 +16,25 @@ import {
   type SignedSide,
 } from './signatureGroup';
 
-/** Reads only signatures, their snapshots and photos, none of which a later edit changes. */
+/** A side that was signed offline has its address only in its location, from the lookup at sync. */
+function createReceiptLine(
+  {rental, side, signature: {snapshot}}: SignedSide,
+  language: Language,
+): ReceiptLine {
+  const location =
+    side === 'out' ? rental.deliveryLocation : rental.returnLocation;
+  const address = snapshot?.address ?? location?.address;
+  return {
+    ...snapshot,
+    side,
+    address:
+      address && address === location?.address && location.isApproximate
+        ? getServerTexts(language).receipts.approximateAddress(address)
+        : address,
+  };
+}
+
+/** Reads only signed fields, none of which a later edit changes. */
 export async function loadReceipt(
   context: ServerContext,
   {orgId, language, timeZone, currency}: RequestAuth,
@@ -42,7 +61,7 @@ export async function loadReceipt(
         isReplacement ? 'replacement' : signedSide.side
       ],
     signatures: [firstSignature, ...otherSignatures],
-    lines: group.map(({side, signature}) => ({...signature.snapshot, side})),
+    lines: group.map(member => createReceiptLine(member, language)),
     ...(await loadReceiptPhotos(context, orgId, group)),
   };
 }

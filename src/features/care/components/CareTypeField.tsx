@@ -53,7 +53,7 @@ export function CareTypeField({form}: {form: CareForm}): ReactNode {
 const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
-    minWidth: '31%',
+    minWidth: '30%',
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,

@@ -4,7 +4,6 @@ import type {CareDueSources} from '@frondlet/core/care';
 import type {Customer, Plant} from '@frondlet/core/documents';
 import {
   Banner,
-  ButtonBar,
   CardList,
   EmptyState,
   NoMatchState,
@@ -13,6 +12,7 @@ import {
 import {useDisclosure} from '../../../shared/hooks/useDisclosure';
 import {PlantScannerPanel} from '../../scanning/components/PlantScannerPanel';
 import {useCareVisit} from '../hooks/useCareVisit';
+import {EntryFormFooter} from './EntryFormScreen';
 import {PlantDetailsPanel} from './PlantDetailsPanel';
 import {VisitHeader} from './VisitHeader';
 import {VISIT_ROW_HEIGHT, VisitGroupRow, VisitPlantRow} from './VisitRows';
@@ -65,17 +65,9 @@ export function CareVisitForm({
       footer={
         <>
           {limitText ? <Banner tone="warning" message={limitText} /> : null}
-          {form.errorText ? (
-            <Banner tone="danger" message={form.errorText} />
-          ) : null}
-          <ButtonBar
-            buttons={[
-              {
-                label: t('care.visit.save', {count: selectedIds.size}),
-                isLoading: form.isSaving,
-                onPress: form.submitForm,
-              },
-            ]}
+          <EntryFormFooter
+            form={form}
+            saveLabel={t('care.visit.save', {count: selectedIds.size})}
           />
         </>
       }>

@@ -7,6 +7,7 @@ import {
 } from '@frondlet/core/documents';
 import {isRentalOverdue} from '@frondlet/core/rentals';
 import {
+  AppText,
   Card,
   Columns,
   DetailRow,
@@ -91,8 +92,12 @@ export function EntryDetails({entry}: EntryDetailsProps): ReactNode {
             label={t('location.address')}
             value={<LocationText location={entry.location} />}
           />
-          <DetailRow label={t('care.fields.note')} value={entry.note} />
         </Card>
+        {entry.note ? (
+          <Card title={t('care.fields.note')}>
+            <AppText selectable>{entry.note}</AppText>
+          </Card>
+        ) : null}
         {entry.photoIds.length > 0 && (
           <Card title={t('photos.label')}>
             <PhotoGrid photoIds={entry.photoIds} hasCover />

@@ -18,6 +18,7 @@ import type {CareVisit} from '../hooks/useCareVisit';
 import {AttachmentFields} from './AttachmentFields';
 import {CareNotes} from './CareNotes';
 import {CareTypeField} from './CareTypeField';
+import {RestoredEntryBanner} from './EntryFormScreen';
 import {ExpandableSection} from './ExpandableSection';
 
 const MIN_SEARCHABLE_PLANT_COUNT = 6;
@@ -38,19 +39,7 @@ export function VisitHeader({visit}: {visit: CareVisit}): ReactNode {
 
   return (
     <>
-      {form.discardRestoredInput && (
-        <Banner
-          tone="info"
-          icon="history"
-          message={t('care.visit.restored')}
-          actions={[
-            {
-              label: t('care.visit.startOver'),
-              onPress: form.discardRestoredInput,
-            },
-          ]}
-        />
-      )}
+      <RestoredEntryBanner form={form} />
       <Card>
         <CareTypeField form={form} />
         <ExpandableSection

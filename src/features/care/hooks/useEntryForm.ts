@@ -8,7 +8,6 @@ import {
 import {useAppNavigation} from '../../../shared/hooks/useAppNavigation';
 import {useAsyncAction} from '../../../shared/hooks/useAsyncAction';
 import {useDiscardGuard} from '../../../shared/hooks/useDiscardGuard';
-import type {RecordFormActions} from '../../../shared/hooks/useRecordForm';
 import {useSaveOrThrow} from '../../../shared/hooks/useSaveOrThrow';
 import {useToast} from '../../../shared/hooks/useToast';
 import {
@@ -31,7 +30,15 @@ interface EntryFormOptions<Values> {
   describeSave: (values: Values) => string;
 }
 
-export interface EntryForm<Values> extends RecordFormActions {
+export interface EntryFormActions {
+  submitForm: () => Promise<void>;
+  isSaving: boolean;
+  errorText: string | undefined;
+  /** Present while the form shows a restored draft. */
+  discardRestoredInput?: () => void;
+}
+
+export interface EntryForm<Values> extends EntryFormActions {
   values: Values;
   changeValues: (
     changes: Partial<Values> | ((values: Values) => Partial<Values>),
@@ -134,7 +141,6 @@ export function useEntryForm<Values extends object>({
       })),
     locationCapture,
     wasSubmitted,
-    hasChanges: hasInput,
     setIsStoringPhotos,
     submitForm: submission.runAction,
     isSaving: submission.isRunning || isStoringPhotos,

@@ -114,21 +114,24 @@ export function sortCareEntries(
       species.get(plants.get(plantId)?.speciesId ?? '')?.commonName ?? '',
     userName: ({userId}: CareEntry) => users.get(userId)?.displayName ?? '',
   }[key];
-  const entriesByValue = new Map<string, CareEntry[]>();
+  // Values with equal sort keys, such as "Ficus" and "ficus", share one group.
+  const groupsByValue = new Map<string, CareEntry[]>();
+  const groupsBySortKey = new Map<string, CareEntry[]>();
   for (const entry of entries) {
     const value = getValue(entry);
-    const group = entriesByValue.get(value) ?? [];
+    let group = groupsByValue.get(value);
+    if (!group) {
+      const sortKey = createSortKey(
+        key === 'type' ? getTypeLabel(entry.type) : value,
+      );
+      group = groupsBySortKey.get(sortKey) ?? [];
+      groupsBySortKey.set(sortKey, group);
+      groupsByValue.set(value, group);
+    }
     group.push(entry);
-    entriesByValue.set(value, group);
   }
   const direction = order === 'asc' ? 1 : -1;
-  return [...entriesByValue]
-    .map(([value, group]) => ({
-      group,
-      sortKey: createSortKey(
-        key === 'type' ? getTypeLabel(value as CareType) : value,
-      ),
-    }))
-    .sort((left, right) => direction * compareKeys(left.sortKey, right.sortKey))
-    .flatMap(({group}) => group);
+  return [...groupsBySortKey]
+    .sort(([leftKey], [rightKey]) => direction * compareKeys(leftKey, rightKey))
+    .flatMap(([, group]) => group);
 }

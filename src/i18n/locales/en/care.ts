@@ -38,8 +38,6 @@ export const care = {
   visit: {
     title: 'Care visit',
     chooseCustomer: 'Choose the customer',
-    restored: 'This visit wasn’t finished. Carry on where you left off.',
-    startOver: 'Start over',
     attachments: 'Note, photos and address',
     careNotes: 'Care notes',
     severalVisits:

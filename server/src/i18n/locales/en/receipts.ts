@@ -6,6 +6,7 @@ export const receipts = {
   },
   customer: 'Customer',
   address: 'Address',
+  approximateAddress: (locality: string): string => `Near ${locality}`,
   erased: 'Erased on request',
   section: {
     out: (plantCount: number): string =>
