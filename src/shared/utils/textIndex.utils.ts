@@ -1,14 +1,12 @@
 import {compareKeys, createSearchKey, createSortKey} from '@frondlet/core/text';
 
+export {splitSearchTerms} from '@frondlet/core/reports';
+
 /** `term` is an element of splitSearchTerms. */
 export type TextMatcher<Document> = (
   document: Document,
   term: string,
 ) => boolean;
-
-export function splitSearchTerms(searchText: string): string[] {
-  return [...new Set(createSearchKey(searchText).match(/\S+/g))];
-}
 
 /** The matcher caches a search key for each document object. */
 export function createTextMatcher<Document extends object>(
