@@ -59,6 +59,7 @@ export const spreadsheets = {
     purchaseDate: 'Purchase date',
     rentalCount: 'Times rented',
     rentalId: 'Rental ID',
+    rentalStartDate: 'Rental from',
     returnAddress: 'Return address',
     returnDate: 'Return date',
     returnSignerName: 'Return signed by',
