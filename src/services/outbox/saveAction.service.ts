@@ -42,8 +42,9 @@ async function createItems(
   }));
   await reader.preloadDocuments(partialItems);
 
-  const timeMs =
-    store.device.clock.getTimeMs() + (store.syncState.serverOffsetMs ?? 0);
+  const {serverOffsetMs = 0, serverTimeMs = 0} = store.syncState;
+  // The lower bound applies when the clock has been set back since the latest pull.
+  const timeMs = Math.max(store.device.clock.getTimeMs() + serverOffsetMs, serverTimeMs);
   let latestTimeMs = timeMs;
   const versionsByKey = new Map<string, {updatedAt: Instant}>();
   const items = partialItems.map(item => {

@@ -38,6 +38,8 @@ export interface SyncState {
   lastSequenceNumber?: number;
   /** Server time minus device time. */
   serverOffsetMs?: number;
+  /** The server's time at the latest pull. */
+  serverTimeMs?: number;
   /** Device time. */
   lastSyncAt?: Instant;
   /** Server time of the latest garbage collection. */

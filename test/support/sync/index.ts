@@ -1,0 +1,5 @@
+export * from './TestDevice';
+export * from './convergence';
+export * from './deviceSetup';
+export * from './networkFaults';
+export * from './userActions';
