@@ -10,6 +10,7 @@ import type {LogSnapshot} from './LogSnapshot';
 /** Computes the rows of the latestEntries table that new entry versions change. */
 export class LatestEntriesUpdate {
   readonly changedRows = new Map<string, LatestEntriesRow>();
+  private readonly plantIdsByEntryId = new Map<string, string>();
   private readonly stalePlantIds = {
     careEntries: new Set<string>(),
     conditionEntries: new Set<string>(),
@@ -21,11 +22,16 @@ export class LatestEntriesUpdate {
   observeEntries(collection: EntryCollection, entries: Iterable<Entry>): void {
     const field = LATEST_ENTRY_FIELDS[collection];
     for (const entry of entries) {
+      const earlierPlantId = this.plantIdsByEntryId.get(entry.id);
+      if (earlierPlantId && earlierPlantId !== entry.plantId) {
+        this.stalePlantIds[collection].add(earlierPlantId);
+      }
       const latest = this.getRow(entry.plantId)[field];
       if (entry.deleted && entry.id === latest?.id) {
         this.stalePlantIds[collection].add(entry.plantId);
       } else if (pickLaterEntry(latest, entry) !== latest) {
         this.setEntry(collection, entry.plantId, entry);
+this.plantIdsByEntryId.set(entry.id, entry.plantId);
       }
     }
   }

@@ -14,6 +14,8 @@ import type {
 import type {UserServices} from '../../../src/services/session/session.types';
 import {buildSignature} from '../documents';
 
+export const CAPTURED_IMAGE_PATH = '/container/1/tmp/capture.jpg';
+
 /** A 1×1 PNG. */
 const PNG_BASE64 =
   'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mP8z8BQDwAEhQGAhKmMIQAAAABJRU5ErkJggg==';
@@ -31,7 +33,7 @@ export async function captureImage(
   type: 'photo' | 'signature' = 'photo',
 ): Promise<string> {
   const result = await (type === 'photo'
-    ? media.storePhoto({uri: 'file:///cache/capture.jpg'})
+    ? media.storePhoto({uri: `file://${CAPTURED_IMAGE_PATH}`})
     : media.storeSignature(PNG_BASE64));
   if (result.status !== 'stored') {
     throw new Error(`storing an image of type=${type} failed`);

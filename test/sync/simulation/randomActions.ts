@@ -48,7 +48,7 @@ export async function createRandomAction(
   const plant = pickOptional(plants);
   const customer = pickOptional([...reader.getCollection('customers').values()]);
   if (!plant || !customer) {
-    return undefined;
+    return {kind: 'saveCustomer', changes: [createUpsert('customers', {name: 'Walk-in'})]};
   }
   const customerId = customer.id;
   const availablePlants = plants.filter(({status}) => status === 'available');

@@ -1,0 +1,62 @@
+import {expect, jest, test} from '@jest/globals';
+import {createFakeDeviceServices} from '../fakes/fakeDeviceServices';
+import {FakeDeviceStorage} from '../fakes/FakeDeviceStorage';
+import {createFakeNativeModules} from '../fakes/fakeNativeModules';
+import {
+  createTestAccount,
+  createTestServices,
+  getUserServices,
+  TEST_SERVER_URL,
+} from '../support/app/createTestApp';
+import {buildMasterData} from '../support/documents';
+import {
+  CAPTURED_IMAGE_PATH,
+  captureImage,
+  createCareAction,
+  saveOrThrow,
+} from '../support/sync/userActions';
+
+jest.mock('react-native-vision-camera', () => ({}));
+// React Native's FormData takes a file as its URI.
+globalThis.FormData = require('react-native/Libraries/Network/FormData').default;
+
+test('2 pending photos upload after the base directory changes and the cache is cleared', async () => {
+  const nativeModules = createFakeNativeModules();
+  const fileSystem = nativeModules.ReactNativeFs;
+  const storage = new FakeDeviceStorage();
+  const {server, user, password} = createTestAccount();
+  const {items, plant} = buildMasterData();
+  server.pushItems(user, items);
+
+  async function launchApp() {
+    jest.resetModules();
+    Object.assign(require('react-native').NativeModules, nativeModules);
+    const {openMediaDirectory} = require('../../src/services/device/native').createNativeDeviceServices();
+    const app = createTestServices(
+      createFakeDeviceServices({storage, openMediaDirectory, fixedServerUrl: TEST_SERVER_URL}),
+      server.adapter,
+    );
+    await app.session.restoreSession();
+    return app;
+  }
+
+  const app = await launchApp();
+  await app.session.signIn(user.email, password);
+  const services = getUserServices(app);
+  await services.sync.syncNow();
+  const contents = ['Zmlyc3Q=', 'c2Vjb25k'];
+  const photoIds = [];
+  for (const content of contents) {
+    await fileSystem.writeFile(CAPTURED_IMAGE_PATH, content);
+    photoIds.push(await captureImage(services));
+  }
+  await saveOrThrow(services, createCareAction(plant.id, {photoIds}));
+  app.session.closeSession();
+
+  fileSystem.simulateAppUpdate();
+  await getUserServices(await launchApp()).sync.syncNow();
+
+  expect(
+    photoIds.map(id => fileSystem.readUri((server.media.get(id)?.file as {uri: string}).uri)),
+  ).toEqual(contents);
+});
