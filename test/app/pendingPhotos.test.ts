@@ -17,8 +17,6 @@ import {
 } from '../support/sync/userActions';
 
 jest.mock('react-native-vision-camera', () => ({}));
-// React Native's FormData takes a file as its URI.
-globalThis.FormData = require('react-native/Libraries/Network/FormData').default;
 
 test('2 pending photos upload after the base directory changes and the cache is cleared', async () => {
   const nativeModules = createFakeNativeModules();
@@ -31,9 +29,14 @@ test('2 pending photos upload after the base directory changes and the cache is 
   async function launchApp() {
     jest.resetModules();
     Object.assign(require('react-native').NativeModules, nativeModules);
-    const {openMediaDirectory} = require('../../src/services/device/native').createNativeDeviceServices();
+    const {openMediaDirectory} =
+      require('../../src/services/device/native').createNativeDeviceServices();
     const app = createTestServices(
-      createFakeDeviceServices({storage, openMediaDirectory, fixedServerUrl: TEST_SERVER_URL}),
+      createFakeDeviceServices({
+        storage,
+        openMediaDirectory,
+        fixedServerUrl: TEST_SERVER_URL,
+      }),
       server.adapter,
     );
     await app.session.restoreSession();
@@ -54,9 +57,14 @@ test('2 pending photos upload after the base directory changes and the cache is 
   app.session.closeSession();
 
   fileSystem.simulateAppUpdate();
+  // Node's FormData turns React Native's file parts into text, so they are read from the calls.
+  const appendPart = jest.spyOn(FormData.prototype, 'append');
   await getUserServices(await launchApp()).sync.syncNow();
 
+  expect([...server.media.keys()]).toEqual(photoIds);
   expect(
-    photoIds.map(id => fileSystem.readUri((server.media.get(id)?.file as {uri: string}).uri)),
+    appendPart.mock.calls
+      .filter(([fieldName]) => fieldName === 'file')
+      .map(([, part]) => fileSystem.readUri(Reflect.get(part, 'uri'))),
   ).toEqual(contents);
 });

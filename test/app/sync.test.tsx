@@ -23,7 +23,12 @@ async function renderOfflineApp() {
   const setConnected = (isConnected: boolean) =>
     act(async () => app.device.controls.setConnected(isConnected));
   await setConnected(false);
-  return {...app, ...masterData, services: getUserServices(app.services), setConnected};
+  return {
+    ...app,
+    ...masterData,
+    services: getUserServices(app.services),
+    setConnected,
+  };
 }
 
 async function pressButton(name: string) {
@@ -48,10 +53,14 @@ test('Sync status lists a pending entry, explains its failure and discards it af
 });
 
 test('a rejected activation is announced, and can be cancelled offline', async () => {
-  const {server, user, services, parties, setConnected, syncNow, navigateTo} = await renderOfflineApp();
+  const {server, user, services, parties, setConnected, syncNow, navigateTo} =
+    await renderOfflineApp();
   await navigateTo({name: 'Settings'});
   await act(() => signRental(services, 'out', parties));
-  server.pushItems(server.createUser(user.orgId).user, createRentalItems(buildHandover(parties)));
+  server.pushItems(
+    server.createUser(user.orgId).user,
+    createRentalItems(buildHandover(parties)),
+  );
 
   await setConnected(true);
   await screen.findByText('Plant already rented by another user');
@@ -59,7 +68,9 @@ test('a rejected activation is announced, and can be cancelled offline', async (
   await screen.findByText('The rental that came first');
 
   await setConnected(false);
-  expect(screen.getByRole('button', {name: 'Assign plant', disabled: true})).toBeTruthy();
+  expect(
+    screen.getByRole('button', {name: 'Assign plant', disabled: true}),
+  ).toBeTruthy();
   await fireEvent.press(screen.getByRole('radio', {name: 'Cancel it'}));
   await pressButton('Cancel rental');
   await pressButton('Yes, cancel it');

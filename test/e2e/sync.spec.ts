@@ -1,5 +1,5 @@
 import type {Page} from '@playwright/test';
-import {setPlanActive} from '../../server/src/organisations/organisations.service';
+import {updateOrganisation} from '../../server/src/organisations/organisations.service';
 import {
   buildCustomer,
   buildHandover,
@@ -36,20 +36,35 @@ test('a user sees that a plant was already rented and assigns another one', asyn
   monitor,
 }) => {
   const species = buildSpecies();
-  const plants = ['P-001', 'P-002', 'P-002'].map(code => buildPlant({code, speciesId: species.id}));
+  const plants = ['P-001', 'P-002', 'P-002'].map(code =>
+    buildPlant({code, speciesId: species.id}),
+  );
   await pushItems(staff.client, [
     createUpsertItem('species', species),
     ...plants.map(plant => createUpsertItem('plants', plant)),
   ]);
-  for (const [lender, name] of [[admin, 'Harbour Hotel'], [staff, 'Quayside Dental Practice']] as const) {
+  for (const [lender, name] of [
+    [admin, 'Harbour Hotel'],
+    [staff, 'Quayside Dental Practice'],
+  ] as const) {
     const customer = buildCustomer({name});
-    const handover = buildHandover({plantId: plants[0]!.id, customerId: customer.id});
-    await pushItems(lender.client, [createUpsertItem('customers', customer), ...createRentalItems(handover)]);
-    await uploadImage(lender, await createTestImage(), {id: handover.rental.outPhotoIds[0]!});
+    const handover = buildHandover({
+      plantId: plants[0]!.id,
+      customerId: customer.id,
+    });
+    await pushItems(lender.client, [
+      createUpsertItem('customers', customer),
+      ...createRentalItems(handover),
+    ]);
+    await uploadImage(lender, await createTestImage(), {
+      id: handover.rental.outPhotoIds[0]!,
+    });
   }
 
   await signIn(page, staff, '/app/plants');
-  await expect(page.getByRole('alert')).toContainText('Plant already rented by another user');
+  await expect(page.getByRole('alert')).toContainText(
+    'Plant already rented by another user',
+  );
   await saveScreenshot(page, 'sync-alert');
   await page.getByRole('button', {name: 'Later'}).click();
   await getBadge(page, '2 to review').click();
@@ -63,7 +78,9 @@ test('a user sees that a plant was already rented and assigns another one', asyn
   monitor.allowHttpStatus(409);
   await page.getByRole('radio', {name: 'Keep this plant'}).click();
   await page.getByRole('button', {name: 'Accept rental'}).click();
-  await expect(page.getByText(/on another rental since 1 Mar 2026/)).toBeVisible();
+  await expect(
+    page.getByText(/on another rental since 1 Mar 2026/),
+  ).toBeVisible();
   await expectAccessible(page);
   await saveScreenshot(page, 'conflict-dates');
 
@@ -75,7 +92,10 @@ test('a user sees that a plant was already rented and assigns another one', asyn
   await officePage.getByRole('button', {name: 'Assign plant'}).click();
   await expect(officePage.getByText('The rental is active.')).toBeVisible();
   const {changes} = await pullAllPages(admin.client);
-  expect(changes.plants.find(({code}) => code === 'P-002')).toMatchObject({status: 'rented', rentalCount: 1});
+  expect(changes.plants.find(({code}) => code === 'P-002')).toMatchObject({
+    status: 'rented',
+    rentalCount: 1,
+  });
 });
 
 test.describe('on desktop', () => {
@@ -93,7 +113,7 @@ test.describe('on desktop', () => {
     await signIn(page, staff, '/app/species/new');
     await expect(getBadge(page, 'Synced')).toBeVisible();
     const secondPage = await context.newPage();
-    await secondPage.goto(`/app/species/${species.id}/edit`);
+    await secondPage.goto(`/app/species/${species.id}`);
     await expect(secondPage.getByLabel('Common name')).toHaveValue('Ficus');
 
     monitor.allowNetworkFailures();
@@ -106,7 +126,9 @@ test.describe('on desktop', () => {
     await saveScreenshot(page, 'sync-pending-desktop');
 
     const updatedAt = new Date().toISOString();
-    await pushItems(staff.client, [createUpsertItem('species', {...species, commonName: 'Fig', updatedAt})]);
+    await pushItems(staff.client, [
+      createUpsertItem('species', {...species, commonName: 'Fig', updatedAt}),
+    ]);
     await context.setOffline(false);
     await expect(getBadge(secondPage, '1 to review')).toBeVisible();
     await expect(page.getByText(/Someone else changed this/)).toBeVisible();
@@ -114,13 +136,20 @@ test.describe('on desktop', () => {
     await page.getByRole('button', {name: 'Got it'}).click();
     await expect(getBadge(secondPage, 'Synced')).toBeVisible();
     const {changes} = await pullAllPages(staff.client);
-    expect(changes.species.map(({commonName}) => commonName).sort()).toEqual(['Fig', 'Kentia palm']);
+    expect(changes.species.map(({commonName}) => commonName).sort()).toEqual([
+      'Fig',
+      'Kentia palm',
+    ]);
 
     monitor.allowHttpStatus(401);
-    await server.pool.query('DELETE FROM sessions WHERE user_id = $1', [staff.id]);
+    await server.pool.query('DELETE FROM sessions WHERE user_id = $1', [
+      staff.id,
+    ]);
     await page.getByRole('button', {name: 'Sync now'}).click();
     await expect(page.getByText('Your sign-in has expired')).toBeVisible();
-    await expect(secondPage.getByRole('button', {name: 'Sign in'})).toBeVisible();
+    await expect(
+      secondPage.getByRole('button', {name: 'Sign in'}),
+    ).toBeVisible();
     await saveScreenshot(page, 'sign-in-desktop');
   });
 });
@@ -131,11 +160,13 @@ test('check 11: an inactive plan blocks a session and a sign-in', async ({
   server,
   monitor,
 }) => {
-  const planMessage = page.getByText('Plan inactive, contact your administrator');
+  const planMessage = page.getByText(
+    'Plan inactive, contact your administrator',
+  );
   await signIn(page, staff, '/app/sync');
   await expect(page.getByText(/^Last sync/)).toBeVisible();
   monitor.allowHttpStatus(403);
-  await setPlanActive(server.database, orgId, false);
+  await updateOrganisation(server.database, {orgId}, {planActive: false});
   await page.getByRole('button', {name: 'Sync now'}).click();
   await expect(planMessage).toBeVisible();
   await expectAccessible(page);

@@ -36,7 +36,9 @@ function getStoreEntries(device: TestDevice) {
 
 test('the typical data set resumes its first sync and restarts with its outbox intact', async context => {
   let serverTimeMs = 0;
-  const {server, organisation, user, password} = createTestAccount({getTimeMs: () => serverTimeMs});
+  const {server, organisation, user, password} = createTestAccount({
+    getTimeMs: () => serverTimeMs,
+  });
   for (const {syncedAt, writes} of generateDataset({
     size: 'typical',
     seed: 1,
@@ -50,7 +52,11 @@ test('the typical data set resumes its first sync and restarts with its outbox i
       server.writeDocuments(user.orgId, collection, [document]),
     );
   }
-  const device = new TestDevice(server.adapter, {serverUrl: TEST_SERVER_URL, email: user.email, password});
+  const device = new TestDevice(server.adapter, {
+    serverUrl: TEST_SERVER_URL,
+    email: user.email,
+    password,
+  });
   context.after(() => device.killProcess());
   await device.signIn();
 
@@ -61,7 +67,10 @@ test('the typical data set resumes its first sync and restarts with its outbox i
   expect(device.status.firstSync?.phase).toBe('rentals');
   const requestCount = server.requests.length;
   await device.syncNow();
-  expect(server.requests[requestCount]?.query).toMatchObject({collections: 'rentals', since: expect.any(String)});
+  expect(server.requests[requestCount]?.query).toMatchObject({
+    collections: 'rentals',
+    since: expect.any(String),
+  });
   expect(device.status.firstSync).toBeUndefined();
 
   // The largest permitted signature on the largest permitted action.
@@ -84,25 +93,33 @@ test('the typical data set resumes its first sync and restarts with its outbox i
   await device.restartApp();
   expect(JSON.stringify(device.state.actions) === outboxJson).toBe(true);
   expect(device.status.pendingCount).toBe(1);
-  expect(device.state.collections.plants.get(rentals[199]!.plantId)?.status).toBe('available');
+  expect(
+    device.state.collections.plants.get(rentals[199]!.plantId)?.status,
+  ).toBe('available');
 
   await device.syncNow();
   expect(device.state.actions).toEqual([]);
   expect(
-    rentals.map(({id}) => server.getStore(user.orgId).getDocument('rentals', id)?.state),
+    rentals.map(
+      ({id}) => server.getStore(user.orgId).getDocument('rentals', id)?.state,
+    ),
   ).toEqual(Array(200).fill('returned'));
 });
 
 test('only the changed documents and collections get a new identity', async context => {
   const {device, server, user, plant} = await setUpFakeServer(context);
   const {plants, customers} = device.state.collections;
-  server.pushItems(user, [createUpsertItem('plants', buildPlant({speciesId: plant.speciesId}))]);
+  server.pushItems(user, [
+    createUpsertItem('plants', buildPlant({speciesId: plant.speciesId})),
+  ]);
   await saveOrThrow(device.services, createCareAction(plant.id));
   expect(device.state.collections.plants).toBe(plants);
 
   await device.syncNow();
   expect(device.state.collections.plants.size).toBe(2);
-  expect(device.state.collections.plants.get(plant.id)).toBe(plants.get(plant.id));
+  expect(device.state.collections.plants.get(plant.id)).toBe(
+    plants.get(plant.id),
+  );
   expect(device.state.collections.customers).toBe(customers);
 });
 
@@ -111,15 +128,24 @@ test('full storage fails a save and a pull without losing the form or a document
   const {saveAction, formDrafts, media} = device.services;
   const action = createCareAction(plant.id);
   await formDrafts.saveDraft(DRAFT_KEY, {note: 'Dry'}, []);
-  server.pushItems(user, [createUpsertItem('plants', buildPlant({speciesId: plant.speciesId}))]);
+  server.pushItems(user, [
+    createUpsertItem('plants', buildPlant({speciesId: plant.speciesId})),
+  ]);
 
   device.controls.storage.isFull = true;
   expect(await saveAction(action, DRAFT_KEY)).toEqual({status: 'storageFull'});
-  expect(await media.storePhoto({uri: 'file:///photo.jpg'})).toEqual({status: 'failed'});
+  expect(await media.storePhoto({uri: 'file:///photo.jpg'})).toEqual({
+    status: 'failed',
+  });
   await device.restartApp();
   await device.syncNow();
-  expect(device.status).toMatchObject({pendingCount: 0, lastErrorCode: 'storage'});
-  expect(device.services.formDrafts.getDraft(DRAFT_KEY)?.values).toEqual({note: 'Dry'});
+  expect(device.status).toMatchObject({
+    pendingCount: 0,
+    lastErrorCode: 'storage',
+  });
+  expect(device.services.formDrafts.getDraft(DRAFT_KEY)?.values).toEqual({
+    note: 'Dry',
+  });
 
   device.controls.storage.isFull = false;
   await device.services.saveAction(action, DRAFT_KEY);
@@ -151,12 +177,16 @@ test('an unknown format and a damaged value block entry and keep the outbox', as
 });
 
 test('pruning keeps open rentals, latest entries, unsent work and unfinished forms', async context => {
-  const {device, server, serverClock, user, plant, parties} = await setUpFakeServer(context);
+  const {device, server, serverClock, user, plant, parties} =
+    await setUpFakeServer(context);
   const {services} = device;
-  const entries = ['2026-03-01T10:00:00.000Z', '2026-03-02T10:00:00.000Z'].map(capturedAt =>
-    buildCareEntry({plantId: plant.id, capturedAt}),
+  const entries = ['2026-03-01T10:00:00.000Z', '2026-03-02T10:00:00.000Z'].map(
+    capturedAt => buildCareEntry({plantId: plant.id, capturedAt}),
   );
-  server.pushItems(user, entries.map(entry => createUpsertItem('careEntries', entry)));
+  server.pushItems(
+    user,
+    entries.map(entry => createUpsertItem('careEntries', entry)),
+  );
   const rentalId = await signRental(services, 'out', parties);
   const draftPhotoId = await captureImage(services);
   const unsentPhotoId = await captureImage(services);
@@ -165,7 +195,9 @@ test('pruning keeps open rentals, latest entries, unsent work and unfinished for
   const unsentAction = createCareAction(plant.id, {photoIds: [unsentPhotoId]});
   await saveOrThrow(services, unsentAction);
   device.adapter = config =>
-    String(config.data).includes(unsentPhotoId) ? rejectWithStatus(config, 413) : server.adapter(config);
+    String(config.data).includes(unsentPhotoId)
+      ? rejectWithStatus(config, 413)
+      : server.adapter(config);
   const syncOnDay = async (dayNumber: number) => {
     serverClock.offsetMs = dayNumber * DAY_MS;
     await device.syncNow();
@@ -179,8 +211,13 @@ test('pruning keeps open rentals, latest entries, unsent work and unfinished for
 
   await device.restartApp();
   const {reader} = device.services;
-  const history = await reader.createHistoryReader('careEntries', {plantId: plant.id})();
-  expect(history.documents.map(({id}) => id)).toEqual([entries[1]!.id, unsentAction.changes[0]!.docId]);
+  const history = await reader.createHistoryReader('careEntries', {
+    plantId: plant.id,
+  })();
+  expect(history.documents.map(({id}) => id)).toEqual([
+    entries[1]!.id,
+    unsentAction.changes[0]!.docId,
+  ]);
   expect(history.isComplete).toBe(false);
   expect(await reader.readDocuments('rentals', [rentalId])).toHaveLength(1);
   expect(device.dumpStorage()).not.toContain('"retained/');
@@ -194,7 +231,9 @@ test('two tabs see each other’s work and send it once', async context => {
       tab.saveAction(createCareAction(plant.id)),
       tab.saveAction({
         kind: 'savePlant',
-        changes: [createUpsert('plants', {code: 'P-2', speciesId: plant.speciesId})],
+        changes: [
+          createUpsert('plants', {code: 'P-2', speciesId: plant.speciesId}),
+        ],
       }),
     ]),
   );
@@ -202,7 +241,12 @@ test('two tabs see each other’s work and send it once', async context => {
     await setImmediate();
     return tabs.map(tab => tab.sync.status.getState().pendingCount);
   };
-  expect(results.map(({status}) => status)).toEqual(['saved', 'saved', 'saved', 'refused']);
+  expect(results.map(({status}) => status)).toEqual([
+    'saved',
+    'saved',
+    'saved',
+    'refused',
+  ]);
   expect(await listPendingCounts()).toEqual([3, 3]);
 
   await Promise.all(tabs.map(tab => tab.sync.syncNow()));

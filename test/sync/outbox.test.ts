@@ -70,7 +70,10 @@ test('a failed item blocks only its dependants, and an edit releases them', asyn
       ? rejectWithStatus(config, 413)
       : server.adapter(config);
   const customer = createUpsert('customers', {name: 'Oversized'});
-  await saveOrThrow(device.services, {kind: 'saveCustomer', changes: [customer]});
+  await saveOrThrow(device.services, {
+    kind: 'saveCustomer',
+    changes: [customer],
+  });
   await signRental(device.services, 'out', {
     plantId: plant.id,
     customerId: customer.docId,
@@ -88,22 +91,35 @@ test('a failed item blocks only its dependants, and an edit releases them', asyn
   });
   await device.syncNow();
   expect(listStatuses(device)).toEqual([]);
-  expect(server.listDocuments(orgId, 'rentals')).toMatchObject([{state: 'active'}]);
+  expect(server.listDocuments(orgId, 'rentals')).toMatchObject([
+    {state: 'active'},
+  ]);
   expect(server.media.size).toBe(2);
 });
 
 test('an action stays pending until its photo uploads, and a failed photo is retried', async context => {
   const {device, server, plant} = await setUpFakeServer(context);
   const photoId = await captureImage(device.services);
-  await saveOrThrow(device.services, createCareAction(plant.id, {photoIds: [photoId]}));
+  await saveOrThrow(
+    device.services,
+    createCareAction(plant.id, {photoIds: [photoId]}),
+  );
   injectFaults(device, '/media', ['serverError', 'lostRequest', 'serverError']);
 
   const progress = [];
   for (let runIndex = 0; runIndex < 4; runIndex++) {
     await device.syncNow();
-    progress.push([device.state.photos.get(photoId)?.uploadState, device.status.pendingCount]);
+    progress.push([
+      device.state.photos.get(photoId)?.uploadState,
+      device.status.pendingCount,
+    ]);
   }
-  expect(progress).toEqual([['pending', 1], ['pending', 1], ['failed', 1], ['uploaded', 0]]);
+  expect(progress).toEqual([
+    ['pending', 1],
+    ['pending', 1],
+    ['failed', 1],
+    ['uploaded', 0],
+  ]);
   expect([...server.media.keys()]).toEqual([photoId]);
 });
 
@@ -113,14 +129,19 @@ test('an action waits for its location, and for at most 15 s after a restart', a
   const syncAndListSources = async () => {
     await setImmediate();
     await device.syncNow();
-    return server.listDocuments(orgId, 'careEntries').map(entry => entry.location.source);
+    return server
+      .listDocuments(orgId, 'careEntries')
+      .map(entry => entry.location.source);
   };
   let resolveLocation!: (location: Location) => void;
   const location = new Promise<Location>(resolve => {
     resolveLocation = resolve;
   });
   await saveOrThrow(device.services, createCareAction(plant.id, {}, location));
-  await saveOrThrow(device.services, createCareAction(plant.id, {}, new Promise(() => {})));
+  await saveOrThrow(
+    device.services,
+    createCareAction(plant.id, {}, new Promise(() => {})),
+  );
   expect(await syncAndListSources()).toEqual([]);
 
   resolveLocation({source: 'gps', lat: 52.5, lng: 13.4});
@@ -144,13 +165,16 @@ test('the scheduler syncs after a save, on reconnection and in the foreground, w
     await setImmediate();
     return countRequests('/sync/pull') - previousCount;
   };
-  const saveEntry = () => saveOrThrow(device.services, createCareAction(plant.id));
+  const saveEntry = () =>
+    saveOrThrow(device.services, createCareAction(plant.id));
   const {setConnected, setInForeground} = device.controls;
 
   expect(await countPulls(SYNC_INTERVAL_MS - 1)).toBe(0);
   expect(await countPulls(1)).toBe(1);
   expect(await countPulls(500, saveEntry)).toBe(1);
-  expect(await countPulls(SYNC_INTERVAL_MS, () => setInForeground(false))).toBe(0);
+  expect(await countPulls(SYNC_INTERVAL_MS, () => setInForeground(false))).toBe(
+    0,
+  );
   expect(await countPulls(0, () => setInForeground(true))).toBe(1);
   setConnected(false);
   expect(await countPulls(0, () => setConnected(true))).toBe(1);
@@ -159,19 +183,24 @@ test('the scheduler syncs after a save, on reconnection and in the foreground, w
   await countPulls(500, saveEntry);
   await countPulls(2_000);
   expect(await countPulls(3_999)).toBe(0);
-  expect(device.state.actions).toMatchObject([{attempts: 2, lastError: 'timeout'}]);
+  expect(device.state.actions).toMatchObject([
+    {attempts: 2, lastError: 'timeout'},
+  ]);
   expect(await countPulls(1)).toBe(1);
   expect(device.state.actions).toEqual([]);
 });
 
 test('a rejected activation stays on the device as a signed draft that needs attention', async context => {
-  const {device, server, colleague, parties, plant} = await setUpFakeServer(context);
+  const {device, server, colleague, parties, plant} =
+    await setUpFakeServer(context);
   const rentalId = await signRental(device.services, 'out', parties);
   const winner = buildHandover(parties);
   server.pushItems(colleague.user, createRentalItems(winner));
 
   await device.syncNow();
-  expect(await device.services.reader.readDocuments('rentals', [rentalId])).toMatchObject([
+  expect(
+    await device.services.reader.readDocuments('rentals', [rentalId]),
+  ).toMatchObject([
     {
       state: 'draft',
       conflictReason: 'plant_already_rented',
@@ -197,9 +226,9 @@ test('the second of two returns is reported until the user dismisses it', async 
   }
 
   expect(listStatuses(device)).toEqual(['conflict']);
-  expect(await device.services.reader.readDocuments('rentals', [id])).toMatchObject([
-    {returnUserId: colleague.user.id},
-  ]);
+  expect(
+    await device.services.reader.readDocuments('rentals', [id]),
+  ).toMatchObject([{returnUserId: colleague.user.id}]);
   await device.services.sync.dismissConflicts(device.state.actions[0]!.id);
   expect(device.status.attentionCount).toBe(0);
 });
@@ -209,12 +238,21 @@ test('offline edits survive a duplicate code, a deleted reference and a rental',
   const palm = createUpsert('species', {commonName: 'Palm'});
   await saveOrThrow(device.services, {kind: 'saveSpecies', changes: [palm]});
   await device.syncNow();
-  const newPlant = createUpsert('plants', {code: 'P-002', speciesId: palm.docId});
-  for (const change of [newPlant, createUpsert('plants', {notes: 'Tall'}, plant.id)]) {
+  const newPlant = createUpsert('plants', {
+    code: 'P-002',
+    speciesId: palm.docId,
+  });
+  for (const change of [
+    newPlant,
+    createUpsert('plants', {notes: 'Tall'}, plant.id),
+  ]) {
     await saveOrThrow(device.services, {kind: 'savePlant', changes: [change]});
   }
   server.pushItems(user, [
-    createUpsertItem('plants', buildPlant({code: 'p-002', speciesId: plant.speciesId})),
+    createUpsertItem(
+      'plants',
+      buildPlant({code: 'p-002', speciesId: plant.speciesId}),
+    ),
     createDeleteItem('species', palm.docId),
     ...createRentalItems(buildHandover(parties)),
   ]);

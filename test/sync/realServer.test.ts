@@ -44,8 +44,13 @@ async function setUpOrganisation(context: TestContext) {
     readDocuments: async () => (await pullAllPages(admin.client)).changes,
     async eraseSubject(subjectType: 'user' | 'customer', subjectId: string) {
       const request = buildDeletionRequest({subjectType, subjectId});
-      await pushItems(admin.client, [createUpsertItem('deletionRequests', request)]);
-      const {status} = await admin.client.post(`/deletion-requests/${request.id}/complete`, {});
+      await pushItems(admin.client, [
+        createUpsertItem('deletionRequests', request),
+      ]);
+      const {status} = await admin.client.post(
+        `/deletion-requests/${request.id}/complete`,
+        {},
+      );
       expect(status).toBe(200);
     },
   };
@@ -57,27 +62,36 @@ test('a push whose response is lost three times makes one rental', async context
   injectFaults(device, '/sync/push', Array(3).fill('lostResponse'));
   for (const attempts of [1, 2, 3]) {
     await device.syncNow();
-    expect(device.state.actions).toMatchObject([{attempts, lastError: 'timeout'}]);
+    expect(device.state.actions).toMatchObject([
+      {attempts, lastError: 'timeout'},
+    ]);
   }
 
   await device.syncNow();
   expect(device.state.actions).toEqual([]);
-  expect(await readDocuments()).toMatchObject({rentals: [{state: 'active'}], plants: [{rentalCount: 1}]});
+  expect(await readDocuments()).toMatchObject({
+    rentals: [{state: 'active'}],
+    plants: [{rentalCount: 1}],
+  });
 });
 
 test('a note with a NUL character fails alone, and the rest of its batch is stored', async context => {
   const {device, plant, readDocuments} = await setUpOrganisation(context);
-  const listNotes = async () => (await readDocuments()).careEntries.map(({note}) => note).sort();
+  const listNotes = async () =>
+    (await readDocuments()).careEntries.map(({note}) => note).sort();
   for (const note of ['first', 'second', 'third']) {
     await saveOrThrow(device.services, createCareAction(plant.id, {note}));
   }
   // saveAction refuses the character, so it is inserted on the way to the server.
   const {adapter} = device;
-  device.adapter = config => adapter({...config, data: config.data?.replace('second', 'sec\\u0000ond')});
+  device.adapter = config =>
+    adapter({...config, data: config.data?.replace('second', 'sec\\u0000ond')});
 
   await device.syncNow();
   expect(await listNotes()).toEqual(['first', 'third']);
-  expect(device.state.actions).toMatchObject([{items: [{result: {reason: 'validation_failed'}}]}]);
+  expect(device.state.actions).toMatchObject([
+    {items: [{result: {reason: 'validation_failed'}}]},
+  ]);
 
   device.adapter = adapter;
   await device.services.sync.retryAction(device.state.actions[0]!.id);
@@ -85,21 +99,43 @@ test('a note with a NUL character fails alone, and the rest of its batch is stor
 });
 
 test('an erased customer leaves no trace in any store of the device', async context => {
-  const {device, adminCredentials, parties, customer, eraseSubject, readDocuments} = await setUpOrganisation(context);
+  const {
+    device,
+    adminCredentials,
+    parties,
+    customer,
+    eraseSubject,
+    readDocuments,
+  } = await setUpOrganisation(context);
   const location = {source: 'manual', address: '7 Quay Street'} as const;
-  const id = await signRental(device.services, 'out', {...parties, deliveryLocation: location});
+  const id = await signRental(device.services, 'out', {
+    ...parties,
+    deliveryLocation: location,
+  });
   await device.syncNow();
   const [handoverPhotoId = ''] = device.state.photos.keys();
   await device.signIn(adminCredentials);
   await device.syncNow();
   const {services} = device;
   await services.media.loadImageUri(handoverPhotoId, 'thumbnail');
-  await saveOrThrow(services, createCareAction(parties.plantId, {rentalId: id, location}));
-  await services.formDrafts.saveDraft({kind: 'return', key: id}, location, [await captureImage(services)]);
+  await saveOrThrow(
+    services,
+    createCareAction(parties.plantId, {rentalId: id, location}),
+  );
+  await services.formDrafts.saveDraft({kind: 'return', key: id}, location, [
+    await captureImage(services),
+  ]);
   await signRental(services, 'return', {...parties, id});
   await device.syncNow();
-  const traces = [customer.name, location.address, 'Robin Signer', handoverPhotoId, ...device.state.photos.keys()];
-  const listTraces = () => traces.filter(trace => device.dumpStorage().includes(trace));
+  const traces = [
+    customer.name,
+    location.address,
+    'Robin Signer',
+    handoverPhotoId,
+    ...device.state.photos.keys(),
+  ];
+  const listTraces = () =>
+    traces.filter(trace => device.dumpStorage().includes(trace));
   expect(listTraces()).toEqual(traces);
 
   await eraseSubject('customer', customer.id);
@@ -113,7 +149,10 @@ test('an erased user’s own device forgets the name and the e-mail address', as
   await eraseSubject('user', staff.id);
   await device.syncNow();
 
-  expect(device.session.state.getState()).toEqual({status: 'signedOut', reason: 'userInactive'});
+  expect(device.session.state.getState()).toEqual({
+    status: 'signedOut',
+    reason: 'userInactive',
+  });
   expect(device.dumpStorage()).not.toContain(staff.displayName);
   expect(device.dumpStorage()).not.toContain(staff.email);
 });

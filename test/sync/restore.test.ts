@@ -27,66 +27,96 @@ import {
 
 const runProgram = promisify(execFile);
 const skip =
-  !process.env.CI && spawnSync('pg_dump', ['--version']).status !== 0 && 'pg_dump is not installed';
+  !process.env.CI &&
+  spawnSync('pg_dump', ['--version']).status !== 0 &&
+  'pg_dump is not installed';
 
-test('devices restore their later work after pg_restore', {skip}, async context => {
-  const {environment, databaseUrl, certificate, temporaryDirectory, close} = await createTestEnvironment();
-  let server = await startServer(parseSettings(environment));
-  context.after(async () => {
+test(
+  'devices restore their later work after pg_restore',
+  {skip},
+  async context => {
+    const {environment, databaseUrl, certificate, temporaryDirectory, close} =
+      await createTestEnvironment();
+    let server = await startServer(parseSettings(environment));
+    context.after(async () => {
+      await server.close();
+      await close();
+    });
+    const {admin, staff} = await createTestOrganisation({
+      ...server,
+      certificate,
+    });
+    const {items, parties} = buildMasterData();
+    await pushItems(admin.client, items);
+    const startStaffDevice = () =>
+      startDevice(context, createHttpsAdapter(certificate), {
+        ...staff,
+        serverUrl: server.url,
+      });
+    const deliveryDevice = await startStaffDevice();
+    await saveOrThrow(
+      deliveryDevice.services,
+      createCareAction(parties.plantId),
+    );
+    await deliveryDevice.syncNow();
+
+    const dumpPath = join(temporaryDirectory, 'backup.dump');
+    await runProgram('pg_dump', [
+      '--format=custom',
+      `--file=${dumpPath}`,
+      databaseUrl,
+    ]);
+
+    const id = await signRental(deliveryDevice.services, 'out', parties);
+    // No device holds this change, so the restore loses it.
+    await pushItems(admin.client, [
+      createUpsertItem('customers', buildCustomer()),
+    ]);
+    await deliveryDevice.syncNow();
+    const collectionDevice = await startStaffDevice();
+    await signRental(collectionDevice.services, 'return', {...parties, id});
+    await collectionDevice.syncNow();
+
     await server.close();
-    await close();
-  });
-  const {admin, staff} = await createTestOrganisation({...server, certificate});
-  const {items, parties} = buildMasterData();
-  await pushItems(admin.client, items);
-  const startStaffDevice = () =>
-    startDevice(context, createHttpsAdapter(certificate), {...staff, serverUrl: server.url});
-  const deliveryDevice = await startStaffDevice();
-  await saveOrThrow(deliveryDevice.services, createCareAction(parties.plantId));
-  await deliveryDevice.syncNow();
+    await dropDatabase(databaseUrl);
+    await ensureDatabase(databaseUrl);
+    await rm(environment.MEDIA_DIRECTORY!, {recursive: true});
+    await runProgram('pg_restore', [
+      '--exit-on-error',
+      `--dbname=${databaseUrl}`,
+      dumpPath,
+    ]);
+    server = await startServer(
+      parseSettings({...environment, PORT: new URL(server.url).port}),
+    );
 
-  const dumpPath = join(temporaryDirectory, 'backup.dump');
-  await runProgram('pg_dump', ['--format=custom', `--file=${dumpPath}`, databaseUrl]);
+    // The backup lacks this device's session, and its return waits for the other device's handover.
+    await collectionDevice.syncNow();
+    expect(collectionDevice.session.state.getState().status).toBe('signedOut');
+    await collectionDevice.signIn();
+    await collectionDevice.syncNow();
+    expect(collectionDevice.status.pendingCount).toBe(1);
+    for (const device of [deliveryDevice, collectionDevice, deliveryDevice]) {
+      await device.syncNow();
+    }
 
-  const id = await signRental(deliveryDevice.services, 'out', parties);
-  // No device holds this change, so the restore loses it.
-  await pushItems(admin.client, [createUpsertItem('customers', buildCustomer())]);
-  await deliveryDevice.syncNow();
-  const collectionDevice = await startStaffDevice();
-  await signRental(collectionDevice.services, 'return', {...parties, id});
-  await collectionDevice.syncNow();
-
-  await server.close();
-  await dropDatabase(databaseUrl);
-  await ensureDatabase(databaseUrl);
-  await rm(environment.MEDIA_DIRECTORY!, {recursive: true});
-  await runProgram('pg_restore', ['--exit-on-error', `--dbname=${databaseUrl}`, dumpPath]);
-  server = await startServer(parseSettings({...environment, PORT: new URL(server.url).port}));
-
-  // The backup lacks this device's session, and its return waits for the other device's handover.
-  await collectionDevice.syncNow();
-  expect(collectionDevice.session.state.getState().status).toBe('signedOut');
-  await collectionDevice.signIn();
-  await collectionDevice.syncNow();
-  expect(collectionDevice.status.pendingCount).toBe(1);
-  for (const device of [deliveryDevice, collectionDevice, deliveryDevice]) {
-    await device.syncNow();
-  }
-
-  const {changes: documents} = await pullAllPages(admin.client);
-  expect(documents).toMatchObject({
-    rentals: [{id, state: 'returned'}],
-    plants: [{status: 'available', rentalCount: 1}],
-    customers: [{id: parties.customerId}],
-    careEntries: [{type: 'watering'}],
-    conditionEntries: [{rentalId: id}, {rentalId: id}],
-  });
-  const downloads = await Promise.all(
-    listMediaIds(documents.rentals[0]!).map(mediaId => admin.client.get(`/media/${mediaId}`)),
-  );
-  expect(downloads.map(({status}) => status)).toEqual([200, 200, 200, 200]);
-  for (const device of [deliveryDevice, collectionDevice]) {
-    expect(device.state.actions).toEqual([]);
-    await expectConvergence(device.services, documents);
-  }
-});
+    const {changes: documents} = await pullAllPages(admin.client);
+    expect(documents).toMatchObject({
+      rentals: [{id, state: 'returned'}],
+      plants: [{status: 'available', rentalCount: 1}],
+      customers: [{id: parties.customerId}],
+      careEntries: [{type: 'watering'}],
+      conditionEntries: [{rentalId: id}, {rentalId: id}],
+    });
+    const downloads = await Promise.all(
+      listMediaIds(documents.rentals[0]!).map(mediaId =>
+        admin.client.get(`/media/${mediaId}`),
+      ),
+    );
+    expect(downloads.map(({status}) => status)).toEqual([200, 200, 200, 200]);
+    for (const device of [deliveryDevice, collectionDevice]) {
+      expect(device.state.actions).toEqual([]);
+      await expectConvergence(device.services, documents);
+    }
+  },
+);

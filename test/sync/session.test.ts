@@ -20,7 +20,10 @@ test('a 401 and a refresh timeout keep the session, and 3 pending items upload l
   injectFaults(device, '/auth/refresh', ['lostResponse', 'serverError']);
 
   await device.syncNow();
-  expect(device.status).toMatchObject({pendingCount: 3, lastErrorCode: 'timeout'});
+  expect(device.status).toMatchObject({
+    pendingCount: 3,
+    lastErrorCode: 'timeout',
+  });
   await device.syncNow();
   expect(device.status.pendingCount).toBe(3);
   await device.syncNow();
@@ -32,24 +35,32 @@ test('concurrent requests share one refresh', async context => {
   const {device, server, countRequests} = await setUpFakeServer(context);
   const {api} = device.instances[0]!;
   server.expireAccessTokens();
-  await Promise.all(Array.from({length: 5}, () => api.requestJson({path: '/sync/pull'})));
+  await Promise.all(
+    Array.from({length: 5}, () => api.requestJson({path: '/sync/pull'})),
+  );
   expect(countRequests('/auth/refresh')).toBe(1);
 });
 
 test('unsent work survives both kinds of sign-out, and only its author sends it', async context => {
-  const {device, server, orgId, user, colleague, plant, customer} = await setUpFakeServer(context);
+  const {device, server, orgId, user, colleague, plant, customer} =
+    await setUpFakeServer(context);
   await saveOrThrow(device.services, createCareAction(plant.id));
 
   server.endSessions();
   await device.syncNow();
-  expect(device.session.state.getState()).toEqual({status: 'signedOut', reason: 'sessionExpired'});
+  expect(device.session.state.getState()).toEqual({
+    status: 'signedOut',
+    reason: 'sessionExpired',
+  });
   expect(device.dumpStorage()).toContain(customer.name);
 
   await device.signIn();
   await device.session.signOut();
   expect(device.dumpStorage()).not.toContain(customer.name);
   expect(await device.hardware.secureStore.getItem('tokens')).toBeNull();
-  expect(await device.session.listUnsentWork()).toMatchObject([{email: user.email, actionCount: 1}]);
+  expect(await device.session.listUnsentWork()).toMatchObject([
+    {email: user.email, actionCount: 1},
+  ]);
 
   await device.signIn(colleague);
   await device.syncNow();
@@ -59,11 +70,14 @@ test('unsent work survives both kinds of sign-out, and only its author sends it'
   await device.session.signOut();
   await device.signIn();
   await device.syncNow();
-  expect(server.listDocuments(orgId, 'careEntries')).toMatchObject([{userId: user.id}]);
+  expect(server.listDocuments(orgId, 'careEntries')).toMatchObject([
+    {userId: user.id},
+  ]);
 });
 
 test('the plan is checked after 24 hours, and a pull updates the role', async context => {
-  const {device, server, user, orgId, countRequests} = await setUpFakeServer(context);
+  const {device, server, user, orgId, countRequests} =
+    await setUpFakeServer(context);
   await device.session.checkAccess();
   expect(countRequests('/auth/refresh')).toBe(0);
   device.controls.advanceTime(DAY_MS);
@@ -72,7 +86,9 @@ test('the plan is checked after 24 hours, and a pull updates the role', async co
 
   server.writeDocuments(orgId, 'users', [{...user, role: 'staff'}]);
   await device.syncNow();
-  expect(device.session.state.getState()).toMatchObject({session: {user: {role: 'staff'}}});
+  expect(device.session.state.getState()).toMatchObject({
+    session: {user: {role: 'staff'}},
+  });
 });
 
 test('entry is blocked after 7 days offline, although the clock is set back', async context => {
@@ -85,7 +101,9 @@ test('entry is blocked after 7 days offline, although the clock is set back', as
   const blockedState = {status: 'blocked', reason: 'planCheckOverdue'};
   device.controls.setConnected(false);
 
-  expect(await advanceDays(4.9)).toMatchObject({remainingOfflineDays: undefined});
+  expect(await advanceDays(4.9)).toMatchObject({
+    remainingOfflineDays: undefined,
+  });
   expect(await advanceDays(0.2)).toMatchObject({remainingOfflineDays: 2});
   device.controls.setTime(Date.now());
   await device.session.checkAccess();
@@ -102,7 +120,10 @@ test('entry is blocked after 7 days offline, although the clock is set back', as
 });
 
 test('a browser that signs out offline revokes its cookie at the next connection', async context => {
-  const {device, countRequests} = await setUpFakeServer(context, BROWSER_OPTIONS);
+  const {device, countRequests} = await setUpFakeServer(
+    context,
+    BROWSER_OPTIONS,
+  );
   device.controls.setConnected(false);
   await device.session.signOut();
   device.controls.setConnected(true);
@@ -116,7 +137,10 @@ test('a browser that signs out offline revokes its cookie at the next connection
 });
 
 test('a tab signs out without sending when the cookie belongs to another user', async context => {
-  const {device, server, orgId, colleague, plant} = await setUpFakeServer(context, BROWSER_OPTIONS);
+  const {device, server, orgId, colleague, plant} = await setUpFakeServer(
+    context,
+    BROWSER_OPTIONS,
+  );
   await saveOrThrow(device.services, createCareAction(plant.id));
   await startDevice(context, server.adapter, colleague, BROWSER_OPTIONS);
   server.expireAccessTokens();

@@ -37,8 +37,16 @@ before(async () => {
   httpsAdapter = createHttpsAdapter(server.certificate);
   // After a restart, only its timeout releases an action that awaits its location.
   const startTimer = setTimeout;
-  globalThis.setTimeout = ((callback: () => void, delayMs: number, ...args: []) =>
-    startTimer(callback, delayMs === LOCATION_TIMEOUT_MS ? 200 : delayMs, ...args)) as typeof setTimeout;
+  globalThis.setTimeout = ((
+    callback: () => void,
+    delayMs: number,
+    ...args: []
+  ) =>
+    startTimer(
+      callback,
+      delayMs === LOCATION_TIMEOUT_MS ? 200 : delayMs,
+      ...args,
+    )) as typeof setTimeout;
 });
 after(() => server.close());
 
@@ -70,7 +78,9 @@ for (let seed = FIRST_SEED; seed < FIRST_SEED + SEED_COUNT; seed++) {
     await Promise.all(users.map(user => user.runSteps(STEP_COUNT)));
     await waitUntil(
       async () =>
-        (await Promise.all(users.map(user => user.drainOutbox()))).every(Boolean),
+        (await Promise.all(users.map(user => user.drainOutbox()))).every(
+          Boolean,
+        ),
       'empty outboxes',
     );
 

@@ -29,6 +29,7 @@ export class DocumentViewBuilder {
   };
   /** The confirmed input of each part of `view`. */
   private sources: Record<string, unknown> = {};
+  private readonly latestEntriesUpdates = new WeakMap<OverlayReader, LatestEntriesUpdate>();
   private readonly summaries = new WeakMap<SyncedDocument, RentalSummary>();
 
   constructor(private readonly confirmed: ConfirmedDocuments) {}
@@ -105,7 +106,9 @@ export class DocumentViewBuilder {
     reader: OverlayReader,
   ): Promise<DocumentView['latestEntries']> {
     const rows = await this.confirmed.loadLatestEntries();
-    const update = new LatestEntriesUpdate(rows);
+    // A reader belongs to one revision of the rows, and its writes only grow.
+    const update = this.latestEntriesUpdates.get(reader) ?? new LatestEntriesUpdate(rows);
+    this.latestEntriesUpdates.set(reader, update);
     for (const collection of ENTRY_COLLECTIONS) {
       await update.applyEntries(
         collection,

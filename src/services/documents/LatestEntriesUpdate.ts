@@ -11,7 +11,8 @@ import type {LogSnapshot} from './LogSnapshot';
 export class LatestEntriesUpdate {
   readonly changedRows = new Map<string, LatestEntriesRow>();
   private readonly plantIdsByEntryId = new Map<string, string>();
-  private readonly stalePlantIds = {
+  private readonly appliedEntries = new Set<Entry>();
+ private readonly stalePlantIds = {
     careEntries: new Set<string>(),
     conditionEntries: new Set<string>(),
   };
@@ -31,19 +32,21 @@ export class LatestEntriesUpdate {
         this.stalePlantIds[collection].add(entry.plantId);
       } else if (pickLaterEntry(latest, entry) !== latest) {
         this.setEntry(collection, entry.plantId, entry);
-this.plantIdsByEntryId.set(entry.id, entry.plantId);
+        this.plantIdsByEntryId.set(entry.id, entry.plantId);
       }
     }
   }
 
-  /** Takes versions that are newer than the log. Recomputes the rows of `vacatedPlantIds`. */
+  /** Takes all versions that are newer than the log, on every call. Recomputes the rows of `vacatedPlantIds`. */
   async applyEntries(
     collection: EntryCollection,
     entries: readonly Entry[],
     takeSnapshot: () => Promise<LogSnapshot<Entry>>,
     vacatedPlantIds: readonly string[] = [],
   ): Promise<void> {
-    this.observeEntries(collection, entries);
+    const newEntries = entries.filter(entry => !this.appliedEntries.has(entry));
+    newEntries.forEach(entry => this.appliedEntries.add(entry));
+    this.observeEntries(collection, newEntries);
     const plantIds = [...this.stalePlantIds[collection], ...vacatedPlantIds];
     if (plantIds.length > 0) {
       const history = await (await takeSnapshot()).readReferrers(plantIds);

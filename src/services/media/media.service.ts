@@ -12,7 +12,7 @@ export function createMediaService(
   const {mediaDirectory} = store;
   const {imageCache} = store.device;
 
-  /** The record precedes the file, so that garbage collection finds every file. */
+  /** The record precedes the file, because garbage collection deletes a file without one. */
   async function storeImage(
     writeFile: (mediaId: string) => Promise<void>,
   ): Promise<StoreMediaResult> {

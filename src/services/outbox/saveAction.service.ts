@@ -44,7 +44,10 @@ async function createItems(
 
   const {serverOffsetMs = 0, serverTimeMs = 0} = store.syncState;
   // The lower bound applies when the clock has been set back since the latest pull.
-  const timeMs = Math.max(store.device.clock.getTimeMs() + serverOffsetMs, serverTimeMs);
+  const timeMs = Math.max(
+    store.device.clock.getTimeMs() + serverOffsetMs,
+    serverTimeMs,
+  );
   let latestTimeMs = timeMs;
   const versionsByKey = new Map<string, {updatedAt: Instant}>();
   const items = partialItems.map(item => {

@@ -206,7 +206,7 @@ export async function pullChanges(
       await store.commitWrites(
         store.prepareSyncState({
           serverOffsetMs: page.offsetMs,
-serverTimeMs: Date.parse(page.serverTime),
+          serverTimeMs: Date.parse(page.serverTime),
           ...(isLastPage && {lastSyncAt: store.getDeviceTime()}),
         }),
       );

@@ -58,7 +58,10 @@ export class TestDevice {
     const coordinator = hardware.controls.storage.createCoordinator();
     const device: DeviceServices = {
       ...hardware,
-      coordinator: {...coordinator, runExclusive: this.guardCalls(coordinator).runExclusive},
+      coordinator: {
+        ...coordinator,
+        runExclusive: this.guardCalls(coordinator).runExclusive,
+      },
       secureStore: this.guardCalls(hardware.secureStore),
       openDatabase: name => this.guardCalls(hardware.openDatabase(name)),
       openMediaDirectory: name =>
@@ -111,7 +114,8 @@ export class TestDevice {
 
   /** Returns everything that the device stores, as text. */
   dumpStorage(): string {
-    const {databases, mediaDirectories, cachedImageUris} = this.controls.storage;
+    const {databases, mediaDirectories, cachedImageUris} =
+      this.controls.storage;
     return JSON.stringify([
       [...databases.values()].map(database => [...database.entries]),
       [...mediaDirectories.values()].map(({files}) => [...files.keys()]),

@@ -131,7 +131,10 @@ export class SimulatedUser {
     } else if (draw < 0.25 || (state.getState().firstSync && draw < 0.8)) {
       await sync.syncNow();
     } else if (draw < 0.4) {
-      await Promise.all([sync.syncNow(), this.saveAction(device.instances[0]!)]);
+      await Promise.all([
+        sync.syncNow(),
+        this.saveAction(device.instances[0]!),
+      ]);
     } else {
       await this.saveAction(instance);
     }

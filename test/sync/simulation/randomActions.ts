@@ -46,9 +46,14 @@ export async function createRandomAction(
   const plants = [...reader.getCollection('plants').values()];
   const rentals = [...reader.getCollection('openRentals').values()];
   const plant = pickOptional(plants);
-  const customer = pickOptional([...reader.getCollection('customers').values()]);
+  const customer = pickOptional([
+    ...reader.getCollection('customers').values(),
+  ]);
   if (!plant || !customer) {
-    return {kind: 'saveCustomer', changes: [createUpsert('customers', {name: 'Walk-in'})]};
+    return {
+      kind: 'saveCustomer',
+      changes: [createUpsert('customers', {name: 'Walk-in'})],
+    };
   }
   const customerId = customer.id;
   const availablePlants = plants.filter(({status}) => status === 'available');
@@ -146,6 +151,8 @@ export async function createRandomAction(
         docId: customerId,
       });
     default:
-      return createAction(createUpsert('plants', {status: 'retired'}, plant.id));
+      return createAction(
+        createUpsert('plants', {status: 'retired'}, plant.id),
+      );
   }
 }
