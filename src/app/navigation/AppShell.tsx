@@ -34,7 +34,7 @@ export function AppShell({state, children}: AppShellProps): ReactNode {
       <View role="main" style={styles.fill}>
         {children}
       </View>
-      {isSignedIn && <SyncAlerts />}
+      {isSignedIn && <SyncAlerts focusedRouteName={getFocusedRouteName(state)} />}
     </View>
   );
 }

@@ -40,6 +40,8 @@ export interface RenderAppOptions {
 async function mountApp(account: TestAccount, device: Device) {
   const services = createTestServices(device, account.server.adapter);
   const navigationRef = createNavigationContainerRef();
+  // The sync scheduler updates screens from real timers. React then schedules those updates as in production.
+  Object.assign(globalThis, {IS_REACT_ACT_ENVIRONMENT: false});
   const {unmount} = await render(
     <App
       deviceServices={device}

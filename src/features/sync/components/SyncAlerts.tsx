@@ -8,13 +8,19 @@ import {useSyncAlert} from '../hooks/useSyncAlert';
 
 /** Clears the phone's screen header and the desktop's top bar. */
 const TOP_OFFSET = 80;
+/** These screens show the problems themselves. */
+const EXCLUDED_ROUTE_NAMES = ['SyncStatus', 'RentalConflict'];
+
+interface SyncAlertsProps {
+  focusedRouteName?: string;
+}
 
 /** Floats above every screen without blocking it, so that it interrupts no signature. */
-export function SyncAlerts(): ReactNode {
+export function SyncAlerts({focusedRouteName = ''}: SyncAlertsProps): ReactNode {
   const {t} = useTranslation();
   const insets = useSafeAreaInsets();
   const alert = useSyncAlert();
-  if (!alert) {
+  if (!alert || EXCLUDED_ROUTE_NAMES.includes(focusedRouteName)) {
     return null;
   }
   return (
