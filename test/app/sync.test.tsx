@@ -1,5 +1,5 @@
 import {expect, test} from '@jest/globals';
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen, userEvent} from '@testing-library/react-native';
 import {FakeApiError} from '../fakes/FakeApiServer';
 import {getUserServices, renderApp} from '../support/app';
 import {
@@ -32,7 +32,7 @@ async function renderOfflineApp() {
 }
 
 async function pressButton(name: string) {
-  await fireEvent.press(await screen.findByRole('button', {name}));
+  await userEvent.press(await screen.findByRole('button', {name}));
 }
 
 test('Sync status lists a pending entry, explains its failure and discards it after a confirmation', async () => {

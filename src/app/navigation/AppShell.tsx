@@ -34,7 +34,9 @@ export function AppShell({state, children}: AppShellProps): ReactNode {
       <View role="main" style={styles.fill}>
         {children}
       </View>
-      {isSignedIn && <SyncAlerts focusedRouteName={getFocusedRouteName(state)} />}
+      {isSignedIn && (
+        <SyncAlerts focusedRouteName={getFocusedRouteName(state)} />
+      )}
     </View>
   );
 }

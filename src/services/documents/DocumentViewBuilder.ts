@@ -29,7 +29,10 @@ export class DocumentViewBuilder {
   };
   /** The confirmed input of each part of `view`. */
   private sources: Record<string, unknown> = {};
-  private readonly latestEntriesUpdates = new WeakMap<OverlayReader, LatestEntriesUpdate>();
+  private readonly latestEntriesUpdates = new WeakMap<
+    OverlayReader,
+    LatestEntriesUpdate
+  >();
   private readonly summaries = new WeakMap<SyncedDocument, RentalSummary>();
 
   constructor(private readonly confirmed: ConfirmedDocuments) {}
@@ -107,7 +110,8 @@ export class DocumentViewBuilder {
   ): Promise<DocumentView['latestEntries']> {
     const rows = await this.confirmed.loadLatestEntries();
     // A reader belongs to one revision of the rows, and its writes only grow.
-    const update = this.latestEntriesUpdates.get(reader) ?? new LatestEntriesUpdate(rows);
+    const update =
+      this.latestEntriesUpdates.get(reader) ?? new LatestEntriesUpdate(rows);
     this.latestEntriesUpdates.set(reader, update);
     for (const collection of ENTRY_COLLECTIONS) {
       await update.applyEntries(

@@ -12,7 +12,7 @@ export class LatestEntriesUpdate {
   readonly changedRows = new Map<string, LatestEntriesRow>();
   private readonly plantIdsByEntryId = new Map<string, string>();
   private readonly appliedEntries = new Set<Entry>();
- private readonly stalePlantIds = {
+  private readonly stalePlantIds = {
     careEntries: new Set<string>(),
     conditionEntries: new Set<string>(),
   };

@@ -124,7 +124,11 @@ export async function collectGarbage(
       ),
     );
     const fileIds = await store.mediaDirectory.listMediaIds();
-    await store.mediaDirectory.deleteFiles(fileIds.filter(id => !store.photos.records.has(id) && !referencedIds.has(id)));
+    await store.mediaDirectory.deleteFiles(
+      fileIds.filter(
+        id => !store.photos.records.has(id) && !referencedIds.has(id),
+      ),
+    );
     // An image that was never uploaded may belong to an open form, so it gets RETENTION_MS too.
     await deletePhotos(
       store,

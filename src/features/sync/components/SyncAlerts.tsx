@@ -16,7 +16,9 @@ interface SyncAlertsProps {
 }
 
 /** Floats above every screen without blocking it, so that it interrupts no signature. */
-export function SyncAlerts({focusedRouteName = ''}: SyncAlertsProps): ReactNode {
+export function SyncAlerts({
+  focusedRouteName = '',
+}: SyncAlertsProps): ReactNode {
   const {t} = useTranslation();
   const insets = useSafeAreaInsets();
   const alert = useSyncAlert();

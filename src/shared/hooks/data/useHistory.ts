@@ -16,6 +16,7 @@ import {useApi} from './useAppServices';
 import {useToday} from './useClock';
 import {useDataReader} from './useCollection';
 import {useHistoryRead, type ReadStatus} from './useHistoryRead';
+import {useSyncStatus} from './useSyncStatus';
 
 const NO_DOCUMENTS: never[] = [];
 
@@ -75,7 +76,14 @@ export function useHistory<Name extends HistoryCollection>(
     query.toDate = windowStartDate;
   }
   const isWithinWindow = String(query.fromDate ?? '') > windowStartDate;
-  const needsOlder = local.value?.isComplete === false && !isWithinWindow;
+  const isWindowMissing = useSyncStatus(
+    status => !isFiltered && status.firstSync !== undefined,
+  );
+  const isWindowLoading = useSyncStatus(
+    status => isWindowMissing && status.isRunning,
+  );
+  const needsOlder =
+    local.value?.isComplete === false && !isWithinWindow && !isWindowMissing;
   const {data, hasNextPage, isFetching, isError, fetchNextPage, refetch} =
     useInfiniteQuery({
       queryKey: ['history', collection, query],
@@ -116,12 +124,14 @@ export function useHistory<Name extends HistoryCollection>(
 
   const isComplete =
     local.status === 'ready' &&
+    !isWindowMissing &&
     (!needsOlder || (data !== undefined && !hasNextPage));
   return {
     status: local.status,
     documents,
     isComplete,
-    isLoadingOlder: !isComplete && (isFetching || isNextPageDue),
+    isLoadingOlder:
+      !isComplete && (isFetching || isNextPageDue || isWindowLoading),
     loadOlder: hasNextPage ? loadOlder : undefined,
     retry: () => {
       local.retry();
