@@ -4,7 +4,7 @@ import {
   type Customer,
   type CustomerFields,
 } from '@frondlet/core/documents';
-import {normalizeName} from '@frondlet/core/text';
+import {createCustomerIdentity} from '@frondlet/core/imports';
 import {useDataReader} from '../../../shared/hooks/data';
 import {
   useRecordForm,
@@ -19,10 +19,6 @@ interface CustomerFormOptions {
   customer?: Customer;
   inlineValues?: Partial<CustomerValues>;
   onSaved: (customerId: string) => void;
-}
-
-function createIdentity({name, billingAddress = ''}: CustomerFields): string {
-  return `${normalizeName(name)}\n${normalizeName(billingAddress)}`;
 }
 
 export function useCustomerForm({
@@ -47,7 +43,7 @@ export function useCustomerForm({
         reader.getCollection('customers'),
         customer,
         fields,
-        createIdentity,
+        createCustomerIdentity,
       )
         ? {name: 'name', message: t('customers.form.duplicate')}
         : undefined,

@@ -2,10 +2,10 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useIsDesktop} from '../../hooks/useIsDesktop';
-import {Button, type Action} from '../ui/Button';
-import {ButtonBar} from './ButtonBar';
+import type {Action} from '../ui/Button';
+import {ActionScreen} from './ActionScreen';
 import {Row, Stack} from './Flex';
-import {Screen, type ScreenProps} from './Screen';
+import type {ScreenProps} from './Screen';
 
 interface RecordScreenProps extends Pick<ScreenProps, 'title' | 'subtitle'> {
   editLink?: Action['link'];
@@ -40,48 +40,31 @@ export function RecordScreen({
     link: editLink,
   };
 
-  if (!useIsDesktop()) {
-    return (
-      <Screen
-        {...screenProps}
-        action={editAction}
-        footer={actions.length > 0 && <ButtonBar buttons={actions} />}>
-        {notice}
-        {startsWithDetails && details}
-        {summary}
-        {!startsWithDetails && details}
-        {history}
-        {administration}
-      </Screen>
-    );
-  }
+  const isDesktop = useIsDesktop();
   return (
-    <Screen
-      {...screenProps}
-      action={actions.at(-1)}
-      accessory={[editAction, ...actions.slice(0, -1)].map(
-        action =>
-          action && (
-            <Button
-              key={action.label}
-              variant="secondary"
-              size="compact"
-              {...action}
-            />
-          ),
-      )}>
+    <ActionScreen {...screenProps} editAction={editAction} actions={actions}>
       {notice}
-      <Row gap="xl" align="flex-start">
-        <Stack gap="xl" isFlexible>
+      {isDesktop ? (
+        <Row gap="xl" align="flex-start">
+          <Stack gap="xl" isFlexible>
+            {summary}
+            {history}
+          </Stack>
+          <Stack gap="xl" style={styles.sidebar}>
+            {details}
+            {administration}
+          </Stack>
+        </Row>
+      ) : (
+        <>
+          {startsWithDetails && details}
           {summary}
+          {!startsWithDetails && details}
           {history}
-        </Stack>
-        <Stack gap="xl" style={styles.sidebar}>
-          {details}
           {administration}
-        </Stack>
-      </Row>
-    </Screen>
+        </>
+      )}
+    </ActionScreen>
   );
 }
 
