@@ -5,7 +5,6 @@ import {
   type Customer,
   type Plant,
   type RentalState,
-  type Species,
   type User,
 } from '@frondlet/core/documents';
 import {isRentalOverdue} from '@frondlet/core/rentals';
@@ -16,6 +15,7 @@ import {
   findMatchingIds,
   splitSearchTerms,
 } from '../../../shared/utils/textIndex.utils';
+import {matchSpecies} from '../../species/utils/species.utils';
 import type {RentalReferences} from './rentalSort.utils';
 
 /** Named as the filters of GET /reports/rentals. The date range is inclusive, on startDate. */
@@ -30,12 +30,9 @@ export interface RentalFilters {
   toDate?: CalendarDate;
 }
 
-const matchesPlant = createTextMatcher(({code}: Plant) => [code]);
-const matchesSpecies = createTextMatcher((species: Species) => [
-  species.commonName,
-]);
-const matchesCustomer = createTextMatcher(({name}: Customer) => [name]);
-const matchesUser = createTextMatcher(({displayName}: User) => [displayName]);
+const matchPlantCode = createTextMatcher(({code}: Plant) => [code]);
+const matchCustomerName = createTextMatcher(({name}: Customer) => [name]);
+const matchUserName = createTextMatcher(({displayName}: User) => [displayName]);
 
 /** Returns every filter key; an absent or malformed value is undefined. */
 export function parseRentalFilters(params: ListParams): RentalFilters {
@@ -80,14 +77,14 @@ export function searchRentals(
   {plants, species, customers, users}: Required<RentalReferences>,
 ): readonly RentalSummary[] {
   return splitSearchTerms(searchText).reduce((matchingRentals, term) => {
-    const speciesIds = findMatchingIds(species, matchesSpecies, term);
+    const speciesIds = findMatchingIds(species, matchSpecies, term);
     const plantIds = findMatchingIds(
       plants,
-      plant => speciesIds.has(plant.speciesId) || matchesPlant(plant, term),
+      plant => speciesIds.has(plant.speciesId) || matchPlantCode(plant, term),
       term,
     );
-    const customerIds = findMatchingIds(customers, matchesCustomer, term);
-    const userIds = findMatchingIds(users, matchesUser, term);
+    const customerIds = findMatchingIds(customers, matchCustomerName, term);
+    const userIds = findMatchingIds(users, matchUserName, term);
     return matchingRentals.filter(
       ({plantId, customerId, lenderUserId}) =>
         plantIds.has(plantId) ||
