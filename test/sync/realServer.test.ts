@@ -141,6 +141,11 @@ test('an erased customer leaves no trace in any store of the device', async cont
   await eraseSubject('customer', customer.id);
   await device.syncNow();
   expect(listTraces()).toEqual([]);
+
+  await signRental(services, 'out', {...parties, deliveryLocation: location});
+  await device.syncNow();
+  expect(listTraces()).toEqual([]);
+  expect(device.state.photos.size).toBe(0);
   await expectConvergence(services, await readDocuments());
 });
 

@@ -62,7 +62,14 @@ export async function applyErasures(
   onErasure: (relatedIds: readonly string[]) => Promise<void>,
 ): Promise<void> {
   const {documents} = store;
-  const {erasedSubjectIds = []} = documents.manifest;
+  const customers = documents.tables.resident.customers.rows;
+  // A form that was open during an earlier erasure can be saved after it.
+  const erasedSubjectIds = store
+    .listActions()
+    .flatMap(action => action.items)
+    .map(({docId, payload}) => String(payload?.customerId ?? docId))
+    .filter(customerId => customers.get(customerId)?.erasedAt)
+    .concat(documents.manifest.erasedSubjectIds ?? []);
   if (erasedSubjectIds.length === 0) {
     return;
   }

@@ -38,8 +38,8 @@ export function createSyncService(
     await pushActions(store, api);
     const serverTime = await pullChanges(store, api);
     await listener.onPull();
-    await completeActions(store, serverTime);
     await applyErasures(store, listener.onErasure);
+    await completeActions(store, serverTime);
     try {
       await uploadPhotos(store, api, () => queuedRun !== undefined);
     } finally {
