@@ -7,6 +7,8 @@ const IDLE_TIMEOUT_MS = 5 * 60_000;
 
 // One pool per process, since it bounds the process's CPU use. Idle threads do not keep it alive.
 const workerPool = new Piscina({
+  filename: require.resolve('./pdfWorker'),
+  execArgv: [],
   minThreads: 0,
   maxThreads: MAX_THREAD_COUNT,
   idleTimeout: IDLE_TIMEOUT_MS,
@@ -27,8 +29,6 @@ export async function renderPdf<Data>(
       `the PDF queue has reached its limit of ${MAX_QUEUE_LENGTH} documents`,
     );
   }
-  const bytes: Uint8Array = await workerPool.run(data, {
-    filename: templatePath,
-  });
+  const bytes: Uint8Array = await workerPool.run({templatePath, data});
   return Buffer.from(bytes.buffer, bytes.byteOffset, bytes.byteLength);
 }
