@@ -4,12 +4,7 @@ import {
   type CalendarDate,
   type Instant,
 } from '@frondlet/core/dates';
-import type {
-  CareEntry,
-  CareType,
-  Plant,
-  Species,
-} from '@frondlet/core/documents';
+import type {CareEntry, CareType, Plant} from '@frondlet/core/documents';
 import {compareKeys, createSortKey} from '@frondlet/core/text';
 import type {ResidentCollections} from '../../../services/documents/documents.types';
 import {
@@ -17,6 +12,7 @@ import {
   findMatchingIds,
   splitSearchTerms,
 } from '../../../shared/utils/textIndex.utils';
+import {matchSpecies} from '../../species/utils/species.utils';
 
 export const CARE_SORT_KEYS = [
   'capturedAt',
@@ -41,7 +37,6 @@ export type CareEntryFilter = {
 };
 
 const matchPlant = createTextMatcher(({code}: Plant) => [code]);
-const matchSpecies = createTextMatcher(({commonName}: Species) => [commonName]);
 const matchNote = createTextMatcher(({note}: CareEntry) => [note]);
 
 function getStartOfDay(date: CalendarDate): Instant {
@@ -74,7 +69,7 @@ function filterByTerm(
   );
 }
 
-/** Every word of `searchText` must occur in the plant code, the species name or the note. */
+/** Every word of `searchText` must occur in the plant code, the species' names or the note. */
 export function filterCareEntries(
   entries: readonly CareEntry[],
   collections: EntryCollections,
