@@ -223,6 +223,12 @@ test('the audit log pages and filters, and holds overwritten values', async () =
   });
   expect([...firstPage.rows, ...lastPage.rows]).toEqual(rows);
   expect(lastPage).toMatchObject({totalCount, nextCursor: null});
+  expect(
+    await getPage('/audit-log', {
+      limit: totalCount - 2,
+      cursor: lastPage.previousCursor,
+    }),
+  ).toEqual(firstPage);
 
   const date = getDateInTimeZone(rows[0].occurredAt, organisation.timeZone);
   const filter = {collection: 'customers', userId: staff.id};

@@ -5,10 +5,8 @@ import {
   CONFLICT_REASONS,
   idSchema,
 } from '../documents';
-import {LIMITS} from '../limits';
+import {REPORT_PAGING_SHAPE} from '../reports';
 import {AUDIT_ACTIONS} from './auditEvent';
-
-const DEFAULT_PAGE_SIZE = 50;
 
 export const auditLogQuerySchema = z.object({
   action: z.enum(AUDIT_ACTIONS).optional(),
@@ -19,15 +17,11 @@ export const auditLogQuerySchema = z.object({
   /** Inclusive, in the organisation's time zone. */
   fromDate: calendarDateSchema.optional(),
   toDate: calendarDateSchema.optional(),
-  limit: z.coerce
-    .number()
-    .int()
-    .min(1)
-    .max(LIMITS.reportRowCount)
-    .default(DEFAULT_PAGE_SIZE),
+  limit: REPORT_PAGING_SHAPE.limit,
+  /** An event id selects older events, and a negated one newer events. */
   cursor: z
     .string()
-    .regex(/^\d{1,18}$/)
+    .regex(/^-?\d{1,18}$/)
     .optional(),
 });
 export type AuditLogQuery = z.output<typeof auditLogQuerySchema>;
@@ -56,5 +50,6 @@ export const auditLogPageSchema = z.object({
   rows: z.array(auditLogRowSchema),
   totalCount: z.int(),
   nextCursor: z.string().nullable(),
+  previousCursor: z.string().nullable(),
 });
 export type AuditLogPage = z.output<typeof auditLogPageSchema>;

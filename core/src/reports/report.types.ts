@@ -98,3 +98,8 @@ export interface ReportPage<Row> extends ReportTotals {
   nextCursor: string | null;
   previousCursor: string | null;
 }
+
+export interface ReportResponse<Row> extends ReportPage<Row> {
+  /** The page reflects every change up to this serverUpdatedAt. */
+  lastServerUpdatedAt: string;
+}

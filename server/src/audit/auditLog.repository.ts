@@ -1,7 +1,9 @@
 import type {AuditLogQuery, AuditLogRow} from '@frondlet/core/audit';
+import type {ReportPage} from '@frondlet/core/reports';
 import {sql, type RawBuilder} from 'kysely';
 import type {Database} from '../database/database.types';
 import type {RequestAuth} from '../http/http.types';
+import {createKeysetPage} from '../reports/keyset';
 
 const FILTER_FIELDS = [
   'action',
@@ -35,7 +37,7 @@ export async function selectAuditLogPage<Row extends AuditLogRow>(
   {orgId, timeZone}: RequestAuth,
   query: AuditLogQuery,
   source: RawBuilder<unknown> = sql`audit_events`,
-): Promise<{rows: Row[]; totalCount: number; nextCursor: string | null}> {
+): Promise<ReportPage<Row>> {
   const {fromDate, toDate, cursor, limit} = query;
   const conditions = [
     sql`org_id = ${orgId}`,
@@ -54,19 +56,27 @@ export async function selectAuditLogPage<Row extends AuditLogRow>(
     );
   }
   const matches = sql`${source} AS event WHERE ${sql.join(conditions, sql` AND `)}`;
+  const isBackward = cursor?.startsWith('-');
+  const cursorCondition = isBackward
+    ? sql`id > -${cursor}::bigint`
+    : sql`id < ${cursor}`;
   const [page, total] = await Promise.all([
     sql<Row>`
       SELECT event.*, ${DOCUMENT_NAME} AS document_name,
         (SELECT display_name FROM users WHERE id = event.user_id) AS user_name
-      FROM ${matches} AND ${cursor ? sql`id < ${cursor}` : sql`true`}
-      ORDER BY id DESC LIMIT ${limit + 1}
+      FROM ${matches} AND ${cursor ? cursorCondition : sql`true`}
+      ORDER BY id ${isBackward ? sql`ASC` : sql`DESC`} LIMIT ${limit + 1}
     `.execute(database),
     sql<{count: string}>`SELECT count(*) FROM ${matches}`.execute(database),
   ]);
-  const rows = page.rows.slice(0, limit);
+  const direction = isBackward ? 'before' : 'after';
   return {
-    rows,
+    ...createKeysetPage(
+      page.rows,
+      limit,
+      cursor ? direction : undefined,
+      (cursorDirection, {id}) => (cursorDirection === 'after' ? id : `-${id}`),
+    ),
     totalCount: Number(total.rows[0]!.count),
-    nextCursor: page.rows.length > limit ? rows.at(-1)!.id : null,
   };
 }

@@ -1,4 +1,4 @@
-import type {SortOrder} from '@frondlet/core/reports';
+import type {ReportPage, ReportTotals, SortOrder} from '@frondlet/core/reports';
 import {sql} from 'kysely';
 import type {Cursor} from './reportCursor';
 import type {SortTerm, SqlExpression} from './reportSource.types';
@@ -51,4 +51,26 @@ export function createKeysetCondition(
     ? sql`CASE WHEN ${expression} IS NULL THEN ${compareTerms(1)} ELSE NOT ${isForward} END`
     : sql`CASE WHEN ${expression} = ${firstValue} THEN ${compareTerms(1)}
         ELSE coalesce(${compareTerms(0, 1)}, ${isForward}) END`;
+}
+
+/** `scannedRows` holds up to limit + 1 rows, in the order of a scan in `direction` from a cursor. */
+export function createKeysetPage<Row>(
+  scannedRows: Row[],
+  limit: number,
+  direction: Cursor['direction'] | undefined,
+  createCursor: (direction: Cursor['direction'], row: Row) => string,
+): Omit<ReportPage<Row>, keyof ReportTotals> {
+  const rows = scannedRows.slice(0, limit);
+  const hasMore = scannedRows.length > limit;
+  const isBackward = direction === 'before';
+  if (isBackward) {
+    rows.reverse();
+  }
+  const lastRow = isBackward || hasMore ? rows.at(-1) : undefined;
+  const firstRow = (isBackward ? hasMore : direction) ? rows[0] : undefined;
+  return {
+    rows,
+    nextCursor: lastRow ? createCursor('after', lastRow) : null,
+    previousCursor: firstRow ? createCursor('before', firstRow) : null,
+  };
 }

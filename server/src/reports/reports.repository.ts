@@ -10,6 +10,7 @@ import type {
 import {sql} from 'kysely';
 import type {Database} from '../database/database.types';
 import type {RequestAuth} from '../http/http.types';
+import {createKeysetPage} from './keyset';
 import type {SqlExpression} from './reportSource.types';
 import {ReportStatements, type StoredRow} from './ReportStatements';
 
@@ -56,24 +57,16 @@ export async function selectReportPage<Name extends ReportCollection>(
     ),
     executeStatement<ReportTotals>(database, statements.selectTotals()),
   ]);
-  const isBackward = cursor?.direction === 'before';
-  const hasMore = storedRows.splice(limit).length > 0;
-  if (isBackward) {
-    storedRows.reverse();
-  }
-  const [firstRow, lastRow] = [storedRows.at(0), storedRows.at(-1)];
-  const hasPrevious = isBackward ? hasMore : cursor !== undefined;
+  const page = createKeysetPage(
+    storedRows,
+    limit,
+    cursor?.direction,
+    (direction, row) => statements.createCursor(direction, row),
+  );
   return {
-    rows: storedRows.map(row => statements.convertRow(row)),
+    ...page,
     ...totals!,
-    nextCursor:
-      lastRow && (isBackward || hasMore)
-        ? statements.createCursor('after', lastRow)
-        : null,
-    previousCursor:
-      firstRow && hasPrevious
-        ? statements.createCursor('before', firstRow)
-        : null,
+    rows: page.rows.map(row => statements.convertRow(row)),
   };
 }
 

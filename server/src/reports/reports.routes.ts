@@ -4,6 +4,7 @@ import {
   REPORT_PAGING_SHAPE,
   REPORTS,
 } from '@frondlet/core/reports';
+import {formatClockValue} from '@frondlet/core/sync';
 import * as z from 'zod';
 import type {ApiInstance} from '../http/http.types';
 import {selectReportPage} from './reports.repository';
@@ -15,6 +16,7 @@ const reportPageSchema = z.object({
   totalAmountDue: z.string().optional(),
   nextCursor: z.string().nullable(),
   previousCursor: z.string().nullable(),
+  lastServerUpdatedAt: z.string(),
 });
 
 export default async function registerReportRoutes(
@@ -32,8 +34,10 @@ export default async function registerReportRoutes(
           response: {200: reportPageSchema},
         },
       },
-      ({auth, query}) =>
-        selectReportPage(app.database, auth, collection, query),
+      async ({auth, query}) => ({
+        ...(await selectReportPage(app.database, auth, collection, query)),
+        lastServerUpdatedAt: formatClockValue(auth.clock),
+      }),
     );
   }
 }

@@ -18,6 +18,8 @@ export interface InputBoxProps extends Omit<TextInputProps, 'style'> {
   suffix?: string;
   trailing?: ReactNode;
   isInvalid?: boolean;
+  /** Matches the height of a Pill, for desktop toolbars. */
+  isCompact?: boolean;
 }
 
 /** A bordered text input without a visible label; it needs `aria-label`. */
@@ -26,6 +28,7 @@ export function InputBox({
   suffix,
   trailing,
   isInvalid,
+  isCompact,
   onFocus,
   onBlur,
   ...inputProps
@@ -35,6 +38,7 @@ export function InputBox({
     <View
       style={[
         controlStyles.box,
+        isCompact && styles.compactBox,
         isFocused && controlStyles.focused,
         isInvalid && controlStyles.invalid,
         inputProps.readOnly && controlStyles.readOnly,
@@ -56,7 +60,11 @@ export function InputBox({
           setIsFocused(false);
           onBlur?.(event);
         }}
-        style={[styles.input, inputProps.multiline && styles.multiline]}
+        style={[
+          styles.input,
+          isCompact && styles.compactInput,
+          inputProps.multiline && styles.multiline,
+        ]}
       />
       {suffix ? (
         <AppText variant="hint" style={styles.suffix}>
@@ -80,6 +88,12 @@ const styles = StyleSheet.create({
     color: colors.text,
     outlineStyle: 'solid',
     outlineWidth: 0,
+  },
+  compactBox: {height: 36, minHeight: 0, borderWidth: 1},
+  compactInput: {
+    minHeight: 0,
+    paddingVertical: spacing.sm,
+    fontSize: typography.cell.fontSize,
   },
   multiline: {minHeight: 84, textAlignVertical: 'top'},
   suffix: {marginRight: spacing.md},

@@ -5,7 +5,7 @@ import {IconButton} from '../ui/IconButton';
 
 export interface SearchFieldProps extends Pick<
   InputBoxProps,
-  'ref' | 'autoFocus' | 'onSubmitEditing' | 'submitBehavior'
+  'ref' | 'isCompact' | 'autoFocus' | 'onSubmitEditing' | 'submitBehavior'
 > {
   /** The accessible name and the placeholder. */
   label: string;

@@ -74,7 +74,7 @@ export function TableRow<Row>({
         role="cell"
         style={[getColumnStyle(column), styles.action]}>
         <Touchable
-          {...{ref: actionRef}}
+          ref={actionRef}
           aria-label={action.accessibilityLabel}
           link={action.link}
           onPress={() => action.onPress?.()}

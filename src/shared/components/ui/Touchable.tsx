@@ -1,9 +1,10 @@
-import {useState, type ReactNode} from 'react';
+import {useState, type ReactNode, type Ref} from 'react';
 import {
   Pressable,
   StyleSheet,
   type PressableProps,
   type StyleProp,
+  type ViewInstance,
   type ViewStyle,
 } from 'react-native';
 import type {RouteTarget} from '../../../app/navigation/route.types';
@@ -13,6 +14,7 @@ export interface TouchableProps extends Omit<
   PressableProps,
   'style' | 'children'
 > {
+  ref?: Ref<ViewInstance>;
   /** Makes the control a link, which has a real URL in browsers. */
   link?: RouteTarget;
   style?: StyleProp<ViewStyle>;
