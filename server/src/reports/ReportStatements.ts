@@ -1,24 +1,17 @@
 import {
-  REPORTS,
   resolveReportSort,
-  splitSearchTerms,
   type ReportCollection,
   type ReportFilterName,
 } from '@frondlet/core/reports';
 import {sql} from 'kysely';
 import {TABLE_NAMES} from '../documents';
-import {createEntrySource} from './entries.sources';
 import {
   createKeysetCondition,
   createOrdering,
+  createRangeConditions,
+  createTieCondition,
   type OrderedTerm,
 } from './keyset';
-import {
-  createCustomerSource,
-  createPlantSource,
-  createSpeciesSource,
-} from './masterData.sources';
-import {createRentalSource} from './rentals.source';
 import {
   decodeCursor,
   encodeCursor,
@@ -34,25 +27,21 @@ import type {
   SqlExpression,
 } from './reportSource.types';
 
-const SOURCE_FACTORIES: {
-  [Name in ReportCollection]: (context: ReportContext) => ReportSource<Name>;
-} = {
-  plants: createPlantSource,
-  rentals: createRentalSource,
-  careEntries: context => createEntrySource('care_entries', context),
-  conditionEntries: context => createEntrySource('condition_entries', context),
-  customers: createCustomerSource,
-  species: createSpeciesSource,
-};
+const SAMPLE_ROWS_PER_PAGE_ROW = 200;
+
+export interface FilterCondition extends JoinedExpression {
+  name: ReportFilterName;
+}
+
+interface PageRequest {
+  limit: number;
+  cursor?: Cursor;
+}
 
 export type StoredRow = {document: Record<string, unknown>} & Record<
   string,
   unknown
 >;
-
-function createLikePattern(term: string): string {
-  return `%${term.replace(/[\\%_]/g, '\\$&')}%`;
-}
 
 function listAliased(
   expressions: Record<string, SqlExpression>,
@@ -64,26 +53,26 @@ function listAliased(
   );
 }
 
+function listSortValues(terms: OrderedTerm[]): SqlExpression {
+  return listAliased(
+    Object.fromEntries(terms.map(term => [term.alias, term.expression])),
+  );
+}
+
 /** Builds the SQL of one report query, and converts its result rows. */
 export class ReportStatements {
-  private readonly source: ReportSource<ReportCollection>;
   private readonly table: SqlExpression;
-  private readonly conditions: JoinedExpression[];
   private readonly terms: OrderedTerm[];
   private readonly sortName: string;
 
   constructor(
     collection: ReportCollection,
     private readonly context: ReportContext,
+    private readonly source: ReportSource<ReportCollection>,
+    private readonly conditions: FilterCondition[],
   ) {
     const {key, order} = resolveReportSort(collection, context.query);
-    this.source = SOURCE_FACTORIES[collection](
-      context,
-    ) as ReportSource<ReportCollection>;
     this.table = sql.table(TABLE_NAMES[collection]);
-    this.conditions = REPORTS[collection].filters.flatMap(name =>
-      this.createConditions(name),
-    );
     this.terms = this.source.sorts[key].map((term, index) => ({
       order,
       alias: `term${index}`,
@@ -97,24 +86,49 @@ export class ReportStatements {
     return sql`SELECT ${listAliased(totals)} ${this.selectMatches(this.conditions)}`;
   }
 
-  /** Orders ids, which the covering indexes supply, and reads documents and names only for the result. */
-  selectRows({
-    limit,
-    cursor,
-  }: {limit?: number; cursor?: Cursor} = {}): SqlExpression {
-    const {source, terms} = this;
-    const conditions = [...this.conditions];
-    if (cursor) {
-      conditions.push({expression: createKeysetCondition(terms, cursor)});
+  /**
+   * Selects the sort values of the last row of the page as it would be if the table held only a
+   * sample of its rows. The real page cannot end later, so selectRows may skip every later row.
+   */
+  selectBound(page: PageRequest): SqlExpression | undefined {
+    const {terms, source} = this;
+    const {cursor, limit} = page;
+    if (
+      !source.sampleFilters ||
+      !terms[0]!.isNullable ||
+      cursor?.values[0] === null
+    ) {
+      return undefined;
     }
-    const sortValues = Object.fromEntries(
-      terms.map(term => [term.alias, term.expression]),
+    const sampleConditions: JoinedExpression[] = this.conditions.filter(
+      ({name}) => source.sampleFilters?.includes(name),
     );
-    const ordering = createOrdering(terms, cursor);
+    if (cursor) {
+      sampleConditions.push({expression: createTieCondition(terms, cursor)});
+    }
+    const sample = sql`(
+      SELECT record.*, ${listSortValues(terms.slice(1))} ${this.selectMatches(sampleConditions)}
+      ORDER BY ${createOrdering(terms.slice(1), cursor)} LIMIT ${SAMPLE_ROWS_PER_PAGE_ROW * limit}
+    )`;
+    return sql`SELECT * FROM (${this.selectSortValues(page, sql`true`, sample)}) AS page
+      WHERE ${sql.id(terms[0]!.alias)} IS NOT NULL
+      ORDER BY ${createOrdering(terms, cursor)} OFFSET ${limit - 1}`;
+  }
+
+  /** Orders ids, which the covering indexes supply, and reads documents and names only for the result. */
+  selectRows(page?: PageRequest, boundRow?: StoredRow): SqlExpression {
+    const {source, terms} = this;
+    const ordering = createOrdering(terms, page?.cursor);
+    const ranges = boundRow
+      ? createRangeConditions(terms, page?.cursor, this.getSortValues(boundRow))
+      : [sql`true`];
+    const parts = ranges.map(
+      range => sql`(${this.selectSortValues(page, range)})`,
+    );
     return sql`SELECT page.*, record.document, ${listAliased(source.fields)}
       FROM (
-        SELECT ${listAliased(sortValues)} ${this.selectMatches(conditions, terms)}
-        ORDER BY ${ordering} LIMIT ${limit ?? null}
+        SELECT * FROM (${sql.join(parts, sql` UNION ALL `)}) AS parts
+        ORDER BY ${ordering} LIMIT ${page?.limit ?? null}
       ) AS page
       JOIN ${this.table} AS record
         ON record.id = page.${sql.id(terms.at(-1)!.alias)} AND record.org_id = ${this.context.orgId}
@@ -127,7 +141,7 @@ export class ReportStatements {
   }
 
   createCursor(direction: Cursor['direction'], storedRow: StoredRow): string {
-    const values = this.terms.map(term => storedRow[term.alias] as SortValue);
+    const values = this.getSortValues(storedRow);
     return encodeCursor(this.sortName, {direction, values});
   }
 
@@ -139,22 +153,32 @@ export class ReportStatements {
     return row as Row;
   }
 
-  private createConditions(name: ReportFilterName): JoinedExpression[] {
-    const value = this.context.query[name];
-    if (value === undefined) {
-      return [];
+  private getSortValues(storedRow: StoredRow): SortValue[] {
+    return this.terms.map(term => storedRow[term.alias] as SortValue);
+  }
+
+  private selectSortValues(
+    page: PageRequest | undefined,
+    range: SqlExpression,
+    table = this.table,
+  ): SqlExpression {
+    const {terms} = this;
+    const conditions: JoinedExpression[] = [
+      ...this.conditions,
+      {expression: range},
+    ];
+    if (page?.cursor) {
+      conditions.push({expression: createKeysetCondition(terms, page.cursor)});
     }
-    const values =
-      name === 'search'
-        ? splitSearchTerms(value).map(createLikePattern)
-        : [value];
-    return values.map(this.source.filters[name]);
+    return sql`SELECT ${listSortValues(terms)} ${this.selectMatches(conditions, terms, table)}
+      ORDER BY ${createOrdering(terms, page?.cursor)} LIMIT ${page?.limit ?? null}`;
   }
 
   /** Returns the FROM and WHERE clauses, with only the joins that `conditions` and `terms` read. */
   private selectMatches(
     conditions: JoinedExpression[],
     terms: SortTerm[] = [],
+    table = this.table,
   ): SqlExpression {
     const aliases = [...conditions, ...terms].flatMap(({joins = []}) => joins);
     const joins = Object.entries(this.source.joins)
@@ -162,7 +186,7 @@ export class ReportStatements {
       .map(([, join]) => join);
     return sql.join(
       [
-        sql`FROM ${this.table} AS record`,
+        sql`FROM ${table} AS record`,
         ...joins,
         sql`WHERE record.org_id = ${this.context.orgId} AND NOT record.deleted`,
         ...conditions.map(({expression}) => sql`AND (${expression})`),

@@ -9,10 +9,15 @@ import {
   createTerm,
   ID_TERM,
   joinById,
+  matchPlant,
   selectIds,
-  selectPlantIdsByPattern,
 } from './reportExpressions';
-import type {ReportContext, ReportSource, SortTerm} from './reportSource.types';
+import type {
+  JoinedExpression,
+  ReportContext,
+  ReportSource,
+  SortTerm,
+} from './reportSource.types';
 
 const TIME_TERMS: SortTerm[] = [
   {expression: sql`record.captured_at`, type: 'timestamptz'},
@@ -24,16 +29,44 @@ const NEWEST_FIRST_TERMS = TIME_TERMS.map((term): SortTerm => ({
   order: 'desc',
 }));
 
+/** Resolves the matching ids first: unlike a subquery, an array is cheap per row and has a row estimate. */
+async function createSearchCondition(
+  table: string,
+  {database, orgId}: ReportContext,
+  pattern: string,
+): Promise<JoinedExpression> {
+  const {rows} = await sql<
+    Record<'plantIds' | 'otherPlantIds' | 'longNoteIds', string>
+  >`
+    SELECT coalesce(array_agg(id) FILTER (WHERE is_match), '{}')::text AS plant_ids,
+      coalesce(array_agg(id) FILTER (WHERE NOT is_match), '{}')::text AS other_plant_ids,
+      ARRAY${selectIds(orgId, table, sql`short_search_key IS NULL AND search_key LIKE ${pattern}`)}::text AS long_note_ids
+    FROM (
+      SELECT id, ${matchPlant(orgId, pattern)} AS is_match FROM plants
+      WHERE org_id = ${orgId} AND NOT deleted
+    ) AS plant`.execute(database);
+  const {plantIds, otherPlantIds, longNoteIds} = rows[0]!;
+  const plantCondition =
+    plantIds.length <= otherPlantIds.length
+      ? sql`record.plant_id = ANY(${plantIds}::uuid[])`
+      : sql`record.plant_id <> ALL(${otherPlantIds}::uuid[])`;
+  return {
+    expression: sql`${plantCondition}
+      OR coalesce(record.short_search_key LIKE ${pattern}, record.id = ANY(${longNoteIds}::uuid[]))`,
+  };
+}
+
 /** Serves both entry tables. A query names only the filters and sorts that its own table has. */
 export function createEntrySource(
   table: 'care_entries' | 'condition_entries',
-  {orgId, timeZone, query}: ReportContext,
+  context: ReportContext,
 ): ReportSource<'careEntries' | 'conditionEntries'> {
+  const {orgId, timeZone, query} = context;
   return {
     joins: {
       plant: joinById(orgId, 'plants', 'plant', 'record.plant_id'),
       species: joinById(orgId, 'species', 'species', 'plant.species_id'),
-      rental: sql`${joinById(orgId, 'rentals', 'rental', 'record.rental_id')} AND NOT rental.deleted`,
+      rental: joinById(orgId, 'rentals', 'rental', 'record.rental_id'),
       customer: joinById(orgId, 'customers', 'customer', 'rental.customer_id'),
       author: joinById(orgId, 'users', 'author', 'record.user_id'),
     },
@@ -46,10 +79,7 @@ export function createEntrySource(
       userName: sql`author.display_name`,
     },
     filters: {
-      search: pattern => ({
-        expression: sql`record.plant_id IN ${selectPlantIdsByPattern(orgId, pattern)}
-          OR coalesce(record.short_search_key LIKE ${pattern}, record.id IN ${selectIds(orgId, table, sql`short_search_key IS NULL AND search_key LIKE ${pattern}`)})`,
-      }),
+      search: pattern => createSearchCondition(table, context, pattern),
       id: createEqualityFilter('record.id'),
       plantId: createEqualityFilter('record.plant_id'),
       speciesId: createSpeciesFilter(orgId),
@@ -69,6 +99,7 @@ export function createEntrySource(
         expression: sql`record.captured_at < (${date}::date + 1)::timestamp AT TIME ZONE ${timeZone}`,
       }),
     },
+    sampleFilters: ['fromDate', 'toDate'],
     sorts: {
       capturedAt: TIME_TERMS,
       ...appendTieBreakers(

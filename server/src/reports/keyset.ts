@@ -1,9 +1,11 @@
 import type {ReportPage, ReportTotals, SortOrder} from '@frondlet/core/reports';
 import {sql} from 'kysely';
-import type {Cursor} from './reportCursor';
+import type {Cursor, SortValue} from './reportCursor';
 import type {SortTerm, SqlExpression} from './reportSource.types';
 
 export type OrderedTerm = SortTerm & {order: SortOrder; alias: string};
+
+const REVERSED_OPERATORS = {'>': '<', '>=': '<=', '<': '>', '<=': '>='};
 
 function isScanAscending({order}: OrderedTerm, cursor?: Cursor): boolean {
   return (order === 'asc') !== (cursor?.direction === 'before');
@@ -26,31 +28,67 @@ export function createOrdering(
   );
 }
 
+/** Compares `terms` with `values` in the order of createOrdering: ">" means "comes later". */
+function compareTerms(
+  terms: OrderedTerm[],
+  operator: keyof typeof REVERSED_OPERATORS,
+  values: SortValue[],
+  cursor?: Cursor,
+): SqlExpression {
+  const sqlOperator = isScanAscending(terms[0]!, cursor)
+    ? operator
+    : REVERSED_OPERATORS[operator];
+  return sql`(${sql.join(terms.map(term => term.expression))}) ${sql.raw(sqlOperator)} (${sql.join(values.slice(0, terms.length))})`;
+}
+
+/** Matches the rows that follow `cursor` when the first term is ignored. */
+export function createTieCondition(
+  terms: OrderedTerm[],
+  cursor: Cursor,
+): SqlExpression {
+  return compareTerms(terms.slice(1), '>', cursor.values.slice(1), cursor);
+}
+
 /** Matches the rows that follow `cursor` in the order of createOrdering. */
 export function createKeysetCondition(
   terms: OrderedTerm[],
   cursor: Cursor,
 ): SqlExpression {
-  function compareTerms(startIndex: number, endIndex?: number): SqlExpression {
-    const expressions = terms
-      .slice(startIndex, endIndex)
-      .map(term => term.expression);
-    const operator = sql.raw(
-      isScanAscending(terms[startIndex]!, cursor) ? '>' : '<',
-    );
-    return sql`(${sql.join(expressions)}) ${operator} (${sql.join(cursor.values.slice(startIndex, endIndex))})`;
-  }
-
   const {expression, isNullable, order} = terms[0]!;
+  const {values, direction} = cursor;
   if (!isNullable && terms.every(term => term.order === order)) {
-    return compareTerms(0);
+    return compareTerms(terms, '>', values, cursor);
   }
-  const [firstValue] = cursor.values;
-  const isForward = sql.lit(cursor.direction === 'after');
-  return firstValue === null
-    ? sql`CASE WHEN ${expression} IS NULL THEN ${compareTerms(1)} ELSE NOT ${isForward} END`
-    : sql`CASE WHEN ${expression} = ${firstValue} THEN ${compareTerms(1)}
-        ELSE coalesce(${compareTerms(0, 1)}, ${isForward}) END`;
+  const isForward = sql.lit(direction === 'after');
+  const tieCondition = createTieCondition(terms, cursor);
+  return values[0] === null
+    ? sql`CASE WHEN ${expression} IS NULL THEN ${tieCondition} ELSE NOT ${isForward} END`
+    : sql`CASE WHEN ${expression} = ${values[0]} THEN ${tieCondition}
+        ELSE coalesce(${compareTerms(terms.slice(0, 1), '>', values, cursor)}, ${isForward}) END`;
+}
+
+/**
+ * Splits the rows from `cursor` to `boundValues` into disjoint ranges without OR, which the
+ * planner can apply to an index or before a join. Neither first value may be null.
+ */
+export function createRangeConditions(
+  terms: OrderedTerm[],
+  cursor: Cursor | undefined,
+  boundValues: SortValue[],
+): SqlExpression[] {
+  const firstTerms = terms.slice(0, 1);
+  const lastGroup = sql`${terms[0]!.expression} = ${boundValues[0]}
+    AND ${compareTerms(terms.slice(1), '<=', boundValues.slice(1), cursor)}`;
+  const earlierGroups = compareTerms(firstTerms, '<', boundValues, cursor);
+  if (!cursor) {
+    return [earlierGroups, lastGroup];
+  }
+  return cursor.values[0] === boundValues[0]
+    ? [sql`${lastGroup} AND ${createTieCondition(terms, cursor)}`]
+    : [
+        sql`${earlierGroups} AND ${compareTerms(firstTerms, '>=', cursor.values, cursor)}`,
+        lastGroup,
+      ];
 }
 
 /** `scannedRows` holds up to limit + 1 rows, in the order of a scan in `direction` from a cursor. */

@@ -43,7 +43,7 @@ export function createPlantSource({
     joins: {
       species: joinById(orgId, 'species', 'species', 'record.species_id'),
       rental: sql`${joinById(orgId, 'rentals', 'rental', 'record.current_rental_id')}
-        AND rental.state = 'active' AND NOT rental.deleted`,
+        AND rental.state = 'active'`,
       customer: joinById(orgId, 'customers', 'customer', 'rental.customer_id'),
       condition: sql`LEFT JOIN LATERAL (
         SELECT plant_rating, pot_rating, captured_at FROM condition_entries

@@ -8,8 +8,8 @@ import {
   ID_TERM,
   joinById,
   matchName,
+  matchPlant,
   selectIds,
-  selectPlantIdsByPattern,
 } from './reportExpressions';
 import type {ReportContext, ReportSource} from './reportSource.types';
 
@@ -50,7 +50,7 @@ export function createRentalSource({
     },
     filters: {
       search: pattern => ({
-        expression: sql`record.plant_id IN ${selectPlantIdsByPattern(orgId, pattern)}
+        expression: sql`record.plant_id IN ${selectIds(orgId, 'plants', matchPlant(orgId, pattern))}
           OR record.customer_id IN ${selectIds(orgId, 'customers', matchName(pattern))}
           OR record.lender_user_id IN ${selectIds(orgId, 'users', matchName(pattern))}`,
       }),

@@ -22,7 +22,7 @@ export function joinById(
 ): SqlExpression {
   const target = sql.id(alias);
   return sql`LEFT JOIN ${sql.table(table)} AS ${target}
-    ON ${target}.id = ${sql.ref(idColumn)} AND ${target}.org_id = ${orgId}`;
+    ON ${target}.id = ${sql.ref(idColumn)} AND ${target}.org_id = ${orgId} AND NOT ${target}.deleted`;
 }
 
 export function selectIds(
@@ -39,16 +39,9 @@ export function matchName(pattern: string): SqlExpression {
   return sql`split_part(search_key, chr(10), 1) LIKE ${pattern}`;
 }
 
-export function selectPlantIdsByPattern(
-  orgId: string,
-  pattern: string,
-): SqlExpression {
-  const speciesIds = selectIds(orgId, 'species', matchName(pattern));
-  return selectIds(
-    orgId,
-    'plants',
-    sql`search_key LIKE ${pattern} OR species_id IN ${speciesIds}`,
-  );
+/** Matches the code of a plant or the name of its species. */
+export function matchPlant(orgId: string, pattern: string): SqlExpression {
+  return sql`(search_key LIKE ${pattern} OR species_id IN ${selectIds(orgId, 'species', matchName(pattern))})`;
 }
 
 export function createEqualityFilter(
@@ -86,8 +79,11 @@ export function createPositionTerm(
   values: readonly string[],
   joins?: JoinAlias[],
 ): SortTerm {
+  const cases = values.map(
+    (value, index) => sql`WHEN ${value} THEN ${sql.lit(index)}`,
+  );
   return createTerm(
-    sql`array_position(${values}::text[], ${sql.ref(column)})`,
+    sql`CASE ${sql.ref(column)} ${sql.join(cases, sql` `)} END`,
     'integer',
     joins,
   );

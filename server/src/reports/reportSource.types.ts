@@ -7,6 +7,7 @@ import type {
   SortOrder,
 } from '@frondlet/core/reports';
 import type {RawBuilder} from 'kysely';
+import type {Database} from '../database/database.types';
 
 export type SqlExpression = RawBuilder<unknown>;
 
@@ -37,6 +38,7 @@ export interface SortTerm extends JoinedExpression {
 }
 
 export interface ReportContext {
+  database: Database;
   orgId: string;
   timeZone: string;
   today: CalendarDate;
@@ -54,8 +56,13 @@ export interface ReportSource<Name extends ReportCollection> {
   /** `search` is called once per word, with a LIKE pattern. */
   filters: Record<
     ReportFilterNameOf<Name>,
-    (value: string) => JoinedExpression
+    (value: string) => JoinedExpression | Promise<JoinedExpression>
   >;
+  /**
+   * Enables selectBound, for a table with an index in the order of its sorts' tie-breakers.
+   * Lists the filters that select a range of that index.
+   */
+  sampleFilters?: readonly ReportFilterNameOf<Name>[];
   /** The terms of each sort, the last of which is ID_TERM. */
   sorts: Record<ReportSortKey<Name>, readonly SortTerm[]>;
 }

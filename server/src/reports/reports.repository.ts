@@ -1,4 +1,3 @@
-import {getDateInTimeZone} from '@frondlet/core/dates';
 import type {
   ReportCollection,
   ReportPage,
@@ -9,26 +8,19 @@ import type {
 } from '@frondlet/core/reports';
 import {sql} from 'kysely';
 import type {Database} from '../database/database.types';
-import type {RequestAuth} from '../http/http.types';
+import {createStatements, type ReportScope} from './createStatements';
 import {createKeysetPage} from './keyset';
 import type {SqlExpression} from './reportSource.types';
-import {ReportStatements, type StoredRow} from './ReportStatements';
+import type {StoredRow} from './ReportStatements';
 
 const STREAM_CHUNK_SIZE = 1_000;
 
 // The default random_page_cost models a spinning disk, and would prefer the table to its covering index.
-const PLANNER_SETTINGS = sql`SET LOCAL random_page_cost = 1.1; SET LOCAL work_mem = '32MB'`;
-
-type ReportScope = Pick<RequestAuth, 'orgId' | 'timeZone'>;
-
-function createStatements(
-  {orgId, timeZone}: ReportScope,
-  collection: ReportCollection,
-  query: ReportQuery,
-): ReportStatements {
-  const today = getDateInTimeZone(Date.now(), timeZone);
-  return new ReportStatements(collection, {orgId, timeZone, today, query});
-}
+// An incremental sort invites plans that expect to stop early, and are far slower when they cannot.
+const PLANNER_SETTINGS = sql`
+  SET LOCAL random_page_cost = 1.1;
+  SET LOCAL enable_incremental_sort = off;
+  SET LOCAL work_mem = '32MB'`;
 
 function executeStatement<Row>(
   database: Database,
@@ -47,14 +39,24 @@ export async function selectReportPage<Name extends ReportCollection>(
   collection: Name,
   {limit, cursor: cursorText, ...query}: ReportPageQuery,
 ): Promise<ReportPage<ReportRow<Name>>> {
-  const statements = createStatements(scope, collection, query);
+  const statements = await createStatements(database, scope, collection, query);
   const cursor =
     cursorText === undefined ? undefined : statements.parseCursor(cursorText);
-  const [storedRows, [totals]] = await Promise.all([
-    executeStatement<StoredRow>(
+
+  async function selectStoredRows(): Promise<StoredRow[]> {
+    const request = {limit: limit + 1, cursor};
+    const boundStatement = statements.selectBound(request);
+    const boundRows =
+      boundStatement &&
+      (await executeStatement<StoredRow>(database, boundStatement));
+    return executeStatement(
       database,
-      statements.selectRows({limit: limit + 1, cursor}),
-    ),
+      statements.selectRows(request, boundRows?.[0]),
+    );
+  }
+
+  const [storedRows, [totals]] = await Promise.all([
+    selectStoredRows(),
     executeStatement<ReportTotals>(database, statements.selectTotals()),
   ]);
   const page = createKeysetPage(
@@ -77,7 +79,7 @@ export async function* streamReportRows<Name extends ReportCollection>(
   collection: Name,
   query: ReportQuery,
 ): AsyncGenerator<ReportRow<Name>> {
-  const statements = createStatements(scope, collection, query);
+  const statements = await createStatements(database, scope, collection, query);
   const storedRows = database
     .selectFrom(sql<StoredRow>`(${statements.selectRows()})`.as('report'))
     .selectAll()
