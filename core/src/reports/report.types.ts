@@ -55,6 +55,7 @@ export interface RentalRow extends Rental, PlantNames {
 
 /** The customer is that of the entry's rental. */
 interface EntryNames extends PlantNames, CustomerNames {
+  rentalStartDate?: CalendarDate;
   userName: string;
 }
 

@@ -50,6 +50,7 @@ const ENTRY_LEADING_COLUMNS = {
 const ENTRY_TRAILING_COLUMNS = {
   note: TEXT,
   customerName: defineSortable('text'),
+  rentalStartDate: defineSortable('date'),
   userName: defineSortable('text'),
   address: {...TEXT, getValue: entry => entry.location.address},
   latitude: {type: 'decimal', getValue: entry => entry.location.lat},

@@ -76,6 +76,7 @@ export function createEntrySource(
       speciesName: sql`species.common_name`,
       customerId: sql`rental.customer_id`,
       customerName: sql`customer.name`,
+      rentalStartDate: sql`rental.start_date`,
       userName: sql`author.display_name`,
     },
     filters: {
@@ -108,6 +109,7 @@ export function createEntrySource(
           speciesName: createNameTerm('plant', 'species'),
           customerName: createNameTerm('rental', 'customer'),
           userName: createNameTerm('author'),
+rentalStartDate: createTerm(sql`rental.start_date`, 'date', ['rental']),
           rentalId: createTerm(sql`record.rental_id`, 'uuid'),
           type: query.typeOrder
             ? createPositionTerm('record.type', query.typeOrder.split(','))

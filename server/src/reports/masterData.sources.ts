@@ -10,6 +10,7 @@ import {
   ID_TERM,
   joinById,
   matchName,
+  matchPlant,
   selectIds,
 } from './reportExpressions';
 import type {
@@ -64,8 +65,7 @@ export function createPlantSource({
     filters: {
       ...COMMON_FILTERS,
       search: pattern => ({
-        expression: sql`record.search_key LIKE ${pattern}
-          OR record.species_id IN ${selectIds(orgId, 'species', sql`search_key LIKE ${pattern}`)}
+        expression: sql`${matchPlant(orgId, pattern, 'record')}
           OR rental.customer_id IN ${selectIds(orgId, 'customers', matchName(pattern))}`,
         joins: ['rental'],
       }),

@@ -34,14 +34,16 @@ export function selectIds(
     WHERE org_id = ${orgId} AND NOT deleted AND (${condition}))`;
 }
 
-/** Matches the name of a species or customer, which is the first line of its search_key. */
+/** Matches a name, which is the first line of search_key. */
 export function matchName(pattern: string): SqlExpression {
   return sql`split_part(search_key, chr(10), 1) LIKE ${pattern}`;
 }
 
-/** Matches the code of a plant or the name of its species. */
-export function matchPlant(orgId: string, pattern: string): SqlExpression {
-  return sql`(search_key LIKE ${pattern} OR species_id IN ${selectIds(orgId, 'species', matchName(pattern))})`;
+/** Matches the code of the plant aliased `alias`, or a name of its species. */
+export function matchPlant(orgId: string, pattern: string, alias = 'plants'): SqlExpression {
+  const plant = sql.id(alias);
+  const speciesIds = selectIds(orgId, 'species', sql`search_key LIKE ${pattern}`);
+  return sql`(${plant}.search_key LIKE ${pattern} OR ${plant}.species_id IN ${speciesIds})`;
 }
 
 export function createEqualityFilter(

@@ -1,6 +1,7 @@
 import type {CalendarDate} from '@frondlet/core/dates';
 import type {
   ReportCollection,
+  ReportFilterName,
   ReportFilterNameOf,
   ReportQuery,
   ReportSortKey,
@@ -62,7 +63,7 @@ export interface ReportSource<Name extends ReportCollection> {
    * Enables selectBound, for a table with an index in the order of its sorts' tie-breakers.
    * Lists the filters that select a range of that index.
    */
-  sampleFilters?: readonly ReportFilterNameOf<Name>[];
+  sampleFilters?: readonly ReportFilterName[];
   /** The terms of each sort, the last of which is ID_TERM. */
   sorts: Record<ReportSortKey<Name>, readonly SortTerm[]>;
 }

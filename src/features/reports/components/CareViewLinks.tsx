@@ -4,7 +4,7 @@ import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {AppText, Touchable} from '../../../shared/components';
 import {colors, MIN_TARGET_SIZE, radii, spacing} from '../../../theme';
 
-const DUE_COLUMN_MIN_WINDOW_WIDTH = 1280;
+const DUE_COLUMN_MIN_WINDOW_WIDTH = 1340;
 
 const CARE_VIEWS = [
   ['due', {name: 'CareList', params: {view: 'due'}}],

@@ -19,13 +19,14 @@ import type {ColumnLayout} from '../hooks/useReportColumns';
 import {useTableParams} from '../hooks/useTableParams';
 
 const COLUMNS: ColumnLayout<'careEntries'>[] = [
-  {key: 'plantCode', width: 80},
-  {key: 'speciesName', width: 135, flexGrow: 2},
-  {key: 'type', width: 130},
-  {key: 'capturedAt', width: 150},
-  {key: 'customerName', width: 175, flexGrow: 3},
-  {key: 'userName', width: 135},
-  {key: 'note', width: 130, flexGrow: 8, isOptional: true},
+  {key: 'plantCode', width: 76},
+  {key: 'speciesName', width: 112, flexGrow: 3},
+  {key: 'type', width: 128},
+  {key: 'capturedAt', width: 134},
+  {key: 'customerName', width: 126, flexGrow: 4},
+  {key: 'rentalStartDate', width: 120},
+  {key: 'userName', width: 120},
+  {key: 'note', width: 120, flexGrow: 8, isOptional: true},
 ];
 
 function CareTable(

@@ -9,14 +9,15 @@ import {useReport} from '../hooks/useReport';
 import type {ColumnLayout} from '../hooks/useReportColumns';
 
 const COLUMNS: ColumnLayout<'conditionEntries'>[] = [
-  {key: 'plantCode', width: 80},
-  {key: 'speciesName', width: 140, flexGrow: 2},
-  {key: 'plantRating', width: 115},
-  {key: 'potRating', width: 110},
-  {key: 'capturedAt', width: 150},
-  {key: 'customerName', width: 180, flexGrow: 3},
-  {key: 'userName', width: 135},
-  {key: 'note', width: 180, flexGrow: 8, isOptional: true},
+  {key: 'plantCode', width: 76},
+  {key: 'speciesName', width: 130, flexGrow: 2},
+  {key: 'plantRating', width: 110},
+  {key: 'potRating', width: 100},
+  {key: 'capturedAt', width: 134},
+  {key: 'customerName', width: 145, flexGrow: 3},
+  {key: 'rentalStartDate', width: 120},
+  {key: 'userName', width: 120},
+  {key: 'note', width: 150, flexGrow: 8, isOptional: true},
 ];
 
 export function ConditionTableScreen(): ReactNode {

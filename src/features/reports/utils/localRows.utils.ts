@@ -62,19 +62,14 @@ function buildNames(
   };
 }
 
-const buildEntryFields: FieldBuilder<'careEntries' | 'conditionEntries'> = (
-  entry,
-  sources,
-) => ({
-  ...buildNames(
-    {
-      customerId: sources.openRentals.get(entry.rentalId ?? '')?.customerId,
-      ...entry,
-    },
-    sources,
-  ),
-  userName: sources.users.get(entry.userId)?.displayName,
-});
+function buildEntryFields(entry: DocumentOf<'careEntries' | 'conditionEntries'>, sources: LocalRowSources): RowFields {
+  const rental = sources.openRentals.get(entry.rentalId ?? '');
+  return {
+    ...buildNames({customerId: rental?.customerId, ...entry}, sources),
+    ...(rental && {rentalStartDate: rental.startDate}),
+    userName: sources.users.get(entry.userId)?.displayName,
+  };
+}
 
 const FIELD_BUILDERS: {[Name in ReportCollection]: FieldBuilder<Name>} = {
   plants: ({id, currentRentalId = ''}, sources) => {
@@ -155,11 +150,10 @@ export function matchesFilters<Name extends ReportCollection>(
     ? getDateInTimeZone(row.capturedAt, timeZone)
     : row.startDate;
   const returnDate = getEffectiveReturnDate(row);
-  const plantTexts = [row.plantCode, row.speciesName];
+  const plantTexts = [row.plantCode, row.speciesName, species.get(row.speciesId ?? '')?.botanicalName];
   const searchTexts = {
     plants: [
       ...plantTexts,
-      species.get(row.speciesId ?? '')?.botanicalName,
       row.customerName,
     ],
     rentals: [...plantTexts, row.customerName, row.lenderName],

@@ -41,6 +41,7 @@ export const reports = {
     customerName: 'Customer',
     lenderName: 'Lender',
     userName: 'Recorded by',
+    rentalStartDate: 'Rental from',
     rentalCount: 'Rentals',
     plantRating: 'Condition',
     potRating: 'Pot',

@@ -33,7 +33,7 @@ export function TableBar({
   const {t} = useTranslation();
   return (
     <Row style={styles.bar}>
-      <Row isFlexible isWrapping style={styles.summary}>
+      <Row isFlexible isWrapping gap="lg">
         <AppText variant="label" aria-live="polite">
           {summary}
         </AppText>
@@ -76,5 +76,4 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
     borderBottomColor: colors.border,
   },
-  summary: {columnGap: spacing.lg, rowGap: 0},
 });
