@@ -14,28 +14,58 @@ import {
   createUpsertItem,
   pushItems,
 } from '../support/documents';
-import {DESKTOP, expect, expectAccessible, PHONE, saveScreenshot, signIn, test} from '../support/e2e';
+import {
+  DESKTOP,
+  expect,
+  expectAccessible,
+  PHONE,
+  saveScreenshot,
+  signIn,
+  test,
+} from '../support/e2e';
 import type {TestOrganisation} from '../support/server';
 
-const LONG_NAME = 'International Conference and Exhibition Centre '.repeat(4).trim();
+const LONG_NAME = 'International Conference and Exhibition Centre '
+  .repeat(4)
+  .trim();
 const UUID_PATTERN = /[0-9a-f]{8}-[0-9a-f]{4}-/;
 
 test.use(DESKTOP);
 
 /** P-1 to P-4 have rentals and care; P-5 to P-60 fill a second page. */
 async function seedOffice({admin, staff}: TestOrganisation) {
-  const fig = buildSpecies({commonName: 'Weeping fig', botanicalName: 'Ficus benjamina'});
+  const fig = buildSpecies({
+    commonName: 'Weeping fig',
+    botanicalName: 'Ficus benjamina',
+  });
   const palm = buildSpecies({commonName: 'Kentia palm'});
   const hotel = buildCustomer({name: 'Harbour Hotel'});
   const centre = buildCustomer({name: LONG_NAME});
   const plants = Array.from({length: 60}, (_, index) =>
-    buildPlant({code: `P-${index + 1}`, speciesId: (index % 2 ? palm : fig).id}),
+    buildPlant({
+      code: `P-${index + 1}`,
+      speciesId: (index % 2 ? palm : fig).id,
+    }),
   );
   const getPlantId = (number: number) => plants[number - 1]!.id;
-  const rentOut = (number: number, customerId: string, startDate: string, plannedReturnDate = '2999-01-01') =>
-    buildHandover({plantId: getPlantId(number), customerId, startDate, plannedReturnDate});
+  const rentOut = (
+    number: number,
+    customerId: string,
+    startDate: string,
+    plannedReturnDate = '2999-01-01',
+  ) =>
+    buildHandover({
+      plantId: getPlantId(number),
+      customerId,
+      startDate,
+      plannedReturnDate,
+    });
   const returned = rentOut(1, hotel.id, '2026-03-01');
-  returned.condition = {...returned.condition, potRating: 'damaged', note: 'Chip on the rim'};
+  returned.condition = {
+    ...returned.condition,
+    potRating: 'damaged',
+    note: 'Chip on the rim',
+  };
   await pushItems(staff.client, [
     ...[fig, palm].map(species => createUpsertItem('species', species)),
     ...[hotel, centre].map(customer => createUpsertItem('customers', customer)),
@@ -46,12 +76,27 @@ async function seedOffice({admin, staff}: TestOrganisation) {
       rentOut(2, hotel.id, '2026-03-31', '2026-04-30'),
       rentOut(3, centre.id, '2026-04-01'),
     ].flatMap(createRentalItems),
-    createUpsertItem('rentals', buildDraftRental({plantId: getPlantId(5), customerId: hotel.id})),
-    ...([[1, 'watering'], [2, 'pestTreatment'], [3, 'pestTreatment']] as const).map(([number, type]) =>
-      createUpsertItem('careEntries', buildCareEntry({plantId: getPlantId(number), type})),
+    createUpsertItem(
+      'rentals',
+      buildDraftRental({plantId: getPlantId(5), customerId: hotel.id}),
+    ),
+    ...(
+      [
+        [1, 'watering'],
+        [2, 'pestTreatment'],
+        [3, 'pestTreatment'],
+      ] as const
+    ).map(([number, type]) =>
+      createUpsertItem(
+        'careEntries',
+        buildCareEntry({plantId: getPlantId(number), type}),
+      ),
     ),
   ]);
-  await pushItems(admin.client, createRentalItems(rentOut(4, hotel.id, '2026-03-15')));
+  await pushItems(
+    admin.client,
+    createRentalItems(rentOut(4, hotel.id, '2026-03-15')),
+  );
 }
 
 function getRowLinks(page: Page) {
@@ -67,7 +112,10 @@ function getSortButton(page: Page, name: string) {
 }
 
 function openSection(page: Page, name: string) {
-  return page.getByRole('navigation').getByRole('link', {name, exact: true}).click();
+  return page
+    .getByRole('navigation')
+    .getByRole('link', {name, exact: true})
+    .click();
 }
 
 async function selectFilter(page: Page, label: string, option: string) {
@@ -76,7 +124,12 @@ async function selectFilter(page: Page, label: string, option: string) {
   await page.getByRole('radio', {name: option, exact: true}).click();
 }
 
-test('the tables answer the questions of the office, and their URLs keep the view', async ({page, organisation, openPage, monitor}) => {
+test('the tables answer the questions of the office, and their URLs keep the view', async ({
+  page,
+  organisation,
+  openPage,
+  monitor,
+}) => {
   // The seeded photos were never uploaded.
   monitor.allowHttpStatus(404);
   await seedOffice(organisation);
@@ -110,8 +163,12 @@ test('the tables answer the questions of the office, and their URLs keep the vie
     await page.reload();
     for (const currentPage of [page, otherPage]) {
       await expect(getRowLinks(currentPage)).toHaveText(['P-1', 'P-2']);
-      await expect(currentPage.getByRole('button', {name: 'Lender: Sam Staff'})).toBeVisible();
-      await expect(currentPage.getByRole('columnheader', {name: 'Lending date'})).toHaveAttribute('aria-sort', 'ascending');
+      await expect(
+        currentPage.getByRole('button', {name: 'Lender: Sam Staff'}),
+      ).toBeVisible();
+      await expect(
+        currentPage.getByRole('columnheader', {name: 'Lending date'}),
+      ).toHaveAttribute('aria-sort', 'ascending');
     }
     await otherPage.close();
   });
@@ -120,7 +177,10 @@ test('the tables answer the questions of the office, and their URLs keep the vie
     await page.getByRole('button', {name: 'Clear filters'}).click();
     await page.getByRole('checkbox', {name: 'Overdue'}).click();
     await expect(getRowLinks(page)).toHaveText(['P-2']);
-    await expect(getRow(page, 'Overdue')).toHaveCSS('background-color', 'rgb(254, 242, 242)');
+    await expect(getRow(page, 'Overdue')).toHaveCSS(
+      'background-color',
+      'rgb(254, 242, 242)',
+    );
     await expectAccessible(page);
   });
 
@@ -129,7 +189,9 @@ test('the tables answer the questions of the office, and their URLs keep the vie
     await page.getByRole('searchbox').fill('p-1');
     await expect(page.getByText('Total €25.00')).toBeVisible();
     await getRow(page, 'Returned').click();
-    const handover = page.getByRole('heading', {name: 'Handover'}).locator('../..');
+    const handover = page
+      .getByRole('heading', {name: 'Handover'})
+      .locator('../..');
     await expect(handover).toContainText(/Damaged.*Chip on the rim/);
     await page.goBack();
     await expect(getRowLinks(page)).toHaveText(['P-1']);
@@ -139,9 +201,15 @@ test('the tables answer the questions of the office, and their URLs keep the vie
     await openSection(page, 'Care');
     await selectFilter(page, 'Treatment', 'Pest treatment');
     await expect(getRowLinks(page)).toHaveCount(2);
-    await page.getByRole('searchbox', {name: 'Search care entries'}).fill('ficus');
+    await page
+      .getByRole('searchbox', {name: 'Search care entries'})
+      .fill('ficus');
     await expect(getRowLinks(page)).toHaveText(['P-3']);
-    await expect(page.getByRole('complementary').getByRole('link', {name: 'Harbour Hotel'})).toBeVisible();
+    await expect(
+      page
+        .getByRole('complementary')
+        .getByRole('link', {name: 'Harbour Hotel'}),
+    ).toBeVisible();
     await expectAccessible(page);
   });
 
@@ -151,7 +219,10 @@ test('the tables answer the questions of the office, and their URLs keep the vie
   await expectAccessible(page);
 });
 
-test('a table works by keyboard with visible focus, and fits from 1024 to 1920 wide', async ({page, organisation}) => {
+test('a table works by keyboard with visible focus, and fits from 1024 to 1920 wide', async ({
+  page,
+  organisation,
+}) => {
   await seedOffice(organisation);
   await signIn(page, organisation.admin, '/app/plants');
   await expect(getRowLinks(page)).toHaveCount(50);
@@ -196,15 +267,27 @@ test('a table works by keyboard with visible focus, and fits from 1024 to 1920 w
   await expectFocus('P-12');
   await saveScreenshot(page, 'keyboard');
   await pressKeys('Enter');
-  await expect(page.getByRole('heading', {name: 'P-12', level: 1})).toBeVisible();
+  await expect(
+    page.getByRole('heading', {name: 'P-12', level: 1}),
+  ).toBeVisible();
 
-  for (const section of ['Plants', 'Care', 'Condition', 'Customers', 'Rentals']) {
+  for (const section of [
+    'Plants',
+    'Care',
+    'Condition',
+    'Customers',
+    'Rentals',
+  ]) {
     await openSection(page, section);
-    await expect(page.getByRole('heading', {name: section, level: 1})).toBeVisible();
+    await expect(
+      page.getByRole('heading', {name: section, level: 1}),
+    ).toBeVisible();
     await expect(getRowLinks(page).first()).toBeVisible();
     for (const width of [1024, 1920]) {
       await page.setViewportSize({width, height: 900});
-      await expect(page.getByRole('columnheader').last()).toBeInViewport({ratio: 0.99});
+      await expect(page.getByRole('columnheader').last()).toBeInViewport({
+        ratio: 0.99,
+      });
       await saveScreenshot(page, `long-${section}`);
     }
   }
@@ -215,7 +298,12 @@ test('a table works by keyboard with visible focus, and fits from 1024 to 1920 w
   await expect(page.getByRole('dialog')).toBeHidden();
 });
 
-test('a table shows failures with Retry, and saved changes before they sync', async ({page, context, organisation, monitor}) => {
+test('a table shows failures with Retry, and saved changes before they sync', async ({
+  page,
+  context,
+  organisation,
+  monitor,
+}) => {
   monitor.allowNetworkFailures();
   await page.route('**/reports/**', route => route.abort());
   await signIn(page, organisation.admin, '/app/plants');
@@ -273,7 +361,11 @@ test('a table shows failures with Retry, and saved changes before they sync', as
   await expectAccessible(page);
 });
 
-test('an admin sees conflicts with their evidence, and overwritten values in the audit log', async ({page, organisation: {admin, staff}, monitor}) => {
+test('an admin sees conflicts with their evidence, and overwritten values in the audit log', async ({
+  page,
+  organisation: {admin, staff},
+  monitor,
+}) => {
   monitor.allowHttpStatus(404);
   const {plant, customer, parties, items} = buildMasterData();
   const palm = buildSpecies({commonName: 'Kentia palm'});
@@ -283,7 +375,11 @@ test('an admin sees conflicts with their evidence, and overwritten values in the
     ...items,
     createUpsertItem('species', palm),
     createUpsertItem('plants', {...plant, code: 'P-1', speciesId: palm.id}),
-    createUpsertItem('customers', {...customer, name: 'Quay Hotel', updatedAt: '2026-02-03T08:00:00.000Z'}),
+    createUpsertItem('customers', {
+      ...customer,
+      name: 'Quay Hotel',
+      updatedAt: '2026-02-03T08:00:00.000Z',
+    }),
     createUpsertItem('careEntries', entry),
     createDeleteItem('careEntries', entry.id),
     ...[handover, buildReturn(handover.rental)].flatMap(createRentalItems),
@@ -292,12 +388,16 @@ test('an admin sees conflicts with their evidence, and overwritten values in the
     createUpsertItem('customers', {...customer, name: LONG_NAME}),
     ...[
       buildHandover({...parties, signedAt: '2026-03-05T10:00:00.000Z'}),
-      buildReturn(handover.rental, {returnSignature: buildSignature({signerName: 'Second Signer'})}),
+      buildReturn(handover.rental, {
+        returnSignature: buildSignature({signerName: 'Second Signer'}),
+      }),
     ].flatMap(createRentalItems),
   ]);
   await signIn(page, admin, '/app/conflicts');
   const dialog = page.getByRole('dialog');
-  await expect(getRow(page, 'Edited on two devices')).toContainText('The later edit counts');
+  await expect(getRow(page, 'Edited on two devices')).toContainText(
+    'The later edit counts',
+  );
   await expectAccessible(page);
   await saveScreenshot(page, 'conflicts');
 
@@ -311,19 +411,32 @@ test('an admin sees conflicts with their evidence, and overwritten values in the
   await getRow(page, 'Resolve this conflict').click();
   await expect(page).toHaveURL(/rentals\/.+\/conflict/);
   const rentalId = page.url().split('/').at(-2);
-  await admin.client.post(`/rentals/${rentalId}/resolve-conflict`, {action: 'cancel', note: 'Entered twice'});
+  await admin.client.post(`/rentals/${rentalId}/resolve-conflict`, {
+    action: 'cancel',
+    note: 'Entered twice',
+  });
   await page.goBack();
-  await expect(getRow(page, 'Plant already rented')).toContainText(/Resolved.*Cancelled · Ada Admin.*Entered twice/);
+  await expect(getRow(page, 'Plant already rented')).toContainText(
+    /Resolved.*Cancelled · Ada Admin.*Entered twice/,
+  );
 
   await getRow(page, 'Edited on two devices').click();
-  await expect(dialog.getByRole('group', {name: 'Name'})).toContainText(`KeptQuay HotelNot applied${LONG_NAME}`);
+  await expect(dialog.getByRole('group', {name: 'Name'})).toContainText(
+    `KeptQuay HotelNot applied${LONG_NAME}`,
+  );
   await saveScreenshot(page, 'overwritten');
   await dialog.getByRole('link', {name: 'All changes to this record'}).click();
   await expect(page.getByText('3 changes')).toBeVisible();
-  await expect(getRow(page, 'Name: Harbour Hotel → Quay Hotel')).toContainText('Ada Admin');
+  await expect(getRow(page, 'Name: Harbour Hotel → Quay Hotel')).toContainText(
+    'Ada Admin',
+  );
   await page.getByRole('button', {name: 'Clear filters'}).click();
-  await expect(getRow(page, 'Species: Ficus → Kentia palm')).toContainText('Plant P-1');
-  await expect(getRow(page, 'Deleted')).toContainText('Treatment: Watering · Note: Wrong plant');
+  await expect(getRow(page, 'Species: Ficus → Kentia palm')).toContainText(
+    'Plant P-1',
+  );
+  await expect(getRow(page, 'Deleted')).toContainText(
+    'Treatment: Watering · Note: Wrong plant',
+  );
   await expect(page.getByRole('table')).not.toContainText(UUID_PATTERN);
   await expectAccessible(page);
   await saveScreenshot(page, 'audit-log');

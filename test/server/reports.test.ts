@@ -51,7 +51,10 @@ import {
   getSpeciesName,
   matchSpecies,
 } from '../../src/features/species/utils/species.utils';
-import {buildLocalRow, matchesFilters} from '../../src/features/reports/utils/localRows.utils';
+import {
+  buildLocalRow,
+  matchesFilters,
+} from '../../src/features/reports/utils/localRows.utils';
 import {sortByName} from '../../src/shared/utils/textIndex.utils';
 import {expectError, startTestServer, type TestServer} from '../support/server';
 import {createReportFixture, type ReportFixture} from './reports/reportFixture';
@@ -164,7 +167,9 @@ async function assertPhoneOrder<Filters extends object, Key extends string>(
           limit,
         );
         expect(listIds(rows)).toEqual(expectedIds);
-        const localRows = allRows.filter(row => matchesFilters(collection, row, filters, fixture));
+        const localRows = allRows.filter(row =>
+          matchesFilters(collection, row, filters, fixture),
+        );
         expect(new Set(listIds(localRows))).toEqual(new Set(expectedIds));
         multiPageRunCount += Number(rows.length > limit);
       },
@@ -366,15 +371,21 @@ test('a rental row is the document with its names, days and amount, and the tota
 });
 
 test('the device builds the same rows as the server for its unsent changes', async () => {
-  const oldestFirstEntries = await fetchAllRows('conditionEntries', {order: 'asc'});
+  const oldestFirstEntries = await fetchAllRows('conditionEntries', {
+    order: 'asc',
+  });
   const sources = {
     ...fixture,
     openRentals: fixture.rentals,
-    latestEntries: new Map(oldestFirstEntries.map(entry => [entry.plantId, {conditionEntry: entry}])),
+    latestEntries: new Map(
+      oldestFirstEntries.map(entry => [entry.plantId, {conditionEntry: entry}]),
+    ),
   };
   for (const collection of REPORT_COLLECTIONS) {
     for (const row of await fetchAllRows(collection)) {
-      expect(buildLocalRow(collection, fixture[collection].get(row.id)!, sources)).toEqual(row);
+      expect(
+        buildLocalRow(collection, fixture[collection].get(row.id)!, sources),
+      ).toEqual(row);
     }
   }
 });

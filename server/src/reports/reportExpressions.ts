@@ -40,9 +40,17 @@ export function matchName(pattern: string): SqlExpression {
 }
 
 /** Matches the code of the plant aliased `alias`, or a name of its species. */
-export function matchPlant(orgId: string, pattern: string, alias = 'plants'): SqlExpression {
+export function matchPlant(
+  orgId: string,
+  pattern: string,
+  alias = 'plants',
+): SqlExpression {
   const plant = sql.id(alias);
-  const speciesIds = selectIds(orgId, 'species', sql`search_key LIKE ${pattern}`);
+  const speciesIds = selectIds(
+    orgId,
+    'species',
+    sql`search_key LIKE ${pattern}`,
+  );
   return sql`(${plant}.search_key LIKE ${pattern} OR ${plant}.species_id IN ${speciesIds})`;
 }
 

@@ -55,8 +55,18 @@ export function useReportColumns<Name extends ReportCollection>(
     plantStatus: (status: PlantStatus) => <PlantStatusChip status={status} />,
     rentalState: (state: RentalState) => <RentalStateChip state={state} />,
     // The usual ratings are plain text, so that the others stand out.
-    plantRating: (rating: PlantRating) => rating === 'good' ? t('domain.plantRating.good') : <PlantRatingChip rating={rating} />,
-    potRating: (rating: PotRating) => rating === 'intact' ? t('domain.potRating.intact') : <PotRatingChip rating={rating} />,
+    plantRating: (rating: PlantRating) =>
+      rating === 'good' ? (
+        t('domain.plantRating.good')
+      ) : (
+        <PlantRatingChip rating={rating} />
+      ),
+    potRating: (rating: PotRating) =>
+      rating === 'intact' ? (
+        t('domain.potRating.intact')
+      ) : (
+        <PotRatingChip rating={rating} />
+      ),
     careType: (type: CareType) => (
       <>
         <Icon name={CARE_TYPE_ICONS[type]} size={16} color={colors.primary} />

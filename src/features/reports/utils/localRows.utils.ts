@@ -62,7 +62,10 @@ function buildNames(
   };
 }
 
-function buildEntryFields(entry: DocumentOf<'careEntries' | 'conditionEntries'>, sources: LocalRowSources): RowFields {
+function buildEntryFields(
+  entry: DocumentOf<'careEntries' | 'conditionEntries'>,
+  sources: LocalRowSources,
+): RowFields {
   const rental = sources.openRentals.get(entry.rentalId ?? '');
   return {
     ...buildNames({customerId: rental?.customerId, ...entry}, sources),
@@ -150,12 +153,13 @@ export function matchesFilters<Name extends ReportCollection>(
     ? getDateInTimeZone(row.capturedAt, timeZone)
     : row.startDate;
   const returnDate = getEffectiveReturnDate(row);
-  const plantTexts = [row.plantCode, row.speciesName, species.get(row.speciesId ?? '')?.botanicalName];
+  const plantTexts = [
+    row.plantCode,
+    row.speciesName,
+    species.get(row.speciesId ?? '')?.botanicalName,
+  ];
   const searchTexts = {
-    plants: [
-      ...plantTexts,
-      row.customerName,
-    ],
+    plants: [...plantTexts, row.customerName],
     rentals: [...plantTexts, row.customerName, row.lenderName],
     careEntries: [...plantTexts, row.note],
     conditionEntries: [...plantTexts, row.note],

@@ -42,7 +42,7 @@ function RecordOptions({
       ...sortByName<NamedRecord>(records, getRecordName).map(record => ({
         value: record.id,
         label: getRecordName(record),
- description: 'commonName' in record ? record.botanicalName : undefined,
+        description: 'commonName' in record ? record.botanicalName : undefined,
       })),
     ],
     [records, t],
