@@ -68,8 +68,9 @@ export function AuditEventSheet({
 }: AuditEventSheetProps): ReactNode {
   const {t} = useTranslation();
   const {formatDateTime} = useFormatters();
-  const {formatRecord, formatUser, listChanges} = useAuditTexts();
-  const {action, conflictReason, docId} = event;
+  const {formatRecord, formatUser, formatConflictReason, listChanges} =
+    useAuditTexts();
+  const {action, docId} = event;
   return (
     <Sheet
       title={formatRecord(event)}
@@ -99,11 +100,7 @@ export function AuditEventSheet({
         />
         <DetailRow
           label={t('audit.columns.reason')}
-          value={
-            conflictReason &&
-            conflictReason !== 'missing_reference' &&
-            t(`audit.conflicts.reasons.${conflictReason}`)
-          }
+          value={formatConflictReason(event)}
         />
         <DetailRow label={t('audit.columns.user')} value={formatUser(event)} />
         <DetailRow

@@ -37,6 +37,7 @@ export interface FieldChange {
 interface AuditTexts {
   formatRecord: (event: AuditLogRow) => string;
   formatUser: (event: AuditLogRow) => string;
+  formatConflictReason: (event: Pick<AuditLogRow, 'conflictReason'>) => string;
   listChanges: (event: AuditLogRow) => FieldChange[];
   summarizeChanges: (event: AuditLogRow) => string;
 }
@@ -113,6 +114,10 @@ export function useAuditTexts(): AuditTexts {
     formatRecord: ({collection, documentName}) =>
       t(`audit.records.${collection}`, {name: documentName ?? ''}),
     formatUser: ({userName}) => userName ?? t('audit.operator'),
+    formatConflictReason: ({conflictReason}) =>
+      conflictReason && conflictReason !== 'missing_reference'
+        ? t(`audit.conflicts.reasons.${conflictReason}`)
+        : '',
     listChanges,
     summarizeChanges: event =>
       joinMetadata(

@@ -15,7 +15,7 @@ import {useAuditTexts} from '../hooks/useAuditTexts';
 
 export function AuditLogScreen(): ReactNode {
   const {t} = useTranslation();
-  const {summarizeChanges} = useAuditTexts();
+  const {formatConflictReason, summarizeChanges} = useAuditTexts();
   const {state, leadingColumns, selectedEvent, selectEvent} =
     useAuditTable('/audit-log');
   const title = t('navigation.items.AuditLog.label');
@@ -34,6 +34,7 @@ export function AuditLogScreen(): ReactNode {
       flexGrow: 8,
       renderCell: event =>
         joinMetadata([
+          formatConflictReason(event),
           isRejectedVersion(event) && t('audit.details.rejected'),
           summarizeChanges(event),
           event.note,

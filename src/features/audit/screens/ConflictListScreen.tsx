@@ -16,6 +16,7 @@ import {RecordFilter} from '../../reports/components/filters/RecordFilter';
 import {TableScreen} from '../../reports/components/TableScreen';
 import {AuditEventSheet} from '../components/AuditEventSheet';
 import {useAuditTable} from '../hooks/useAuditTable';
+import {useAuditTexts} from '../hooks/useAuditTexts';
 
 const STATUS_TONES = {
   open: 'warning',
@@ -76,8 +77,7 @@ export function ConflictListScreen(): ReactNode {
   const {state, leadingColumns, selectedEvent, selectEvent} =
     useAuditTable('/conflicts');
   const title = t('navigation.items.ConflictList.label');
-  const formatReason = (reason: RecordedReason): string =>
-    t(`audit.conflicts.reasons.${reason}`);
+  const {formatConflictReason} = useAuditTexts();
   const columns: TableColumn<ConflictRow>[] = [
     ...leadingColumns,
     {
@@ -85,8 +85,7 @@ export function ConflictListScreen(): ReactNode {
       title: t('audit.columns.reason'),
       width: 170,
       flexGrow: 2,
-      renderCell: ({conflictReason}) =>
-        formatReason(conflictReason as RecordedReason),
+      renderCell: formatConflictReason,
     },
     {
       key: 'status',
@@ -148,7 +147,7 @@ export function ConflictListScreen(): ReactNode {
             name="conflictReason"
             label={t('audit.columns.reason')}
             values={RECORDED_REASONS}
-            getLabel={formatReason}
+            getLabel={conflictReason => formatConflictReason({conflictReason})}
           />
           <RecordFilter name="userId" label={t('audit.columns.user')} />
           <DateRangeFilter label={t('audit.columns.time')} />

@@ -49,6 +49,7 @@ export function OptionRow({
 const styles = StyleSheet.create({
   row: {
     flexGrow: 1,
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,

@@ -63,7 +63,7 @@ export function DateRangeFilter({
     }
     return (
       <ScrollView contentContainerStyle={styles.content}>
-        <Row isWrapping style={styles.presets}>
+        <Row isWrapping gap="xs">
           {presets.map(preset => (
             <Pill
               key={preset.name}
@@ -110,5 +110,4 @@ export function DateRangeFilter({
 
 const styles = StyleSheet.create({
   content: {gap: spacing.md, padding: spacing.lg},
-  presets: {rowGap: 0},
 });

@@ -91,7 +91,7 @@ export function FilterBar({
     </>
   );
   return useIsDesktop() ? (
-    <Row isWrapping style={styles.bar}>
+    <Row isWrapping>
       {searchField}
       {controls}
     </Row>
@@ -109,6 +109,5 @@ export function FilterBar({
 }
 
 const styles = StyleSheet.create({
-  bar: {rowGap: 0},
   search: {flexGrow: 1, width: 200, maxWidth: 280},
 });
