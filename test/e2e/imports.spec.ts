@@ -109,7 +109,10 @@ test.describe('office', () => {
     ]);
   });
 
-  test('exports download as CSV and as Excel', async ({page, organisation}) => {
+  test('a collection and a filtered table download as files', async ({
+    page,
+    organisation,
+  }) => {
     const {admin} = organisation;
     await importFile(
       admin.client,
@@ -124,5 +127,13 @@ test.describe('office', () => {
     expect(fileName).toMatch(/^Species-\d{4}-\d\d-\d\d\.xlsx$/);
     const [sheet] = (await loadWorkbook(content)).worksheets;
     expect(sheet?.getCell('A3').text).toBe('Kentia');
+
+    await page.goto('/app/plants?search=ivy&sort=code&order=desc');
+    await pressButton(page, 'Export');
+    const table = await downloadFile(page, 'Export CSV file');
+    expect(parseCsvRecords(table.content).map(record => record.Code)).toEqual([
+      'P-10',
+      'P-2',
+    ]);
   });
 });

@@ -58,6 +58,7 @@ describe('text files', () => {
     ),
     'blank, extra and repeated columns':
       ';No.;Notes;SPECIES*;Price;Code;Notes;Code\n;1;;Ficus;9;P-1;Süd, 2. OG;x\n;2;;Kentia;8;P-2;;y',
+    'rule lines': `${CLEAN_FILE.replace('P-1', '---,---,---\nP-1')}=====`,
     'Spanish headers': CLEAN_FILE.replace(/.*/, 'Código,Especie,Observaciones'),
     'French headers': CLEAN_FILE.replace(/.*/, 'Référence,ESPECE,Remarques'),
     'German headers': CLEAN_FILE.replace(

@@ -13,6 +13,8 @@ const PARSE_TIMEOUT_MS = 90_000;
 export class ImportFileParser {
   private readonly workerPool = new Piscina<ImportFile, ParseOutcome>({
     filename: require.resolve('./importFile.worker'),
+    // A thread does not inherit a TypeScript loader that its process registered in code.
+    execArgv: ['--require', require.resolve('tsx/cjs')],
     minThreads: 0,
     maxThreads: MAX_THREAD_COUNT,
     idleTimeout: IDLE_TIMEOUT_MS,

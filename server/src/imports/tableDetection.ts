@@ -17,6 +17,7 @@ const SHEET_ROW_LIMIT = HEADER_SEARCH_ROW_COUNT + LIMITS.importRowCount;
 const MAX_COLUMN_COUNT = 16_384;
 const SAMPLE_VALUE_COUNT = 3;
 const SAMPLE_TEXT_LENGTH = 100;
+const RULE_LINE_PATTERN = /^[-=_*~`]{3,}$/;
 
 export interface ImportTable {
   layout: FileLayout;
@@ -136,6 +137,10 @@ function suggestColumnMapping(
   return columnMapping;
 }
 
+function isRuleLine({cells}: SheetRow): boolean {
+  return cells.every(cell => !cell || RULE_LINE_PATTERN.test(cell.text));
+}
+
 function isRepeatedHeader(row: SheetRow, header: SheetRow): boolean {
   return header.cells.every(
     (cell, index) => cell?.text === row.cells[index]?.text,
@@ -173,11 +178,11 @@ export async function readImportTable(
   }
 
   const header = hasHeader ? reading.rows[candidate.rowIndex] : undefined;
-  const rows = header
-    ? reading.rows
-        .slice(candidate.rowIndex)
-        .filter(row => !isRepeatedHeader(row, header))
-    : reading.rows;
+  const rows = reading.rows
+    .slice(header ? candidate.rowIndex : 0)
+    .filter(
+      row => !isRuleLine(row) && !(header && isRepeatedHeader(row, header)),
+    );
   if (
     rows.length > LIMITS.importRowCount ||
     reading.rows.length > SHEET_ROW_LIMIT

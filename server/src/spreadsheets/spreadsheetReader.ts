@@ -14,7 +14,9 @@ export async function readSpreadsheet(
   // Each reader is loaded on first use, since its libraries take longer to load than a file to parse.
   switch (buffer.toString('latin1', 0, 4)) {
     case ZIP_SIGNATURE:
-      return (await import('./workbookReader')).readWorkbook(bytes, rowLimit);
+      return (
+        require('./workbookReader') as typeof import('./workbookReader')
+      ).readWorkbook(bytes, rowLimit);
     case COMPOUND_FILE_SIGNATURE:
       throw createFileError(
         buffer.includes('EncryptedPackage', 0, 'utf16le')
@@ -24,6 +26,8 @@ export async function readSpreadsheet(
     case PDF_SIGNATURE:
       throw createFileError('pdf');
     default:
-      return (await import('./csvReader')).readDelimitedText(bytes);
+      return (
+        require('./csvReader') as typeof import('./csvReader')
+      ).readDelimitedText(bytes);
   }
 }

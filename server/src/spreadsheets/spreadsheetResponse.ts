@@ -36,7 +36,8 @@ async function createWorkbookStream<Row>(
   signal: AbortSignal,
 ): Promise<Readable> {
   // exceljs is loaded on first use, since it would slow every server start.
-  const {writeWorkbook} = await import('./workbookWriter');
+  const {writeWorkbook} =
+    require('./workbookWriter') as typeof import('./workbookWriter');
   const filePath = join(tmpdir(), `frondlet-${randomUUID()}.xlsx`);
   const output = createWriteStream(filePath, {
     fd: await open(filePath, 'wx', 0o600),
