@@ -22,7 +22,8 @@ const PLANNER_SETTINGS = sql`
   SET LOCAL enable_incremental_sort = off;
   SET LOCAL work_mem = '32MB'`;
 
-function executeStatement<Row>(
+/** Runs `statement` with the planner settings that favour the covering indexes. */
+export function executeStatement<Row>(
   database: Database,
   statement: SqlExpression,
 ): Promise<Row[]> {
