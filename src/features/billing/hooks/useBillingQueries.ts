@@ -1,0 +1,92 @@
+import {useIsFocused} from '@react-navigation/native';
+import {
+  keepPreviousData,
+  useQuery,
+  useQueryClient,
+  type UseQueryOptions,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import type {
+  RunPreview,
+  RunScope,
+  RunSummary,
+  StatementDetail,
+  StatementLine,
+  StatementPage,
+  StatementQuery,
+} from '@frondlet/core/billing';
+import {useApi, type ApiClient} from '../../../shared/hooks/data';
+import {
+  executeRun,
+  fetchRunPreview,
+  fetchRuns,
+  fetchStatement,
+  fetchStatements,
+} from '../billing.api';
+
+export const ROOT_QUERY_KEY = 'billing';
+
+/** A covered screen does not refetch, since a preview is expensive. It does when it is shown again. */
+function useBillingQuery<Data>(
+  queryKey: readonly unknown[],
+  fetchData: (api: ApiClient, signal: AbortSignal) => Promise<Data>,
+  options?: Pick<UseQueryOptions<Data>, 'enabled' | 'placeholderData'>,
+): UseQueryResult<Data> {
+  const api = useApi();
+  return useQuery({
+    queryKey: [ROOT_QUERY_KEY, ...queryKey],
+    queryFn: ({signal}) => fetchData(api, signal),
+    subscribed: useIsFocused(),
+    ...options,
+  });
+}
+
+export function useRunPreview(
+  scope: RunScope,
+  isEnabled = true,
+): UseQueryResult<RunPreview> {
+  return useBillingQuery(
+    ['preview', scope],
+    (api, signal) => fetchRunPreview(api, scope, signal),
+    {enabled: isEnabled},
+  );
+}
+
+export function usePreviewLines(
+  scope: Required<RunScope>,
+): UseQueryResult<StatementLine[]> {
+  return useBillingQuery(['previewLines', scope], async api => {
+    const {statements} = await executeRun(api, {...scope, dryRun: true});
+    return statements.flatMap(statement => statement.lines);
+  });
+}
+
+export function useRuns(): UseQueryResult<RunSummary[]> {
+  return useBillingQuery(
+    ['runs'],
+    async (api, signal) => (await fetchRuns(api, signal)).runs,
+  );
+}
+
+export function useStatementPage(
+  query: Partial<StatementQuery>,
+): UseQueryResult<StatementPage> {
+  return useBillingQuery<StatementPage>(
+    ['statements', query],
+    (api, signal) => fetchStatements(api, query, signal),
+    {placeholderData: keepPreviousData},
+  );
+}
+
+export function useStatement(
+  statementId: string,
+): UseQueryResult<StatementDetail> {
+  return useBillingQuery(['statement', statementId], (api, signal) =>
+    fetchStatement(api, statementId, signal),
+  );
+}
+
+export function useRefreshBilling(): () => Promise<void> {
+  const queryClient = useQueryClient();
+  return () => queryClient.invalidateQueries({queryKey: [ROOT_QUERY_KEY]});
+}
