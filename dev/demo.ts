@@ -11,6 +11,7 @@ import {
   storeImages,
   type DatasetTarget,
 } from './dataset';
+import {seedDemoBilling} from './demoBilling';
 
 const DEMO_ORG_ID = 'de300000-0000-4000-a000-000000000001';
 const EMPTY_ORG_ID = 'de300000-0000-4000-a000-000000000002';
@@ -29,12 +30,13 @@ export const DEMO_LOGINS = [
 ];
 
 async function createDemoOrganisations(target: DatasetTarget): Promise<void> {
-  await loadDataset(target, {
+  const dataset = await loadDataset(target, {
     ...DEMO_DATASET,
     orgId: DEMO_ORG_ID,
     emailDomain: 'example.com',
     password: DEMO_PASSWORD,
   });
+  await seedDemoBilling(target.database, dataset);
   await createOrganisation(target.database, {
     id: EMPTY_ORG_ID,
     name: 'New Leaf Rentals',

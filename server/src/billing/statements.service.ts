@@ -1,6 +1,6 @@
 import type {StatementDetail} from '@frondlet/core/billing';
+import type {Instant} from '@frondlet/core/dates';
 import type {Database} from '../database/database.types';
-import {CURRENT_TIME} from '../database/sqlExpressions';
 import type {DocumentTransaction} from '../documents';
 import {ApiError, createNotFoundError} from '../http/ApiError';
 import type {RequestAuth} from '../http/http.types';
@@ -36,6 +36,7 @@ export function voidStatement(
   {orgId, userId}: Pick<RequestAuth, 'orgId' | 'userId'>,
   id: string,
   voidReason: string,
+  options: {currentTime?: Instant} = {},
 ): Promise<StatementDetail> {
   return runBillingTransaction(database, orgId, async transaction => {
     const statement = await loadStatement(transaction, orgId, id);
@@ -51,7 +52,7 @@ export function voidStatement(
     }
     const {previousBilledRentals} = await transaction
       .updateTable('statements')
-      .set({voidedAt: CURRENT_TIME, voidedBy: userId, voidReason})
+      .set({voidedAt: options.currentTime ?? new Date().toISOString(), voidedBy: userId, voidReason})
       .where(({and}) => and({orgId, id}))
       .returning('previousBilledRentals')
       .executeTakeFirstOrThrow();
