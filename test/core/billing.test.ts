@@ -26,7 +26,10 @@ function createBiller() {
   let billedDays = NO_BILLED_DAYS;
   return (
     periodEndDate: string,
-    {billingStartDate, ...changes}: Partial<BillableRental & BillingPeriod> = {},
+    {
+      billingStartDate,
+      ...changes
+    }: Partial<BillableRental & BillingPeriod> = {},
   ) => {
     rental = {...rental, ...changes};
     const period = {periodEndDate, billingStartDate};
@@ -128,7 +131,10 @@ describe('computeRentalBill', () => {
         let billedDays = NO_BILLED_DAYS;
         let periodEndIndex = 0;
         for (const {startIndex, duration, rate, ...step} of steps) {
-          periodEndIndex = Math.min(periodEndIndex + step.advance, dayCount - 1);
+          periodEndIndex = Math.min(
+            periodEndIndex + step.advance,
+            dayCount - 1,
+          );
           const returnIndex = startIndex + (duration ?? Infinity);
           const bill = computeRentalBill(
             {
@@ -146,9 +152,14 @@ describe('computeRentalBill', () => {
           billedDays = bill.billedDays;
           allLines.push(...bill.lines);
           for (const line of bill.lines) {
-            const firstIndex = countDaysBetween(convertToDate(0), line.fromDate);
+            const firstIndex = countDaysBetween(
+              convertToDate(0),
+              line.fromDate,
+            );
             for (let offset = 0; offset < line.dayCount; offset += 1) {
-              ledger[firstIndex + offset]! += convertToHundredths(line.unitPrice);
+              ledger[firstIndex + offset]! += convertToHundredths(
+                line.unitPrice,
+              );
             }
           }
           const expectedLedger = ledger.map((_amount, index) => {
@@ -215,8 +226,12 @@ describe('applyRentalCorrection', () => {
   }
 
   test('recomputes amountDue, and admits a shared changeover day', () => {
-    expect(getOutcome({dailyRate: '3.00', startDate: '2026-03-06'})).toBe('15.00');
-    expect(getOutcome({startDate: '2026-02-20', returnDate: '2026-03-15'})).toBe('60.00');
+    expect(getOutcome({dailyRate: '3.00', startDate: '2026-03-06'})).toBe(
+      '15.00',
+    );
+    expect(
+      getOutcome({startDate: '2026-02-20', returnDate: '2026-03-15'}),
+    ).toBe('60.00');
   });
 
   test('refuses a new overlap, but lets an existing one stay or shrink', () => {
@@ -224,8 +239,12 @@ describe('applyRentalCorrection', () => {
     expect(getOutcome({returnDate: '2026-03-16'})).toBe('later');
     const overlappingRental = {...returnedRental, startDate: '2026-02-15'};
     expect(getOutcome({dailyRate: '1.00'}, overlappingRental)).toBe('24.00');
-    expect(getOutcome({startDate: '2026-02-17'}, overlappingRental)).toBe('55.00');
-    expect(getOutcome({startDate: '2026-02-14'}, overlappingRental)).toBe('earlier');
+    expect(getOutcome({startDate: '2026-02-17'}, overlappingRental)).toBe(
+      '55.00',
+    );
+    expect(getOutcome({startDate: '2026-02-14'}, overlappingRental)).toBe(
+      'earlier',
+    );
   });
 
   test('refuses impossible terms', () => {

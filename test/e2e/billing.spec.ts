@@ -43,7 +43,9 @@ test.describe('on desktop', () => {
   }) => {
     const fixture = createBillingFixture(organisation);
     const {rental} = await fixture.createSite();
-    const customerRow = page.getByRole('row').filter({hasText: 'Harbour Hotel'});
+    const customerRow = page
+      .getByRole('row')
+      .filter({hasText: 'Harbour Hotel'});
     await signIn(page, organisation.admin, '/app/billing');
     await expect(page.getByText('No statements yet')).toBeVisible();
     await checkScreen(page, 'billing-empty');
@@ -94,7 +96,11 @@ test.describe('on desktop', () => {
   }) => {
     const fixture = createBillingFixture(organisation);
     const {rental} = await fixture.createSite();
-    await signIn(page, organisation.admin, '/app/billing/run?periodEndDate=2026-02-28');
+    await signIn(
+      page,
+      organisation.admin,
+      '/app/billing/run?periodEndDate=2026-02-28',
+    );
     await getButton(page, 'Issue 1 statement').click();
     await expect(page.getByRole('dialog')).toContainText('€22.50');
     await checkScreen(page, 'billing-confirmation');
@@ -146,7 +152,9 @@ test('on a phone, a correction is billed, mailed and voided', async ({
   await page.getByRole('link', {name: customer.name}).click();
   await expect(page.getByRole('link', {name: 'Statement 1'})).toBeVisible();
   await checkScreen(page, 'customer-billing');
-  await page.getByRole('link', {name: 'Unbilled through today: -€9.00'}).click();
+  await page
+    .getByRole('link', {name: 'Unbilled through today: -€9.00'})
+    .click();
   await expect(page.getByRole('listitem')).toContainText([
     /Credit.*-€5\.00/,
     /Adjustment.*-€4\.00/,
@@ -176,9 +184,9 @@ test('on a phone, a correction is billed, mailed and voided', async ({
   await expect(page.getByText('Voided by Ada Admin')).toBeVisible();
   await checkScreen(page, 'statement-voided');
   await page.goBack();
-  await expect(
-    page.getByRole('link', {name: 'Statement 2'}),
-  ).toContainText('Voided');
+  await expect(page.getByRole('link', {name: 'Statement 2'})).toContainText(
+    'Voided',
+  );
   await expect(
     page.getByRole('link', {name: 'Unbilled through today: -€9.00'}),
   ).toBeVisible();

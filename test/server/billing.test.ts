@@ -44,7 +44,13 @@ describe('billing runs', () => {
       customerId: customer.id,
       totalAmount: '22.50',
       lines: [
-        {...line, lineType: 'charge', fromDate: '2026-02-20', dayCount: 9, amount: '22.50'},
+        {
+          ...line,
+          lineType: 'charge',
+          fromDate: '2026-02-20',
+          dayCount: 9,
+          amount: '22.50',
+        },
       ],
     };
     expect(await runBilling('2026-02-28', {dryRun: true})).toMatchObject([
@@ -97,12 +103,16 @@ describe('billing runs', () => {
       ...createRentalItems(buildHandover(parties)),
     ]);
     expect(listOutcomes(results)).toEqual(['ok', 'ok', 'plant_already_rented']);
-    expect(await runBilling('2026-03-31')).toMatchObject([{totalAmount: '77.50'}]);
+    expect(await runBilling('2026-03-31')).toMatchObject([
+      {totalAmount: '77.50'},
+    ]);
 
     await client.patch('/organisation', {billingStartDate: '2026-03-15'});
     expect(await runBilling('2026-03-31')).toEqual([]);
     await client.patch('/organisation', {billingStartDate: null});
-    expect(await runBilling('2026-03-31')).toMatchObject([{totalAmount: '22.50'}]);
+    expect(await runBilling('2026-03-31')).toMatchObject([
+      {totalAmount: '22.50'},
+    ]);
   });
 
   test('sum to amountDue after any order of runs, late returns, corrections, replacements and voids', async () => {
@@ -138,7 +148,9 @@ describe('billing runs', () => {
         ),
       ),
     );
-    expect(new Set(responses.map(({status}) => status))).toEqual(new Set([200]));
+    expect(new Set(responses.map(({status}) => status))).toEqual(
+      new Set([200]),
+    );
     const {rows, totalAmount} = await listStatements();
     expect(totalAmount).toBe('1000.00');
     expect(rows.map(row => row.statementNumber)).toEqual(
@@ -162,7 +174,9 @@ describe('billing runs', () => {
     );
     const preview = await fixture.previewRun({periodEndDate});
     expect(
-      await fixture.runBilling(periodEndDate, {expectedChecksum: preview.checksum}),
+      await fixture.runBilling(periodEndDate, {
+        expectedChecksum: preview.checksum,
+      }),
     ).toMatchObject([{statementNumber: 1, totalAmount: '15.00'}]);
   });
 
@@ -213,7 +227,12 @@ describe('corrections', () => {
         .where(({and}) => and({docId: rental.id, action: 'correct'}))
         .execute(),
     ).toEqual([
-      {userId: admin.id, note: 'Typing mistake', previousValues: signedValues, newValues},
+      {
+        userId: admin.id,
+        note: 'Typing mistake',
+        previousValues: signedValues,
+        newValues,
+      },
     ]);
   });
 
@@ -228,8 +247,15 @@ describe('corrections', () => {
       signedAt: '2026-03-20T10:00:00.000Z',
     });
     await fixture.pushAccepted(createRentalItems(handover));
-    for (const correction of [{reason: ' '}, {dailyRate: '-1'}, {startDate: '2026-03-11'}]) {
-      expectError(await correctRental(rental.id, correction), 'invalid_request');
+    for (const correction of [
+      {reason: ' '},
+      {dailyRate: '-1'},
+      {startDate: '2026-03-11'},
+    ]) {
+      expectError(
+        await correctRental(rental.id, correction),
+        'invalid_request',
+      );
     }
     expectError(
       await correctRental(handover.rental.id, {startDate: '2026-03-09'}),

@@ -30,7 +30,9 @@ describe('statements', () => {
 
   async function createFixture() {
     return createBillingFixture(
-      await createTestOrganisation(server, {address: '1 Nursery Lane\nBristol'}),
+      await createTestOrganisation(server, {
+        address: '1 Nursery Lane\nBristol',
+      }),
     );
   }
 
@@ -68,8 +70,11 @@ describe('statements', () => {
     await client.patch('/organisation', {name: 'Renamed', currency: 'EUR'});
     expect(await getStatement(id)).toEqual(statement);
 
-    const changeCurrency = () => client.patch('/organisation', {currency: 'GBP'});
-    expectError(await changeCurrency(), 'conflict', {reason: 'currency_in_use'});
+    const changeCurrency = () =>
+      client.patch('/organisation', {currency: 'GBP'});
+    expectError(await changeCurrency(), 'conflict', {
+      reason: 'currency_in_use',
+    });
     await fixture.voidStatement(id);
     await changeCurrency();
     await fixture.runBilling('2026-02-28');
@@ -78,7 +83,8 @@ describe('statements', () => {
   });
 
   test('are filtered, sorted and paged', async () => {
-    const {client, createSite, runBilling, listStatements} = await createFixture();
+    const {client, createSite, runBilling, listStatements} =
+      await createFixture();
     const {customer} = await createSite({name: 'Zoo Café'});
     await createSite({name: 'Atrium 100%'}, 2);
     await runBilling('2026-02-28');
@@ -113,7 +119,10 @@ describe('statements', () => {
     await fixture.runBilling('2026-02-28');
     const voidedId = (await fixture.runBilling('2026-03-15'))[0]!.id;
     await fixture.voidStatement(voidedId);
-    await fixture.correctRental(rental.id, {dailyRate: '2.33', startDate: '2026-02-22'});
+    await fixture.correctRental(rental.id, {
+      dailyRate: '2.33',
+      startDate: '2026-02-22',
+    });
     const {id} = (await fixture.runBilling('2026-03-31'))[0]!;
     return {...fixture, customer, id, voidedId};
   }
@@ -152,46 +161,53 @@ describe('statements', () => {
     const workbook = await new Workbook().xlsx.read(
       Readable.from(await downloadFile('/billing/export', {format: 'xlsx'})),
     );
-    const [headerRow, ...cellRows] = workbook.worksheets[0]!.getSheetValues().slice(1) as unknown[][];
+    const [headerRow, ...cellRows] =
+      workbook.worksheets[0]!.getSheetValues().slice(1) as unknown[][];
     expect(
-      cellRows.map(cells => headers.map(header => cells[headerRow!.indexOf(header)])),
+      cellRows.map(cells =>
+        headers.map(header => cells[headerRow!.indexOf(header)]),
+      ),
     ).toEqual(expectedFigures);
   });
 
-  test('are mailed as a PDF, with a visible status', POPPLER_TEST_OPTIONS, async () => {
-    const {client, customer, id, voidedId, ...fixture} =
-      await createCorrectedFixture('Żabka Ωmega Café');
-    const pdf = await fixture.downloadFile(`/billing/statements/${id}/pdf`);
-    savePdf(pdf, 'statement');
-    const text = extractPdfText(pdf);
-    for (const expectedText of [
-      'Statement 3',
-      'Żabka Ωmega Café',
-      '20 Feb 2026 21 Feb 2026 2 -€2.50 -€5.00 Credit for days billed earlier',
-      '7 -€0.17 -€1.19 Adjustment of the daily rate',
-      'Total €66.04',
-    ]) {
-      expect(text).toContain(expectedText);
-    }
+  test(
+    'are mailed as a PDF, with a visible status',
+    POPPLER_TEST_OPTIONS,
+    async () => {
+      const {client, customer, id, voidedId, ...fixture} =
+        await createCorrectedFixture('Żabka Ωmega Café');
+      const pdf = await fixture.downloadFile(`/billing/statements/${id}/pdf`);
+      savePdf(pdf, 'statement');
+      const text = extractPdfText(pdf);
+      for (const expectedText of [
+        'Statement 3',
+        'Żabka Ωmega Café',
+        '20 Feb 2026 21 Feb 2026 2 -€2.50 -€5.00 Credit for days billed earlier',
+        '7 -€0.17 -€1.19 Adjustment of the daily rate',
+        'Total €66.04',
+      ]) {
+        expect(text).toContain(expectedText);
+      }
 
-    await client.post(`/billing/statements/${id}/mails`, {});
-    const {attachments} = await server.inbox.waitForMail(customer.email!);
-    expect(
-      attachments.find(({filename}) => filename?.endsWith('.pdf'))?.content,
-    ).toEqual(pdf);
-    await waitUntil(async () => {
-      const {rows} = await fixture.listStatements();
-      return rows.at(-1)?.mailState === 'sent';
-    });
+      await client.post(`/billing/statements/${id}/mails`, {});
+      const {attachments} = await server.inbox.waitForMail(customer.email!);
+      expect(
+        attachments.find(({filename}) => filename?.endsWith('.pdf'))?.content,
+      ).toEqual(pdf);
+      await waitUntil(async () => {
+        const {rows} = await fixture.listStatements();
+        return rows.at(-1)?.mailState === 'sent';
+      });
 
-    const voidedPath = `/billing/statements/${voidedId}`;
-    const voidedPdf = await fixture.downloadFile(`${voidedPath}/pdf`);
-    savePdf(voidedPdf, 'statement-voided');
-    expect(extractPdfText(voidedPdf)).toContain('Statement 2 (void)');
-    expectError(await client.post(`${voidedPath}/mails`, {}), 'conflict', {
-      reason: 'statement_voided',
-    });
-  });
+      const voidedPath = `/billing/statements/${voidedId}`;
+      const voidedPdf = await fixture.downloadFile(`${voidedPath}/pdf`);
+      savePdf(voidedPdf, 'statement-voided');
+      expect(extractPdfText(voidedPdf)).toContain('Statement 2 (void)');
+      expectError(await client.post(`${voidedPath}/mails`, {}), 'conflict', {
+        reason: 'statement_voided',
+      });
+    },
+  );
 
   test('stay, anonymised, after an erasure that races a run', async () => {
     const {client, runBilling, ...fixture} = await createFixture();

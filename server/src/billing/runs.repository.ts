@@ -86,7 +86,12 @@ export function selectRunSummaries(
   database: Database,
   orgId: string,
 ): Promise<RunSummary[]> {
-  const runColumns = ['runId', 'periodEndDate', 'issuedAt', 'currency'] as const;
+  const runColumns = [
+    'runId',
+    'periodEndDate',
+    'issuedAt',
+    'currency',
+  ] as const;
   return database
     .selectFrom('statements')
     .select([

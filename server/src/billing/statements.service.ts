@@ -52,7 +52,11 @@ export function voidStatement(
     }
     const {previousBilledRentals} = await transaction
       .updateTable('statements')
-      .set({voidedAt: options.currentTime ?? new Date().toISOString(), voidedBy: userId, voidReason})
+      .set({
+        voidedAt: options.currentTime ?? new Date().toISOString(),
+        voidedBy: userId,
+        voidReason,
+      })
       .where(({and}) => and({orgId, id}))
       .returning('previousBilledRentals')
       .executeTakeFirstOrThrow();

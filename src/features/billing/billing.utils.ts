@@ -11,7 +11,8 @@ export const PAGE_SIZE = 50;
 export function parseStatementFilter(params: ListParams): StatementFilter {
   const validEntries = Object.entries(statementFilterSchema.shape)
     .filter(
-      ([name, schema]) => params[name] && schema.safeParse(params[name]).success,
+      ([name, schema]) =>
+        params[name] && schema.safeParse(params[name]).success,
     )
     .map(([name]) => [name, params[name]]);
   return statementFilterSchema.parse({

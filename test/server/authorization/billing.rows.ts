@@ -1,6 +1,9 @@
 import type {OwnerFixture, RouteRow} from './routeRows';
 
-async function issueStatement({admin, customer}: OwnerFixture): Promise<string> {
+async function issueStatement({
+  admin,
+  customer,
+}: OwnerFixture): Promise<string> {
   const customerId = customer.id;
   await admin.client.post('/billing/runs', {customerId});
   const {data} = await admin.client.get('/billing/statements', {

@@ -40,7 +40,9 @@ export const scenarioArbitrary = fc.array(operationArbitrary, {
 type Scenario =
   typeof scenarioArbitrary extends fc.Arbitrary<infer Value> ? Value : never;
 
-async function expectSettledRentals(fixture: BillingFixture): Promise<string[]> {
+async function expectSettledRentals(
+  fixture: BillingFixture,
+): Promise<string[]> {
   const {rows} = await fixture.listStatements();
   expect(rows.map(row => row.statementNumber)).toEqual(
     rows.map((_row, index) => index + 1),
@@ -52,7 +54,9 @@ async function expectSettledRentals(fixture: BillingFixture): Promise<string[]> 
     statement.status === 'issued' ? statement.lines : [],
   );
   for (const {dayCount, unitPrice, amount} of lines) {
-    expect(convertToMoney(dayCount * convertToHundredths(unitPrice))).toBe(amount);
+    expect(convertToMoney(dayCount * convertToHundredths(unitPrice))).toBe(
+      amount,
+    );
   }
   const {changes} = await pullAllPages(fixture.client);
   for (const {id, amountDue} of changes.rentals) {
@@ -105,7 +109,10 @@ export async function verifyScenario(
     if (kind === 'run' || kind === 'customerRun') {
       await fixture.runBilling(date, kind === 'run' ? {} : {customerId});
     } else if (kind === 'void') {
-      const {rows} = await fixture.listStatements({customerId, status: 'issued'});
+      const {rows} = await fixture.listStatements({
+        customerId,
+        status: 'issued',
+      });
       for (const row of rows.slice(-1)) {
         expect((await fixture.voidStatement(row.id)).status).toBe(200);
       }

@@ -25,7 +25,9 @@ export function BillingTiles(): ReactNode {
         icon="cash-clock"
         tone={preview?.customers.length ? 'warning' : 'neutral'}
         value={formatTotal(preview)}
-        label={t('billing.tiles.readyToBill', {date: formatDate(periodEndDate)})}
+        label={t('billing.tiles.readyToBill', {
+          date: formatDate(periodEndDate),
+        })}
         link={{name: 'BillingRun'}}
       />
       <StatTile

@@ -45,7 +45,8 @@ export function LineTable({lines, currency}: LineTableProps): ReactNode {
     {
       key: 'period',
       width: 210,
-      renderCell: line => formatPeriod([line.fromDate, line.toDate], formatDate),
+      renderCell: line =>
+        formatPeriod([line.fromDate, line.toDate], formatDate),
     },
     {
       key: 'dayCount',

@@ -33,7 +33,10 @@ function StatementPlaceholder({
       icon="receipt-text-outline"
       title={t('billing.list.emptyTitle')}
       hint={t('billing.list.emptyHint')}
-      action={{label: t('billing.list.emptyAction'), link: {name: 'BillingRun'}}}
+      action={{
+        label: t('billing.list.emptyAction'),
+        link: {name: 'BillingRun'},
+      }}
     />
   );
 }

@@ -50,8 +50,10 @@ export function StatementToolbar({
       (runOptions.find(({value}) => value === runId)?.label ??
         t('billing.list.run')),
     fromDate:
-      fromDate && t('billing.list.fromDateFilter', {date: formatDate(fromDate)}),
-    toDate: toDate && t('billing.list.toDateFilter', {date: formatDate(toDate)}),
+      fromDate &&
+      t('billing.list.fromDateFilter', {date: formatDate(fromDate)}),
+    toDate:
+      toDate && t('billing.list.toDateFilter', {date: formatDate(toDate)}),
   };
 
   return (

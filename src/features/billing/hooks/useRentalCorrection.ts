@@ -75,7 +75,10 @@ export function useRentalCorrection(rental: Rental): CorrectionForm {
   const {isDirty, defaultValues = {}, errors} = form.formState;
   const {disableGuard} = useDiscardGuard(isDirty);
 
-  function showRefusal(reason: CorrectionRefusal, overlap?: RentalPeriod): void {
+  function showRefusal(
+    reason: CorrectionRefusal,
+    overlap?: RentalPeriod,
+  ): void {
     const {startDate = '', returnDate = ''} = overlap ?? {};
     const isLaterOverlap =
       rental.returnDate !== undefined && startDate > (rental.startDate ?? '');
@@ -105,7 +108,9 @@ export function useRentalCorrection(rental: Rental): CorrectionForm {
       return form.setError(emptyName, {message: t('validation.required')});
     }
     if (editedNames.length === 0) {
-      return form.setError('root', {message: t('billing.correction.unchanged')});
+      return form.setError('root', {
+        message: t('billing.correction.unchanged'),
+      });
     }
     await syncNow();
     try {

@@ -31,7 +31,9 @@ export interface StatementList {
 export function useStatementList(): StatementList {
   const [params, setParams] = useRouteParams<'Billing'>();
   const filter = parseStatementFilter(params);
-  const offset = statementQuerySchema.shape.offset.catch(0).parse(params.offset);
+  const offset = statementQuerySchema.shape.offset
+    .catch(0)
+    .parse(params.offset);
   const page = useStatementPage({...filter, offset, limit: PAGE_SIZE});
 
   function changeFilter(changes: ListParams): void {

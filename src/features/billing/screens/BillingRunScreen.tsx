@@ -58,7 +58,9 @@ export function BillingRunScreen(): ReactNode {
                 date: formatDate(billingStartDate),
               })
             }
-            error={isDateValid ? undefined : t('billing.run.periodEndDateError')}
+            error={
+              isDateValid ? undefined : t('billing.run.periodEndDateError')
+            }
             onChange={(periodEndDate = '') => changeScope({periodEndDate})}
           />
           <CustomerPickerField

@@ -74,8 +74,10 @@ export const billing = {
     previewLabel: 'Preview by customer',
     customerCount_one: '{{count, number}} customer',
     customerCount_other: '{{count, number}} customers',
-    skipped_one: '{{count, number}} customer is already billed past this date and is left out.',
-    skipped_other: '{{count, number}} customers are already billed past this date and are left out.',
+    skipped_one:
+      '{{count, number}} customer is already billed past this date and is left out.',
+    skipped_other:
+      '{{count, number}} customers are already billed past this date and are left out.',
     emptyTitle: 'Nothing to bill',
     emptyHint: 'There are no unbilled rental days through {{date}}.',
     showStatements: 'Show statements',
@@ -136,7 +138,10 @@ export const billing = {
     returnDate: 'Return date',
     reason: 'Reason',
     reasonHint: 'Shown in the audit log, not to the customer.',
-    amount: {active: 'Amount through today: {{amount}}', returned: 'Amount due: {{amount}}'},
+    amount: {
+      active: 'Amount through today: {{amount}}',
+      returned: 'Amount due: {{amount}}',
+    },
     amountChange: '{{amount}} instead of {{previousAmount}}',
     save: 'Save correction',
     saved: 'Rental corrected',
@@ -148,7 +153,8 @@ export const billing = {
         'The planned return can’t be before the start date.',
       return_before_start: 'The return can’t be before the start date.',
       return_in_future: 'The return can’t be in the future.',
-      dates_overlap: 'This plant has been on another rental since {{startDate}}.',
+      dates_overlap:
+        'This plant has been on another rental since {{startDate}}.',
     },
     closedOverlap:
       'This plant was on another rental from {{startDate}} to {{returnDate}}.',
