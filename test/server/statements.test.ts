@@ -197,7 +197,7 @@ describe('statements', () => {
       await waitUntil(async () => {
         const {rows} = await fixture.listStatements();
         return rows.at(-1)?.mailState === 'sent';
-      });
+      }, 'mailState=sent');
 
       const voidedPath = `/billing/statements/${voidedId}`;
       const voidedPdf = await fixture.downloadFile(`${voidedPath}/pdf`);

@@ -1,4 +1,8 @@
 import * as z from 'zod';
+import {emailSchema} from '../documents';
+
+export const mailRequestSchema = z.object({recipient: emailSchema});
+export type MailRequest = z.output<typeof mailRequestSchema>;
 
 export const mailStatusSchema = z.object({
   id: z.string(),

@@ -86,10 +86,16 @@ export async function planRun(
   const billableCustomers = customers.filter(
     ({billedThroughDate}) => !isBilledPast(billedThroughDate, periodEndDate),
   );
-  const rentalsByCustomerId = Map.groupBy(
-    await selectUnsettledRentals(database, orgId, customerId),
-    rental => rental.customerId,
+  const rentalsByCustomerId = new Map<string, UnsettledRental[]>(
+    billableCustomers.map(({document}) => [document.id, []]),
   );
+  for (const rental of await selectUnsettledRentals(
+    database,
+    orgId,
+    customerId,
+  )) {
+    rentalsByCustomerId.get(rental.customerId)?.push(rental);
+  }
 
   const statements: PlannedStatement[] = [];
   const hash = createHash('sha256').update(periodEndDate + currency);

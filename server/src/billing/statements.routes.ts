@@ -52,7 +52,7 @@ export default async function registerStatementRoutes(
         response: SPREADSHEET_RESPONSE,
       },
     },
-    ({auth, query}, reply) =>
+    async ({auth, query}, reply) =>
       sendSpreadsheet(
         reply,
         query.format,

@@ -1,5 +1,5 @@
-import {mailStatusSchema} from '@frondlet/core/mail';
-import {receiptMailSchema, receiptQuerySchema} from '@frondlet/core/receipts';
+import {mailRequestSchema, mailStatusSchema} from '@frondlet/core/mail';
+import {receiptQuerySchema} from '@frondlet/core/receipts';
 import * as z from 'zod';
 import type {ApiInstance, RequestAuth} from '../http/http.types';
 import {idParamsSchema} from '../http/schemas';
@@ -59,7 +59,7 @@ export default async function registerReceiptRoutes(
       schema: {
         ...RECEIPT_SCHEMA,
         summary: 'Mail the receipt to `recipient`, by default the customer',
-        body: receiptMailSchema.partial(),
+        body: mailRequestSchema.partial(),
         response: {200: mailStatusSchema},
       },
     },

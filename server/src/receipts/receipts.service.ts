@@ -1,11 +1,9 @@
 import {getDateInTimeZone} from '@frondlet/core/dates';
 import type {Language} from '@frondlet/core/documents';
 import type {MailStatus} from '@frondlet/core/mail';
-import {loadDocument} from '../documents';
-import {ApiError} from '../http/ApiError';
 import type {RequestAuth, ServerContext} from '../http/http.types';
 import {getServerTexts} from '../i18n/serverTexts';
-import {queueMail} from '../mail/mail.service';
+import {queueCustomerMail} from '../mail/customerMail.service';
 import type {MailAttachment} from '../mail/mail.types';
 import {createPdfFile, createPdfFormatters, renderPdf} from '../pdf';
 import type {Receipt, ReceiptLine} from './receipt.types';
@@ -80,48 +78,26 @@ export async function createReceiptFile(
   );
 }
 
-/** Queues the receipt for `recipient`, by default the customer. Replies go to the caller. */
 export async function mailReceipt(
   context: ServerContext,
   auth: RequestAuth,
   signedSide: SignedSide,
   recipient: string | undefined,
 ): Promise<MailStatus> {
-  const {database} = context;
-  const {orgId, userId} = auth;
-  const customerId = signedSide.rental.customerId!;
-  const [customer, user] = await Promise.all([
-    loadDocument(database, orgId, 'customers', customerId),
-    loadDocument(database, orgId, 'users', userId),
-  ]);
-  const address = recipient ?? customer?.email;
-  if (!address) {
-    throw new ApiError(
-      'invalid_request',
-      `recipient is absent and customer id=${customerId} has no email`,
-    );
-  }
   const receipt = await loadReceipt(context, auth, signedSide);
   const [{signedAt, signerName, snapshot}] = receipt.signatures;
   const organisationName = snapshot?.organisationName ?? '';
   const texts = getServerTexts(auth.language).receipts.mail;
-  return queueMail(context, {
-    orgId,
-    userId,
-    customerId,
+  return queueCustomerMail(context, auth, {
     referenceId: getReceiptId(signedSide),
-    recipient: address,
-    content: {
-      subject: texts.subject(receipt.title, organisationName),
-      paragraphs: [
-        texts.introduction(
-          signerName,
-          createPdfFormatters(receipt.locale).formatDateTime(signedAt),
-        ),
-        texts.replyHint(organisationName),
-      ],
-      replyTo: user?.email,
-      attachments: [await createReceiptFile(receipt)],
-    },
+    customerId: signedSide.rental.customerId!,
+    recipient,
+    organisationName,
+    subject: texts.subject(receipt.title, organisationName),
+    introduction: texts.introduction(
+      signerName,
+      createPdfFormatters(receipt.locale).formatDateTime(signedAt),
+    ),
+    attachment: await createReceiptFile(receipt),
   });
 }

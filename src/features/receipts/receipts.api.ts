@@ -1,6 +1,5 @@
 import type {RentalSide} from '@frondlet/core/documents';
-import type {MailStatus} from '@frondlet/core/mail';
-import type {ReceiptMailFields} from '@frondlet/core/receipts';
+import type {MailRequest, MailStatus} from '@frondlet/core/mail';
 import {TRANSFER_TIMEOUT_MS} from '../../config';
 import type {SharedFile} from '../../services/device/device.types';
 import type {ApiClient} from '../../shared/hooks/data';
@@ -23,7 +22,7 @@ export function downloadReceipt(
 export function mailReceipt(
   api: ApiClient,
   {rentalId, receiptType}: ReceiptReference,
-  body: ReceiptMailFields,
+  body: MailRequest,
 ): Promise<MailStatus> {
   return api.requestJson({
     method: 'POST',

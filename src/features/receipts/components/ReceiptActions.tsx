@@ -5,16 +5,9 @@ import type {Rental, RentalSide} from '@frondlet/core/documents';
 import {Banner, Button, Row, Stack} from '../../../shared/components';
 import {useDocument} from '../../../shared/hooks/data';
 import {useDisclosure} from '../../../shared/hooks/useDisclosure';
-import {useFormatters} from '../../../shared/hooks/useFormatters';
+import {MailSheet} from '../../mail/components/MailSheet';
+import {MailStatusBanner} from '../../mail/components/MailStatusBanner';
 import {useReceipt} from '../hooks/useReceipt';
-import {MailReceiptSheet} from './MailReceiptSheet';
-
-const MAIL_STATE_TONES = {
-  queued: 'info',
-  retrying: 'warning',
-  sent: 'success',
-  failed: 'danger',
-} as const;
 
 interface ReceiptActionsProps {
   rental: Pick<Rental, 'id' | 'customerId'>;
@@ -24,7 +17,6 @@ interface ReceiptActionsProps {
 
 export function ReceiptActions({rental, side}: ReceiptActionsProps): ReactNode {
   const {t} = useTranslation();
-  const {formatDateTime} = useFormatters();
   const customer = useDocument('customers', rental.customerId);
   const mailSheet = useDisclosure();
   const {download, latestMail, sendMail} = useReceipt({
@@ -60,17 +52,10 @@ export function ReceiptActions({rental, side}: ReceiptActionsProps): ReactNode {
       {download.errorText ? (
         <Banner tone="danger" message={download.errorText} />
       ) : null}
-      {latestMail && (
-        <Banner
-          tone={MAIL_STATE_TONES[latestMail.state]}
-          message={t(`receipts.mail.state.${latestMail.state}`, {
-            recipient: latestMail.recipient,
-            time: formatDateTime(latestMail.sentAt ?? latestMail.createdAt),
-          })}
-        />
-      )}
+      <MailStatusBanner mail={latestMail} />
       {mailSheet.isOpen && (
-        <MailReceiptSheet
+        <MailSheet
+          title={t('receipts.mail.title')}
           defaultRecipient={customer?.email ?? ''}
           onSend={sendMail}
           onClose={mailSheet.onClose}

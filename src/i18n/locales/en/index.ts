@@ -11,6 +11,7 @@ import {errors} from './errors';
 import {imports} from './imports';
 import {labels} from './labels';
 import {location} from './location';
+import {mail} from './mail';
 import {navigation} from './navigation';
 import {organisation} from './organisation';
 import {overview} from './overview';
@@ -42,6 +43,7 @@ export const en = {
   imports,
   labels,
   location,
+  mail,
   navigation,
   organisation,
   overview,

@@ -11,15 +11,5 @@ export const receipts = {
       return: 'E-mail receipt of the return',
     },
     title: 'E-mail the receipt',
-    recipient: 'Send to',
-    hint: 'Replies go to your own e-mail address.',
-    send: 'Send',
-    state: {
-      queued: 'On its way to {{recipient}}.',
-      retrying: 'Not sent to {{recipient}} yet. Frondlet keeps trying.',
-      sent: 'Sent to {{recipient}} on {{time}}.',
-      failed:
-        'The receipt couldn’t be sent to {{recipient}}. Check the address and send it again.',
-    },
   },
 };
