@@ -15,6 +15,7 @@ interface SessionsTable {
   tokenHash: Buffer;
   /** Valid until the token in tokenHash is first used. */
   previousTokenHash: Buffer | null;
+  lastSyncAt: string | null;
   expiresAt: string;
 }
 

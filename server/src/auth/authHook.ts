@@ -12,9 +12,8 @@ const AUTH_QUERY = `
     u.erased_at AS "erasedAt", o.plan_active AS "planActive", o.time_zone AS "timeZone", o.currency,
     coalesce(o.language, 'en') AS language,
     c.clock::float8 AS clock,
-    coalesce(a.last_sync_at < now() - interval '30 seconds', true) AS "isSyncTimeStale"
+    coalesce(s.last_sync_at < now() - interval '30 seconds', true) AS "isSyncTimeStale"
   FROM sessions s
-  JOIN accounts a ON a.user_id = s.user_id
   JOIN users u ON u.id = s.user_id
   JOIN organisations o ON o.id = u.org_id
   JOIN sync_clocks c ON c.org_id = u.org_id
@@ -90,6 +89,10 @@ export function createAuthHookFactory({
       await pool.query(
         'UPDATE accounts SET last_sync_at = now() WHERE user_id = $1',
         [auth.userId],
+      );
+      await pool.query(
+        'UPDATE sessions SET last_sync_at = now() WHERE id = $1',
+        [sessionId],
       );
     }
   };

@@ -1,6 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {createAuditEvent, listChangedFields} from '@frondlet/core/audit';
 import type {Organisation, OrganisationFields} from '@frondlet/core/documents';
+import {assertCurrencyUnlocked} from '../billing/statements.service';
 import type {Database} from '../database/database.types';
 import {
   loadDocument,
@@ -65,6 +66,9 @@ export function updateOrganisation(
     const next = {...previous, ...changes, updatedAt: transaction.currentTime};
     if (listChangedFields(previous, next).length === 0) {
       return previous;
+    }
+    if (next.currency !== previous.currency) {
+      await assertCurrencyUnlocked(transaction);
     }
     await transaction.appendAuditEvents([
       createAuditEvent({

@@ -5,6 +5,7 @@ import {Banner, NotFoundScreen} from '../../../shared/components';
 import {RecordScreen} from '../../../shared/components/layout/RecordScreen';
 import {useDocument} from '../../../shared/hooks/data';
 import {useRouteParams} from '../../../shared/hooks/useAppNavigation';
+import {CustomerBilling} from '../../billing/components/CustomerBilling';
 import {CustomerAdministration} from '../components/CustomerAdministration';
 import {CustomerContactCard} from '../components/CustomerContactCard';
 import {CustomerPlants} from '../components/CustomerPlants';
@@ -34,12 +35,15 @@ function CustomerDetailPage({customer}: {customer: Customer}): ReactNode {
       summary={<CustomerPlants customerId={customerId} plants={plants} />}
       history={<CustomerRentals history={rentalHistory} />}
       administration={
-        rentalHistory.status === 'ready' && (
-          <CustomerAdministration
-            customer={customer}
-            hasRentals={rentalHistory.documents.length > 0}
-          />
-        )
+        <>
+          <CustomerBilling customerId={customerId} />
+          {rentalHistory.status === 'ready' && (
+            <CustomerAdministration
+              customer={customer}
+              hasRentals={rentalHistory.documents.length > 0}
+            />
+          )}
+        </>
       }
     />
   );

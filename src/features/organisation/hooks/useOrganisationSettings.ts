@@ -60,7 +60,7 @@ export function useOrganisationSettings(): FormSubmission<
     });
   }, [resetForm, organisation]);
 
-  return useFormSubmission(form, async fields => {
+  async function saveFields(fields: OrganisationFields): Promise<void> {
     // Sending only the edited fields preserves another admin's concurrent changes.
     const fieldNames = Object.keys(dirtyFields) as FieldName[];
     const savedOrganisation = await updateOrganisation(
@@ -70,5 +70,11 @@ export function useOrganisationSettings(): FormSubmission<
     resetForm(convertToFormValues(savedOrganisation));
     showToast(t('organisation.saved'));
     void syncNow();
+  }
+
+  return useFormSubmission(form, saveFields, {
+    fieldErrors: {
+      conflict: {name: 'currency', message: t('billing.currencyInUse')},
+    },
   });
 }

@@ -9,6 +9,8 @@ export const billing = {
   throughDate: 'Through {{date}}',
   allStatements_one: 'Show {{count, number}} statement',
   allStatements_other: 'Show all {{count, number}} statements',
+  currencyInUse:
+    'Statements have been issued in the current currency, so it can’t be changed unless they’re all voided.',
   status: {issued: 'Issued', voided: 'Voided'},
   mailState: {
     queued: 'Sending',

@@ -11,7 +11,8 @@ export const organisation = {
   timeZone: 'Time zone',
   timeZoneHint: 'Decides when a rental day ends.',
   currency: 'Currency',
-  currencyHint: 'Changing it doesn’t convert existing rates or amounts.',
+  currencyHint:
+    'Changing it converts no rates or amounts. It’s fixed once you issue statements.',
   language: 'Language of e-mails and PDFs',
   rentalTerms: 'Rental terms',
   rentalTermsHint:
