@@ -53,7 +53,7 @@ export function CareTypeField({form}: {form: CareForm}): ReactNode {
 const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
-    minWidth: '30%',
+    flexBasis: '30%',
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,
@@ -63,7 +63,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: colors.borderStrong,
   },
-  desktopTile: {minWidth: '15%'},
+  desktopTile: {flexBasis: '15%'},
   checked: {borderColor: colors.primary, backgroundColor: colors.primary},
   active: {borderColor: colors.primary},
 });
