@@ -67,7 +67,7 @@ test.describe('on desktop', () => {
     await expect(customerRow).toContainText('-€7.50');
     await issueRun(page);
     await expect(customerRow).toContainText(/^3.*Issued.*-€7\.50/);
-    await page.getByRole('button', {name: 'Remove filter'}).click();
+    await page.getByRole('button', {name: 'Clear'}).click();
     await expect(getVisibleText(page, '€92.50 billed')).toBeVisible();
     await checkScreen(page, 'billing-statements');
 
@@ -116,12 +116,13 @@ test.describe('on desktop', () => {
 
     monitor.allowNetworkFailures();
     await context.setOffline(true);
+    await getButton(page, 'Status: All').click();
     await page.getByRole('radio', {name: 'Voided'}).click();
     await expect(page.getByText('This couldn’t be loaded')).toBeVisible();
     await checkScreen(page, 'billing-failed');
     await context.setOffline(false);
     await page.reload();
-    await expect(page.getByRole('radio', {name: 'Voided'})).toBeChecked();
+    await expect(getButton(page, 'Status: Voided')).toBeVisible();
     await expect(page.getByText('Nothing matches')).toBeVisible();
   });
 });
@@ -136,6 +137,8 @@ test('on a phone, a correction is billed, mailed and voided', async ({
   const {rental, customer} = await fixture.createSite({email: generateEmail()});
   await fixture.returnRental(rental, '2026-03-01');
   await fixture.runBilling('2026-03-31');
+  // The fixture uploads no photos.
+  monitor.allowHttpStatus(404);
   await signIn(page, organisation.admin, `/app/rentals/${rental.id}/correct`);
 
   await page.getByLabel('Daily rate').fill('2,00');
@@ -152,9 +155,7 @@ test('on a phone, a correction is billed, mailed and voided', async ({
   await page.getByRole('link', {name: customer.name}).click();
   await expect(page.getByRole('link', {name: 'Statement 1'})).toBeVisible();
   await checkScreen(page, 'customer-billing');
-  await page
-    .getByRole('link', {name: 'Unbilled through today: -€9.00'})
-    .click();
+  await page.getByRole('link', {name: '-€9.00 Unbilled through today'}).click();
   await expect(page.getByRole('listitem')).toContainText([
     /Credit.*-€5\.00/,
     /Adjustment.*-€4\.00/,
@@ -188,6 +189,6 @@ test('on a phone, a correction is billed, mailed and voided', async ({
     'Voided',
   );
   await expect(
-    page.getByRole('link', {name: 'Unbilled through today: -€9.00'}),
+    page.getByRole('link', {name: '-€9.00 Unbilled through today'}),
   ).toBeVisible();
 });

@@ -220,6 +220,10 @@ describe('statements', () => {
     const [february] = await runBilling('2026-02-28');
     await fixture.voidStatement(february!.id, `${marker} complained`);
     await fixture.returnRental(rental, '2026-03-28');
+    await fixture.correctRental(rental.id, {
+      plannedReturnDate: '2026-04-30',
+      reason: `${marker} asked`,
+    });
     const request = buildDeletionRequest({subjectId: customer.id});
     await fixture.pushAccepted([createUpsertItem('deletionRequests', request)]);
     await Promise.all([

@@ -19,14 +19,15 @@ import {StatementStatusChip} from './StatementStatusChip';
 
 function StatementPlaceholder({
   page,
-  isFiltered,
+  paging,
+  activeFilterNames,
   resetFilter,
 }: StatementList): ReactNode {
   const {t} = useTranslation();
   if (page.isError) {
     return <ErrorState error={page.error} onRetry={page.refetch} />;
   }
-  return isFiltered ? (
+  return activeFilterNames.length > 0 || paging.offset > 0 ? (
     <NoMatchState onReset={resetFilter} />
   ) : (
     <EmptyState
@@ -107,12 +108,15 @@ export function StatementTable(list: StatementList): ReactNode {
       rows={data?.rows ?? []}
       getRowKey={row => row.id}
       getRowAction={row => ({
-        accessibilityLabel: t('billing.statementTitle', row),
+        accessibilityLabel: isDesktop
+          ? t('billing.statementTitle', row)
+          : undefined,
         link: {name: 'StatementDetail', params: {statementId: row.id}},
       })}
       sort={{key: filter.sort, order: filter.order}}
       onSortChange={({key, order}) => changeFilter({sort: key, order})}
       isLoading={page.isPending}
+      scrollKey={JSON.stringify([filter, paging.offset])}
       placeholder={<StatementPlaceholder {...list} />}
       bar={
         data?.totalCount ? (

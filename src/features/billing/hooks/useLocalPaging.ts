@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import type {TablePaging} from '../../../shared/components/table';
-import {createPaging, PAGE_SIZE} from '../billing.utils';
+import {createPaging, PAGE_SIZE} from '../paging.utils';
 
 interface LocalPage<Row> {
   pageRows: Row[];

@@ -1,13 +1,17 @@
 import type {UseQueryResult} from '@tanstack/react-query';
 import {
+  statementFilterSchema,
   statementQuerySchema,
   type StatementFilter,
   type StatementPage,
 } from '@frondlet/core/billing';
 import type {ListParams} from '../../../app/navigation/route.types';
 import type {TablePaging} from '../../../shared/components/table';
-import {useRouteParams} from '../../../shared/hooks/useAppNavigation';
-import {createPaging, PAGE_SIZE, parseStatementFilter} from '../billing.utils';
+import {
+  pickValidParams,
+  useTableParams,
+} from '../../reports/hooks/useTableParams';
+import {createPaging, PAGE_SIZE} from '../paging.utils';
 import {useStatementPage} from './useBillingQueries';
 
 const FILTER_NAMES = [
@@ -21,7 +25,7 @@ const FILTER_NAMES = [
 
 export interface StatementList {
   filter: StatementFilter;
-  isFiltered: boolean;
+  activeFilterNames: string[];
   page: UseQueryResult<StatementPage>;
   paging: TablePaging;
   changeFilter: (changes: ListParams) => void;
@@ -29,23 +33,22 @@ export interface StatementList {
 }
 
 export function useStatementList(): StatementList {
-  const [params, setParams] = useRouteParams<'Billing'>();
-  const filter = parseStatementFilter(params);
+  const [params, changeFilter] = useTableParams();
+  const filter = statementFilterSchema.parse({
+    order: 'desc',
+    ...pickValidParams(params, statementFilterSchema),
+  });
+  // The URL holds the offset as `cursor`, which every filter control resets.
   const offset = statementQuerySchema.shape.offset
     .catch(0)
-    .parse(params.offset);
+    .parse(params.cursor);
   const page = useStatementPage({...filter, offset, limit: PAGE_SIZE});
-
-  function changeFilter(changes: ListParams): void {
-    setParams({...changes, offset: undefined});
-  }
-
   return {
     filter,
-    isFiltered: offset > 0 || FILTER_NAMES.some(name => filter[name]),
+    activeFilterNames: FILTER_NAMES.filter(name => params[name]),
     page,
     paging: createPaging(offset, page.data?.totalCount ?? 0, nextOffset =>
-      setParams({offset: nextOffset > 0 ? String(nextOffset) : undefined}),
+      changeFilter({cursor: nextOffset > 0 ? String(nextOffset) : undefined}),
     ),
     changeFilter,
     resetFilter: () =>

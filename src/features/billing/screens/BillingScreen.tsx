@@ -1,12 +1,34 @@
-import type {ReactNode} from 'react';
+import {useContext, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ButtonBar, Screen, type Action} from '../../../shared/components';
+import {StyleSheet} from 'react-native';
+import {
+  ButtonBar,
+  ContentStyleContext,
+  Screen,
+  Stack,
+  type Action,
+} from '../../../shared/components';
 import {useIsDesktop} from '../../../shared/hooks/useIsDesktop';
+import {spacing} from '../../../theme';
 import {ExportButton} from '../../exports/components/ExportButton';
 import {BillingTiles} from '../components/BillingTiles';
+import {StatementFilters} from '../components/StatementFilters';
 import {StatementTable} from '../components/StatementTable';
-import {StatementToolbar} from '../components/StatementToolbar';
-import {useStatementList} from '../hooks/useStatementList';
+import {useStatementList, type StatementList} from '../hooks/useStatementList';
+
+/** On desktop the table scrolls under its header; on a phone the whole page scrolls. */
+function BillingContent(list: StatementList): ReactNode {
+  const contentStyle = useContext(ContentStyleContext);
+  return (
+    <Stack
+      gap="sm"
+      style={useIsDesktop() && [contentStyle, styles.desktopContent]}>
+      <BillingTiles />
+      <StatementFilters {...list} />
+      <StatementTable {...list} />
+    </Stack>
+  );
+}
 
 export function BillingScreen(): ReactNode {
   const {t} = useTranslation();
@@ -23,6 +45,7 @@ export function BillingScreen(): ReactNode {
       title={t('billing.title')}
       width="table"
       isTopLevel
+      isScrollable={!isDesktop}
       accessory={
         <ExportButton
           path="/billing/export"
@@ -38,9 +61,11 @@ export function BillingScreen(): ReactNode {
       }
       action={isDesktop ? runAction : undefined}
       footer={!isDesktop && <ButtonBar buttons={[runAction]} />}>
-      <BillingTiles />
-      <StatementToolbar {...list} />
-      <StatementTable {...list} />
+      <BillingContent {...list} />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  desktopContent: {flex: 1, paddingVertical: spacing.lg},
+});

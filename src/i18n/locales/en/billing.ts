@@ -48,14 +48,8 @@ export const billing = {
   list: {
     label: 'Statements',
     billedAmount: '{{amount}} billed',
-    search: 'Search by customer or number',
+    search: 'Search customer or number',
     run: 'Billing run',
-    runOption: 'Run through {{date}}',
-    fromDate: 'Billed through, from',
-    toDate: 'Billed through, until',
-    fromDateFilter: 'From {{date}}',
-    toDateFilter: 'Until {{date}}',
-    removeFilter: 'Remove filter: {{label}}',
     exportRun: 'Export run',
     exportHint:
       'One row for each line of the listed statements, for your accounting package. Voided statements are left out.',
@@ -110,7 +104,6 @@ export const billing = {
   },
   statement: {
     title: 'Statement',
-    billingAddress: 'Billing address',
     issuedBy: 'Issued by',
     lines: 'Lines',
     download: 'Download PDF',

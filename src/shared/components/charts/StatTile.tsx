@@ -33,7 +33,7 @@ export function StatTile({
   );
   return link ? (
     <Touchable
-      aria-label={`${label}: ${value}`}
+      aria-label={`${value} ${label}`}
       link={link}
       style={styles.tile}
       activeStyle={styles.active}>
