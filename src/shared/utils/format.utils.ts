@@ -22,6 +22,8 @@ export interface Formatters {
   formatShortDate(date: CalendarDate): string;
   /** The month and year of `date`. */
   formatMonth(date: CalendarDate): string;
+  /** The abbreviated month of `date`, without the year. */
+  formatMonthName(date: CalendarDate): string;
   formatDateTime(time: Instant | number): string;
   formatRelativeTime(time: Instant | number, currentTimeMs: number): string;
   formatNumber(value: number): string;
@@ -56,6 +58,8 @@ export function createFormatters(
     formatShortDate: date =>
       format(convertToLocalDate(date), shortDatePattern, dateOptions),
     formatMonth: date => format(convertToLocalDate(date), 'LLL y', dateOptions),
+    formatMonthName: date =>
+      format(convertToLocalDate(date), 'LLL', dateOptions),
     formatDateTime: time => format(new Date(time), 'PPp', dateOptions),
     formatRelativeTime: (time, currentTimeMs) =>
       formatDistanceStrict(new Date(time), currentTimeMs, {

@@ -1,10 +1,19 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Species} from '@frondlet/core/documents';
-import {Banner, MenuGroup, MenuRow} from '../../../shared/components';
-import {usePermission} from '../../../shared/hooks/data';
+import {
+  Banner,
+  MenuGroup,
+  MenuRow,
+  ModalPanel,
+  OptionPicker,
+} from '../../../shared/components';
+import {useIsOnline, usePermission} from '../../../shared/hooks/data';
+import {useDisclosure} from '../../../shared/hooks/useDisclosure';
 import {useRecordDeletion} from '../../../shared/hooks/useRecordDeletion';
 import {usePlantIndex} from '../../plants/hooks/usePlantIndex';
+import {useSpeciesMerge} from '../hooks/useSpeciesMerge';
+import {useSpeciesOptions} from '../hooks/useSpeciesOptions';
 
 export function SpeciesActions({species}: {species: Species}): ReactNode {
   const {t} = useTranslation();
@@ -12,8 +21,14 @@ export function SpeciesActions({species}: {species: Species}): ReactNode {
   const plantCount = usePlantIndex({speciesId}).length;
   const canDelete = usePermission('species.delete');
   const deletion = useRecordDeletion('species', speciesId, species.commonName);
+  const targetOptions = useSpeciesOptions(speciesId);
+  const canMerge = usePermission('species.merge') && targetOptions.length > 0;
+  const merge = useSpeciesMerge(species);
+  const targetPicker = useDisclosure();
+  const isOnline = useIsOnline();
+  const errorText = merge.errorText ?? deletion.errorText;
   const isInUse = plantCount > 0;
-  if (!isInUse && !canDelete) {
+  if (!isInUse && !canDelete && !canMerge) {
     return null;
   }
   return (
@@ -27,6 +42,18 @@ export function SpeciesActions({species}: {species: Species}): ReactNode {
             link={{name: 'PlantList', params: {speciesId}}}
           />
         )}
+        {canMerge && (
+          <MenuRow
+            icon="call-merge"
+            label={t('species.merge.label')}
+            description={t(
+              isOnline ? 'species.merge.hint' : 'species.merge.offline',
+            )}
+            isDisabled={!isOnline}
+            isLoading={merge.isRunning}
+            onPress={targetPicker.onOpen}
+          />
+        )}
         {canDelete && (
           <MenuRow
             icon="trash-can-outline"
@@ -38,9 +65,20 @@ export function SpeciesActions({species}: {species: Species}): ReactNode {
           />
         )}
       </MenuGroup>
-      {deletion.errorText ? (
-        <Banner tone="danger" message={deletion.errorText} />
-      ) : null}
+      {errorText ? <Banner tone="danger" message={errorText} /> : null}
+      <ModalPanel
+        title={t('species.merge.pickerTitle')}
+        isOpen={targetPicker.isOpen}
+        onClose={targetPicker.onClose}>
+        <OptionPicker
+          options={targetOptions}
+          value={undefined}
+          onSelect={targetSpeciesId => {
+            targetPicker.onClose();
+            void merge.runAction(targetSpeciesId);
+          }}
+        />
+      </ModalPanel>
     </>
   );
 }

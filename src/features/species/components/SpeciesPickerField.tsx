@@ -1,12 +1,10 @@
-import {useMemo, type ReactNode} from 'react';
+import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {PickerField, type InlineFormProps} from '../../../shared/components';
 import {InlineRecordForm} from '../../../shared/components/forms/RecordForm';
 import type {RecordPickerFieldProps} from '../../../shared/components/forms/recordPicker.types';
-import {useCollection} from '../../../shared/hooks/data';
-import {sortByName} from '../../../shared/utils/textIndex.utils';
 import {useSpeciesForm} from '../hooks/useSpeciesForm';
-import {getSpeciesName} from '../utils/species.utils';
+import {useSpeciesOptions} from '../hooks/useSpeciesOptions';
 import {SpeciesFormFields} from './SpeciesFormFields';
 
 function InlineSpeciesForm({
@@ -31,18 +29,7 @@ export function SpeciesPickerField({
   ...pickerProps
 }: RecordPickerFieldProps): ReactNode {
   const {t} = useTranslation();
-  const species = useCollection('species');
-  const options = useMemo(
-    () =>
-      sortByName(species, getSpeciesName).map(
-        ({id, commonName, botanicalName}) => ({
-          value: id,
-          label: commonName,
-          description: botanicalName,
-        }),
-      ),
-    [species],
-  );
+  const options = useSpeciesOptions();
   return (
     <PickerField
       label={t('species.picker.label')}

@@ -17,6 +17,19 @@ export const species = {
     message: 'The species is removed for everyone in your organisation.',
     done: '{{name}} was deleted',
   },
+  merge: {
+    label: 'Merge into another species',
+    hint: 'For a duplicate: its plants move to the species you keep.',
+    offline: 'Merging needs a connection.',
+    pickerTitle: 'Choose the species to keep',
+    title: 'Merge {{source}} into {{target}}?',
+    message_one:
+      '{{count, number}} plant moves to {{target}}, along with any details that {{target}} lacks. {{source}} is deleted. This can’t be undone.',
+    message_other:
+      '{{count, number}} plants move to {{target}}, along with any details that {{target}} lacks. {{source}} is deleted. This can’t be undone.',
+    confirm: 'Merge',
+    done: '{{source}} was merged into {{target}}',
+  },
   fields: {
     commonName: 'Common name',
     botanicalName: 'Botanical name',

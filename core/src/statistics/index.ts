@@ -1,0 +1,2 @@
+export * from './statistics.rules';
+export * from './statistics.schemas';
