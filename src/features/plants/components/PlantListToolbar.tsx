@@ -13,6 +13,7 @@ import {
   Stack,
 } from '../../../shared/components';
 import {useDocument} from '../../../shared/hooks/data';
+import {joinMetadata} from '../../../shared/utils/metadata.utils';
 import {PrintLabelsButton} from '../../labels/components/PrintLabelsButton';
 import {SpeciesPickerField} from '../../species/components/SpeciesPickerField';
 import type {PlantList} from '../hooks/usePlantList';
@@ -62,13 +63,18 @@ function PlantFilterFields({
 
 export function PlantListToolbar({list}: PlantListToolbarProps): ReactNode {
   const {t} = useTranslation();
-  const {status, speciesId, customerId} = list.query;
+  const {speciesId, customerId} = list.query;
   const plantIds = useMemo(
     () => list.plants.map(plant => plant.id),
     [list.plants],
   );
   const filterLabels = {
-    status: status && t(`domain.plantStatus.${status}`),
+    status: joinMetadata(
+      list.statuses.map(status => t(`domain.plantStatus.${status}`)),
+    ),
+    plantRating: joinMetadata(
+      list.plantRatings.map(rating => t(`domain.plantRating.${rating}`)),
+    ),
     speciesId: useDocument('species', speciesId)?.commonName,
     customerId: useDocument('customers', customerId)?.name,
   };

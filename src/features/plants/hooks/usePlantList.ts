@@ -1,15 +1,22 @@
 import {useDeferredValue, useMemo} from 'react';
 import {
+  PLANT_RATINGS,
   PLANT_STATUSES,
   type Plant,
+  type PlantRating,
   type PlantStatus,
 } from '@frondlet/core/documents';
-import {useCollection, useSyncStatus} from '../../../shared/hooks/data';
+import {
+  useCollection,
+  useLatestEntries,
+  useSyncStatus,
+} from '../../../shared/hooks/data';
 import {
   useAppNavigation,
   useRouteParams,
 } from '../../../shared/hooks/useAppNavigation';
 import {useSearchText} from '../../../shared/hooks/useSearchText';
+import {parseValueList} from '../../../shared/utils/valueList.utils';
 import {useResolveScannedPlant} from '../../scanning/hooks/useResolveScannedPlant';
 import {
   countPlantsByStatus,
@@ -18,12 +25,13 @@ import {
 } from '../utils/plantQuery.utils';
 import {usePlantIndex} from './usePlantIndex';
 
-type PlantListQuery = Omit<PlantQuery, 'search'>;
+type PlantListQuery = Omit<PlantQuery, 'search'> & {plantRating?: string};
 
 const NO_FILTERS: PlantListQuery = {
   status: undefined,
   speciesId: undefined,
   customerId: undefined,
+  plantRating: undefined,
 };
 
 export interface PlantList {
@@ -33,6 +41,9 @@ export interface PlantList {
   isLoading: boolean;
   searchText: string;
   query: PlantListQuery;
+  /** A link can name several statuses, and ratings of the latest condition. */
+  statuses: readonly PlantStatus[];
+  plantRatings: readonly PlantRating[];
   setSearchText: (searchText: string) => void;
   /** Opens the plant whose code or label the search text is. */
   submitSearch: () => void;
@@ -54,12 +65,42 @@ export function usePlantList(): PlantList {
     sort: PLANT_SORT_KEYS.find(key => key === params.sort),
     order: params.order === 'desc' ? 'desc' : undefined,
   };
+  const indexedPlants = usePlantIndex({
+    ...query,
+    search: useDeferredValue(searchText),
+  });
+  const statuses = useMemo(
+    () => parseValueList(PLANT_STATUSES, params.status),
+    [params.status],
+  );
+  const plantRatings = useMemo(
+    () => parseValueList(PLANT_RATINGS, params.plantRating),
+    [params.plantRating],
+  );
+  const hasRatingFilter = plantRatings.length > 0;
+  const latestEntries = useLatestEntries(hasRatingFilter);
+  const plants = useMemo(() => {
+    const candidates =
+      statuses.length > 1
+        ? indexedPlants.filter(plant => statuses.includes(plant.status))
+        : indexedPlants;
+    return plantRatings.length > 0
+      ? candidates.filter(plant => {
+          const entry = latestEntries?.get(plant.id)?.conditionEntry;
+          return entry && plantRatings.includes(entry.plantRating);
+        })
+      : candidates;
+  }, [indexedPlants, statuses, plantRatings, latestEntries]);
 
   return {
-    plants: usePlantIndex({...query, search: useDeferredValue(searchText)}),
+    plants,
+    statuses,
+    plantRatings,
     totalCount: allPlants.size,
     statusCounts: useMemo(() => countPlantsByStatus(allPlants), [allPlants]),
-    isLoading: useSyncStatus(status => status.firstSync?.phase === 'plants'),
+    isLoading:
+      useSyncStatus(status => status.firstSync?.phase === 'plants') ||
+      (hasRatingFilter && !latestEntries),
     searchText,
     query,
     setSearchText,

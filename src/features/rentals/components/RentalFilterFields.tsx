@@ -13,6 +13,13 @@ import {SpeciesPickerField} from '../../species/components/SpeciesPickerField';
 import type {RentalList} from '../hooks/useRentalList';
 import {RENTAL_SORT_KEYS} from '../utils/rentalSort.utils';
 
+const DATE_FILTER_NAMES = [
+  'fromDate',
+  'toDate',
+  'returnFromDate',
+  'returnToDate',
+] as const;
+
 export function RentalFilterFields({list}: {list: RentalList}): ReactNode {
   const {t} = useTranslation();
   const users = useCollection('users');
@@ -55,7 +62,7 @@ export function RentalFilterFields({list}: {list: RentalList}): ReactNode {
         onChange={speciesId => changeFilters({speciesId})}
       />
       <Columns minColumnWidth={200}>
-        {(['fromDate', 'toDate'] as const).map(name => (
+        {DATE_FILTER_NAMES.map(name => (
           <DateField
             key={name}
             label={t(`rentals.list.${name}`)}

@@ -29,6 +29,7 @@ const STATE_PILLS = [
 function RentalToolbar({list}: {list: RentalList}): ReactNode {
   const {t} = useTranslation();
   const {state, overdue, ...sheetFilters} = list.filters;
+  const selectedStates = overdue ? 'overdue' : state;
   const count = list.rentals.length;
   return (
     <ListToolbar
@@ -42,7 +43,7 @@ function RentalToolbar({list}: {list: RentalList}): ReactNode {
           key={value ?? ''}
           role="radio"
           label={value ? t(`domain.rentalState.${value}`) : t('common.all')}
-          isSelected={value === (overdue ? 'overdue' : state)}
+          isSelected={value ? selectedStates?.includes(value) : !selectedStates}
           onPress={() =>
             list.changeFilters(
               value === 'overdue'

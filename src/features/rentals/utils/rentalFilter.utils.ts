@@ -4,10 +4,9 @@ import {
   RENTAL_STATES,
   type Customer,
   type Plant,
-  type RentalState,
   type User,
 } from '@frondlet/core/documents';
-import {isRentalOverdue} from '@frondlet/core/rentals';
+import {getEffectiveReturnDate, isRentalOverdue} from '@frondlet/core/rentals';
 import type {ListParams} from '../../../app/navigation/route.types';
 import type {RentalSummary} from '../../../services/documents/documents.types';
 import {
@@ -16,11 +15,13 @@ import {
   splitSearchTerms,
 } from '../../../shared/utils/textIndex.utils';
 import {matchSpecies} from '../../species/utils/species.utils';
+import {parseValueList} from '../../../shared/utils/valueList.utils';
 import type {RentalReferences} from './rentalSort.utils';
 
-/** Named as the filters of GET /reports/rentals. The date range is inclusive, on startDate. */
+/** Named as the filters of GET /reports/rentals. Date ranges are inclusive; fromDate and toDate bound startDate. */
 export interface RentalFilters {
-  state?: RentalState;
+  /** One or more states, separated by commas. */
+  state?: string;
   overdue?: 'true';
   lenderUserId?: string;
   customerId?: string;
@@ -28,6 +29,8 @@ export interface RentalFilters {
   plantId?: string;
   fromDate?: CalendarDate;
   toDate?: CalendarDate;
+  returnFromDate?: CalendarDate;
+  returnToDate?: CalendarDate;
 }
 
 const matchPlantCode = createTextMatcher(({code}: Plant) => [code]);
@@ -38,7 +41,7 @@ const matchUserName = createTextMatcher(({displayName}: User) => [displayName]);
 export function parseRentalFilters(params: ListParams): RentalFilters {
   const {lenderUserId, customerId, speciesId, plantId} = params;
   return {
-    state: RENTAL_STATES.find(state => state === params.state),
+    state: parseValueList(RENTAL_STATES, params.state).join() || undefined,
     overdue: params.overdue === 'true' ? 'true' : undefined,
     lenderUserId,
     customerId,
@@ -46,7 +49,19 @@ export function parseRentalFilters(params: ListParams): RentalFilters {
     plantId,
     fromDate: calendarDateSchema.safeParse(params.fromDate).data,
     toDate: calendarDateSchema.safeParse(params.toDate).data,
+    returnFromDate: calendarDateSchema.safeParse(params.returnFromDate).data,
+    returnToDate: calendarDateSchema.safeParse(params.returnToDate).data,
   };
+}
+
+function isInDateRange(
+  date: CalendarDate | undefined,
+  fromDate: CalendarDate | undefined,
+  toDate: CalendarDate | undefined,
+): boolean {
+  return date === undefined
+    ? !fromDate && !toDate
+    : date >= (fromDate ?? date) && date <= (toDate ?? date);
 }
 
 export function filterRentals(
@@ -56,17 +71,21 @@ export function filterRentals(
   today: CalendarDate,
 ): RentalSummary[] {
   const {state, lenderUserId, customerId, speciesId, plantId} = filters;
-  const {overdue, fromDate, toDate} = filters;
+  const {overdue, fromDate, toDate, returnFromDate, returnToDate} = filters;
   return rentals.filter(
     rental =>
-      (!state || rental.state === state) &&
+      (!state || state.includes(rental.state)) &&
       (!overdue || isRentalOverdue(rental, today)) &&
       (!lenderUserId || rental.lenderUserId === lenderUserId) &&
       (!customerId || rental.customerId === customerId) &&
       (!plantId || rental.plantId === plantId) &&
       (!speciesId || plants?.get(rental.plantId)?.speciesId === speciesId) &&
-      (!fromDate || (rental.startDate && rental.startDate >= fromDate)) &&
-      (!toDate || (rental.startDate && rental.startDate <= toDate)),
+      isInDateRange(rental.startDate, fromDate, toDate) &&
+      isInDateRange(
+        getEffectiveReturnDate(rental),
+        returnFromDate,
+        returnToDate,
+      ),
   );
 }
 

@@ -214,6 +214,8 @@ export const rentals = {
     search: 'Search rentals',
     fromDate: 'Lent from',
     toDate: 'Lent until',
+    returnFromDate: 'Return from',
+    returnToDate: 'Return until',
     partialCount_one: '{{count, number}} rental shown',
     partialCount_other: '{{count, number}} rentals shown',
     loadOlder: 'Load older rentals',

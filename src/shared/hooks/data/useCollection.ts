@@ -28,14 +28,19 @@ export function useDocument<Name extends ResidentCollection>(
 }
 
 /** Returns each plant's latest entries by plant id, or undefined while they load. */
-export function useLatestEntries():
-  ReadonlyMap<string, LatestEntries> | undefined {
+export function useLatestEntries(
+  shouldLoad = true,
+): ReadonlyMap<string, LatestEntries> | undefined {
   const {reader, state} = useUserServices();
   const [readError, setReadError] = useState<unknown>();
   useEffect(() => {
-    reader.loadLatestEntries().catch(setReadError);
-  }, [reader]);
-  const latestEntries = useStore(state, current => current.latestEntries);
+    if (shouldLoad) {
+      reader.loadLatestEntries().catch(setReadError);
+    }
+  }, [reader, shouldLoad]);
+  const latestEntries = useStore(state, current =>
+    shouldLoad ? current.latestEntries : undefined,
+  );
   if (readError) {
     throw readError;
   }
