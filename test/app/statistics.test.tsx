@@ -118,7 +118,7 @@ test('Overview shows no figure after a failed request, and its links filter the 
   }));
   await fireEvent.press(retryButton);
   expect(
-    await screen.findByRole('link', {name: 'Available: 2'}),
+    await screen.findByRole('link', {name: '2 Available'}),
   ).toBeOnTheScreen();
   expect(
     screen.getByRole('link', {name: 'Due back this week: 1'}),

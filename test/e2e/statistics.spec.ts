@@ -106,7 +106,9 @@ test.describe('at desktop width', () => {
     for (const link of [
       customerLink,
       ...FIGURE_LABELS.map(label =>
-        page.getByRole('link', {name: new RegExp(`^${label}: \\d`)}),
+        page.getByRole('link', {
+          name: new RegExp(`^(${label}: \\d+|\\d+ ${label})$`),
+        }),
       ),
     ]) {
       const expectedCount = parseInt(
@@ -116,11 +118,9 @@ test.describe('at desktop width', () => {
       await link.click();
       await expect(page.getByRole('columnheader').first()).toBeVisible();
       await expect(
-        page
-          .locator('[aria-live]:visible')
-          .filter({
-            hasText: new RegExp(`^${expectedCount} (plant|rental|care entr)`),
-          }),
+        page.locator('[aria-live]:visible').filter({
+          hasText: new RegExp(`^${expectedCount} (plant|rental|care entr)`),
+        }),
       ).toBeVisible();
       await page.goBack();
     }
