@@ -62,7 +62,7 @@ import {createReportFixture, type ReportFixture} from './reports/reportFixture';
 // The phone's date range is in the device's time zone.
 process.env.TZ = 'Europe/Berlin';
 
-const searchArbitrary = fc.constantFrom(
+const SEARCH_TEXTS = [
   'ficus',
   'SÜD',
   'p-',
@@ -75,7 +75,9 @@ const searchArbitrary = fc.constantFrom(
   'robin',
   'ada',
   ' ',
-);
+  'benjamina',
+];
+const searchArbitrary = fc.constantFrom(...SEARCH_TEXTS);
 const orderArbitrary = fc.constantFrom(...SORT_ORDERS);
 
 let server: TestServer;
@@ -174,7 +176,16 @@ async function assertPhoneOrder<Filters extends object, Key extends string>(
         multiPageRunCount += Number(rows.length > limit);
       },
     ),
-    {seed: 6, numRuns: 20 * sortKeys.length},
+    {
+      seed: 6,
+      numRuns: SEARCH_TEXTS.length + 20 * sortKeys.length,
+      examples: SEARCH_TEXTS.map(search => [
+        {search} as Filters,
+        sortKeys[0]!,
+        'asc',
+        2,
+      ]),
+    },
   );
   expect(multiPageRunCount).toBeGreaterThan(5 * sortKeys.length);
 }
