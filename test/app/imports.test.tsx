@@ -73,7 +73,12 @@ test('Import asks for the date order, shows progress, and can be retried', async
   await pressButton('Next');
   expect(await screen.findByText('Code is missing.')).toBeOnTheScreen();
 
-  await userEvent.press(screen.getByRole('button', {name: 'Import 1 plant'}));
+  await userEvent.press(
+    await screen.findByRole('button', {
+      name: 'Import 1 plant',
+      disabled: false,
+    }),
+  );
   expect(await screen.findByText('Saving 1 of 1…')).toBeOnTheScreen();
   await act(async () => failImport?.());
   expect(await screen.findByText(/Importing again is safe/)).toBeOnTheScreen();

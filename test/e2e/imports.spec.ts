@@ -41,7 +41,7 @@ test('acceptance check 10: CSV import', async ({page, organisation}) => {
     page,
     join(__dirname, '../fixtures/imports/plants-duplicate-code.csv'),
   );
-  await pressButton(page, 'Next');
+  await page.getByRole('button', {name: 'Next'}).dblclick();
   await expect(
     page.getByText('2 new species will be created too: Ficus, Kentia'),
   ).toBeVisible();
@@ -130,6 +130,7 @@ test.describe('office', () => {
 
     await page.goto('/app/plants?search=ivy&sort=code&order=desc');
     await pressButton(page, 'Export');
+    await expectAccessible(page);
     const table = await downloadFile(page, 'Export CSV file');
     expect(parseCsvRecords(table.content).map(record => record.Code)).toEqual([
       'P-10',

@@ -276,6 +276,11 @@ test('an interrupted export frees its connection, and never looks complete', asy
     };
     (await startExport()).destroy();
     await waitUntil(async () => (await listCursorProcessIds()).length === 0);
+
+    const download = await startExport();
+    const [processId] = await listCursorProcessIds();
+    await server.pool.query('SELECT pg_terminate_backend($1)', [processId]);
+    await expect(buffer(download)).rejects.toThrow();
   }
 });
 

@@ -76,12 +76,23 @@ function enablePreparedStatements(pool: Pool): PostgresPool {
   };
 }
 
+/** After a lost connection, pg-cursor's close would wait forever for the server's answer. */
+class ClosableCursor<Row> extends Cursor<Row> {
+  private readonly failure = new Promise<void>(resolve =>
+    this.once('error', () => resolve()),
+  );
+
+  // Kysely uses only the promise form.
+  override close = (() =>
+    Promise.race([super.close(), this.failure])) as Cursor['close'];
+}
+
 /** `database.destroy()` ends `pool`. */
 export function createDatabase(pool: Pool): Database {
   return new Kysely({
     dialect: new PostgresDialect({
       pool: enablePreparedStatements(pool),
-      cursor: Cursor,
+      cursor: ClosableCursor,
     }),
     plugins: [new CamelCasePlugin({maintainNestedObjectKeys: true})],
   });

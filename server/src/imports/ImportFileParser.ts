@@ -6,7 +6,7 @@ import type {ImportFile, ParsedFile, ParseOutcome} from './importFile.worker';
 const MAX_THREAD_COUNT = 2;
 const MAX_QUEUE_LENGTH = 10;
 const MAX_HEAP_SIZE_MB = 1_536;
-const IDLE_TIMEOUT_MS = 2 * 60_000;
+const IDLE_TIMEOUT_MS = 60_000;
 const PARSE_TIMEOUT_MS = 90_000;
 
 /** Reads and validates files in worker threads, since a large one takes seconds of CPU time. */

@@ -108,7 +108,10 @@ function describeColumns(
       const text = cell.text.slice(0, SAMPLE_TEXT_LENGTH);
       if (row === header) {
         column.header = text;
-      } else if (column.sampleValues.length < SAMPLE_VALUE_COUNT) {
+      } else if (
+        column.sampleValues.length < SAMPLE_VALUE_COUNT &&
+        !column.sampleValues.includes(text)
+      ) {
         column.sampleValues.push(text);
       }
     });

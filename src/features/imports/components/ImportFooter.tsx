@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import {useEffect, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {listMissingFields} from '@frondlet/core/imports';
 import {
@@ -11,6 +11,8 @@ import {useAppNavigation} from '../../../shared/hooks/useAppNavigation';
 import {tones} from '../../../theme';
 import type {ImportFlow} from '../hooks/useImportFlow';
 import {useImportProgress} from '../hooks/useImportProgress';
+
+const DOUBLE_CLICK_INTERVAL_MS = 400;
 
 const LIST_ROUTE_NAMES = {
   plants: 'PlantList',
@@ -40,10 +42,25 @@ export function ImportFooter({flow}: {flow: ImportFlow}): ReactNode {
   const {t} = useTranslation();
   const {replaceWith} = useAppNavigation();
   const {state, collection, isRunning} = flow;
+  // The import button replaces Next, so a double click would skip the preview.
+  const [canConfirm, setCanConfirm] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(
+      () => setCanConfirm(true),
+      DOUBLE_CLICK_INTERVAL_MS,
+    );
+    return () => clearTimeout(timer);
+  }, []);
+
   if (state.step === 'file') {
     return null;
   }
   const {draft} = state;
+  const backButton = {
+    label: t('common.back'),
+    isDisabled: isRunning,
+    onPress: flow.showPreviousStep,
+  };
 
   if (state.step === 'columns') {
     const {layout, upload} = draft;
@@ -67,11 +84,7 @@ export function ImportFooter({flow}: {flow: ImportFlow}): ReactNode {
         )}
         <ButtonBar
           buttons={[
-            {
-              label: t('common.back'),
-              isDisabled: isRunning,
-              onPress: flow.showFileStep,
-            },
+            backButton,
             {
               label: t('common.next'),
               isDisabled: missingItems.length > 0,
@@ -90,15 +103,12 @@ export function ImportFooter({flow}: {flow: ImportFlow}): ReactNode {
       {isRunning && <ImportProgress totalCount={createdCount} />}
       <ButtonBar
         buttons={[
-          {
-            label: t('common.back'),
-            isDisabled: isRunning,
-            onPress: () => flow.showColumns(draft),
-          },
+          backButton,
           createdCount > 0
             ? {
                 label: t(`imports.submit.${collection}`, {count: createdCount}),
                 isLoading: isRunning,
+                isDisabled: !canConfirm,
                 onPress: () => flow.confirmImport(draft),
               }
             : {label: t('imports.otherFile'), onPress: flow.showFileStep},

@@ -11,6 +11,7 @@ import {AppText, Row, Stack, StatusChip} from '../../../shared/components';
 import {
   DataTable,
   TableBar,
+  TableText,
   type TableColumn,
 } from '../../../shared/components/table';
 import {useFormatters} from '../../../shared/hooks/useFormatters';
@@ -59,9 +60,11 @@ export function ImportRowTable({
 
   function renderReason({status, reasonText}: ImportRow): ReactNode {
     return reasonText ? (
-      <AppText variant="cell" color={tones[ROW_STATUS_TONES[status]].text}>
+      <TableText
+        numberOfLines={undefined}
+        color={tones[ROW_STATUS_TONES[status]].text}>
         {reasonText}
-      </AppText>
+      </TableText>
     ) : null;
   }
 

@@ -83,20 +83,23 @@ export function OutcomeStep({
           })}
         />
       )}
-      {invalidCount > 0 && (status ?? 'invalid') === 'invalid' && (
-        <Banner
-          tone="warning"
-          message={t('imports.refused.hint', {count: invalidCount})}
-          actions={[
-            {
-              label: t('imports.refused.download'),
-              icon: 'tray-arrow-down',
-              isLoading: download.isRunning,
-              onPress: download.runAction,
-            },
-          ]}
-        />
-      )}
+      {invalidCount > 0 &&
+        (status
+          ? status === 'invalid'
+          : step === 'result' || createdCount === 0) && (
+          <Banner
+            tone="warning"
+            message={t('imports.refused.hint', {count: invalidCount})}
+            actions={[
+              {
+                label: t('imports.refused.download'),
+                icon: 'tray-arrow-down',
+                isLoading: download.isRunning,
+                onPress: download.runAction,
+              },
+            ]}
+          />
+        )}
       {download.errorText ? (
         <Banner tone="danger" message={download.errorText} />
       ) : null}

@@ -55,7 +55,8 @@ export interface ImportFlow {
   mapColumn: (draft: ImportDraft, field: ImportField, index?: number) => void;
   selectDateOrder: (draft: ImportDraft, dateOrder: DateOrder) => void;
   showFileStep: () => void;
-  showColumns: (draft: ImportDraft) => void;
+  /** Absent on the first and the last step. */
+  showPreviousStep?: () => void;
   showPreview: (draft: ImportDraft) => void;
   confirmImport: (draft: ImportDraft) => void;
 }
@@ -132,6 +133,14 @@ export function useImportFlow(): ImportFlow {
     }
   }
 
+  function showPreviousStep(): void {
+    if (state.step === 'preview') {
+      showColumns(state.draft);
+    } else if (!isRunning) {
+      setState({step: 'file'});
+    }
+  }
+
   return {
     collection:
       state.step === 'file' ? collection : state.draft.upload.collection,
@@ -154,7 +163,10 @@ export function useImportFlow(): ImportFlow {
     selectDateOrder: (draft, dateOrder) =>
       showColumns(changeOptions(draft, {dateOrder})),
     showFileStep: () => setState({step: 'file'}),
-    showColumns,
+    showPreviousStep:
+      state.step === 'columns' || state.step === 'preview'
+        ? showPreviousStep
+        : undefined,
     showPreview: currentDraft =>
       runAction(async () => {
         const draft = currentDraft.preview

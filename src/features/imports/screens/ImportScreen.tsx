@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import type {ScrollViewInstance} from 'react-native';
 import {Banner, Screen, StepIndicator} from '../../../shared/components';
 import {useIsOnline} from '../../../shared/hooks/data';
+import {useHardwareBack} from '../../../shared/hooks/useHardwareBack';
 import {ColumnsStep} from '../components/ColumnsStep';
 import {FileStep} from '../components/FileStep';
 import {ImportFooter} from '../components/ImportFooter';
@@ -17,6 +18,7 @@ export function ImportScreen(): ReactNode {
   const {state, errorText} = flow;
   const isFileStep = state.step === 'file';
 
+  useHardwareBack(flow.showPreviousStep);
   useEffect(() => {
     scrollRef.current?.scrollTo({y: 0, animated: false});
   }, [state.step]);
@@ -42,7 +44,7 @@ export function ImportScreen(): ReactNode {
                 }
               />
             ) : null}
-            <ImportFooter flow={flow} />
+            <ImportFooter key={state.step} flow={flow} />
           </>
         )
       }>

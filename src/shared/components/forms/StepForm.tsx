@@ -1,8 +1,8 @@
-import {useFocusEffect} from '@react-navigation/native';
 import {useCallback, useEffect, useRef, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {BackHandler, Platform, type ScrollViewInstance} from 'react-native';
+import type {ScrollViewInstance} from 'react-native';
 import {tones} from '../../../theme';
+import {useHardwareBack} from '../../hooks/useHardwareBack';
 import {useIsDesktop} from '../../hooks/useIsDesktop';
 import {ButtonBar} from '../layout/ButtonBar';
 import {Card} from '../layout/Card';
@@ -64,21 +64,11 @@ export function StepForm({
     scrollRef.current?.scrollTo({y: 0, animated: false});
   }, [stepIndex]);
 
-  useFocusEffect(
-    useCallback(() => {
-      if (Platform.OS !== 'android' || !hasPreviousStep) {
-        return undefined;
-      }
-      const subscription = BackHandler.addEventListener(
-        'hardwareBackPress',
-        () => {
-          onStepChange(stepIndex - 1);
-          return true;
-        },
-      );
-      return () => subscription.remove();
-    }, [hasPreviousStep, onStepChange, stepIndex]),
+  const showPreviousStep = useCallback(
+    () => onStepChange(stepIndex - 1),
+    [onStepChange, stepIndex],
   );
+  useHardwareBack(hasPreviousStep ? showPreviousStep : undefined);
 
   const footer = (
     <>
@@ -99,7 +89,7 @@ export function StepForm({
           buttons={[
             hasPreviousStep && {
               label: t('common.back'),
-              onPress: () => onStepChange(stepIndex - 1),
+              onPress: showPreviousStep,
             },
             secondaryAction,
             isFinalStep
