@@ -106,13 +106,17 @@ export class ReportStatements {
     if (cursor) {
       sampleConditions.push({expression: createTieCondition(terms, cursor)});
     }
+    const {isChronological, order} = terms[0]!;
+    const sampleTerms = terms
+      .slice(1)
+      .map(term => (isChronological && !cursor ? {...term, order} : term));
     const sample = sql`(
-      SELECT record.*, ${listSortValues(terms.slice(1))} ${this.selectMatches(sampleConditions)}
-      ORDER BY ${createOrdering(terms.slice(1), cursor)} LIMIT ${SAMPLE_ROWS_PER_PAGE_ROW * limit}
+      SELECT record.*, ${listSortValues(sampleTerms)} ${this.selectMatches(sampleConditions)}
+      ORDER BY ${createOrdering(sampleTerms, cursor)} LIMIT ${SAMPLE_ROWS_PER_PAGE_ROW * limit}
     )`;
-    return sql`SELECT * FROM (${this.selectSortValues(page, sql`true`, sample)}) AS page
-      WHERE ${sql.id(terms[0]!.alias)} IS NOT NULL
-      ORDER BY ${createOrdering(terms, cursor)} OFFSET ${limit - 1}`;
+    const range = sql`${terms[0]!.expression} IS NOT NULL`;
+    return sql`${this.selectSortValues(cursor, range, sample)}
+      ORDER BY ${createOrdering(terms, cursor)} LIMIT 1 OFFSET ${limit - 1}`;
   }
 
   /** Orders ids, which the covering indexes supply, and reads documents and names only for the result. */
@@ -122,14 +126,20 @@ export class ReportStatements {
     const ranges = boundRow
       ? createRangeConditions(terms, page?.cursor, this.getSortValues(boundRow))
       : [sql`true`];
-    const parts = ranges.map(
-      range => sql`(${this.selectSortValues(page, range)})`,
+    const parts = ranges.map(range =>
+      this.selectSortValues(page?.cursor, range),
+    );
+    if (boundRow) {
+      // OFFSET 0 keeps the planner from walking the time index in the hope of meeting the last group early.
+      parts.push(sql`SELECT * FROM (${parts.pop()} OFFSET 0) AS last_group`);
+    }
+    const limitClause = sql`ORDER BY ${ordering} LIMIT ${page?.limit ?? null}`;
+    const union = sql.join(
+      parts.map(part => sql`(${part} ${limitClause})`),
+      sql` UNION ALL `,
     );
     return sql`SELECT page.*, record.document, ${listAliased(source.fields)}
-      FROM (
-        SELECT * FROM (${sql.join(parts, sql` UNION ALL `)}) AS parts
-        ORDER BY ${ordering} LIMIT ${page?.limit ?? null}
-      ) AS page
+      FROM (SELECT * FROM (${union}) AS parts ${limitClause}) AS page
       JOIN ${this.table} AS record
         ON record.id = page.${sql.id(terms.at(-1)!.alias)} AND record.org_id = ${this.context.orgId}
       ${sql.join(Object.values(source.joins), sql` `)}
@@ -158,7 +168,7 @@ export class ReportStatements {
   }
 
   private selectSortValues(
-    page: PageRequest | undefined,
+    cursor: Cursor | undefined,
     range: SqlExpression,
     table = this.table,
   ): SqlExpression {
@@ -167,11 +177,10 @@ export class ReportStatements {
       ...this.conditions,
       {expression: range},
     ];
-    if (page?.cursor) {
-      conditions.push({expression: createKeysetCondition(terms, page.cursor)});
+    if (cursor) {
+      conditions.push({expression: createKeysetCondition(terms, cursor)});
     }
-    return sql`SELECT ${listSortValues(terms)} ${this.selectMatches(conditions, terms, table)}
-      ORDER BY ${createOrdering(terms, page?.cursor)} LIMIT ${page?.limit ?? null}`;
+    return sql`SELECT ${listSortValues(terms)} ${this.selectMatches(conditions, terms, table)}`;
   }
 
   /** Returns the FROM and WHERE clauses, with only the joins that `conditions` and `terms` read. */

@@ -109,9 +109,10 @@ export function createEntrySource(
           speciesName: createNameTerm('plant', 'species'),
           customerName: createNameTerm('rental', 'customer'),
           userName: createNameTerm('author'),
-          rentalStartDate: createTerm(sql`rental.start_date`, 'date', [
-            'rental',
-          ]),
+          rentalStartDate: {
+            ...createTerm(sql`rental.start_date`, 'date', ['rental']),
+            isChronological: true,
+          },
           rentalId: createTerm(sql`record.rental_id`, 'uuid'),
           type: query.typeOrder
             ? createPositionTerm('record.type', query.typeOrder.split(','))

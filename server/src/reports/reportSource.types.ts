@@ -34,6 +34,8 @@ export interface SortTerm extends JoinedExpression {
   type: SortValueType;
   /** Nulls come last in both orders. Only the first term of a sort may be nullable. */
   isNullable?: boolean;
+  /** The value grows with the time of the row, so that its lowest values belong to the oldest rows. */
+  isChronological?: boolean;
   /** Overrides the requested order. All terms after the first must have one order. */
   order?: SortOrder;
 }
