@@ -13,7 +13,9 @@ import {
   isRentalOverdue,
 } from '@frondlet/core/rentals';
 import {
+  listFieldSortKeys,
   listReportColumns,
+  listReportSortKeys,
   REPORT_COLLECTIONS,
   SORT_ORDERS,
   splitSearchTerms,
@@ -295,9 +297,12 @@ for (const collection of REPORT_COLLECTIONS) {
   test(`every sort of ${collection} pages forwards and backwards through the rows that streamReportRows yields`, async () => {
     const expectedIds = [...fixture[collection].keys()].sort();
     const limit = Math.ceil(expectedIds.length / 3);
-    for (const {key, type, getValue} of listReportColumns(collection).filter(
-      column => column.isSortable,
-    )) {
+    for (const key of [
+      ...listReportSortKeys(collection),
+      ...listFieldSortKeys(collection),
+    ]) {
+      const {type, getValue} =
+        listReportColumns(collection).find(column => column.key === key) ?? {};
       for (const order of SORT_ORDERS) {
         const query = {sort: key, order};
         const rows = await Array.fromAsync(
@@ -329,10 +334,11 @@ for (const collection of REPORT_COLLECTIONS) {
         if (
           isNumeric ||
           type === 'instant' ||
+          type === 'id' ||
           (type === 'date' && key !== 'returnDate')
         ) {
           const values = rows
-            .map(getValue)
+            .map(getValue!)
             .map(value =>
               isNumeric && value ? Number(value) : value,
             ) as string[];

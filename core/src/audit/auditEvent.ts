@@ -26,6 +26,7 @@ const UNAUDITED_FIELDS = new Set([
   'updatedAt',
   'serverUpdatedAt',
   'statusChangedAt',
+  'retiredAt',
   'returnRecordedAt',
   'deleted',
 ]);

@@ -167,20 +167,52 @@ export const REPORT_COLUMNS = {
   },
 } satisfies {[Name in ReportCollection]: ColumnDefinitions<ReportRow<Name>>};
 
+const ENTRY_FIELD_SORTS = [
+  'plantId',
+  'speciesId',
+  'customerId',
+  'userId',
+  'updatedAt',
+  'note',
+] as const;
+
+/** The further fields that `sort` may name. No table offers them, and some are slow. */
+const FIELD_SORTS = {
+  plants: ['speciesId', 'customerId', 'currentRentalId', 'notes', 'createdBy'],
+  rentals: [
+    'plantId',
+    'speciesId',
+    'customerId',
+    'lenderUserId',
+    'isOverdue',
+    'placement',
+    'conflictReason',
+  ],
+  careEntries: [...ENTRY_FIELD_SORTS, 'inCare'],
+  conditionEntries: ENTRY_FIELD_SORTS,
+  customers: [],
+  species: ['careNotes', 'createdBy'],
+} as const;
+
+const COMMON_FIELD_SORTS = ['id', 'serverUpdatedAt'] as const;
+
 type Columns = typeof REPORT_COLUMNS;
 
 export type ReportColumnKey<Name extends ReportCollection = ReportCollection> =
   {[Collection in Name]: keyof Columns[Collection] & string}[Name];
 
-export type ReportSortKey<Name extends ReportCollection = ReportCollection> = {
-  [Collection in Name]: {
-    [Key in keyof Columns[Collection]]: Columns[Collection][Key] extends {
-      isSortable: true;
-    }
-      ? Key & string
-      : never;
-  }[keyof Columns[Collection]];
-}[Name];
+export type ReportSortKey<Name extends ReportCollection = ReportCollection> =
+  | {
+      [Collection in Name]: {
+        [Key in keyof Columns[Collection]]: Columns[Collection][Key] extends {
+          isSortable: true;
+        }
+          ? Key & string
+          : never;
+      }[keyof Columns[Collection]];
+    }[Name]
+  | (typeof FIELD_SORTS)[Name][number]
+  | (typeof COMMON_FIELD_SORTS)[number];
 
 export interface ReportColumn<
   Name extends ReportCollection = ReportCollection,
@@ -209,4 +241,8 @@ export function listReportSortKeys(collection: ReportCollection): string[] {
   return listReportColumns(collection)
     .filter(column => column.isSortable)
     .map(column => column.key);
+}
+
+export function listFieldSortKeys(collection: ReportCollection): string[] {
+  return [...FIELD_SORTS[collection], ...COMMON_FIELD_SORTS];
 }

@@ -16,7 +16,11 @@ import {
   type ReportCollection,
   type SortOrder,
 } from './report.types';
-import {listReportSortKeys, type ReportSortKey} from './reportColumns';
+import {
+  listFieldSortKeys,
+  listReportSortKeys,
+  type ReportSortKey,
+} from './reportColumns';
 
 export const DEFAULT_REPORT_PAGE_SIZE = 50;
 
@@ -173,6 +177,7 @@ export function createReportQuerySchema(
     ...Object.fromEntries(filters.map(name => [name, PARAMETER_SCHEMAS[name]])),
     sort: z.enum([
       ...listReportSortKeys(collection),
+      ...listFieldSortKeys(collection),
       ...Object.keys(sortAliases),
     ]),
     order: z.enum(SORT_ORDERS),

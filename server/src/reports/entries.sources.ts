@@ -2,7 +2,10 @@ import {PLANT_RATINGS, POT_RATINGS} from '@frondlet/core/documents';
 import {sql} from 'kysely';
 import {
   appendTieBreakers,
+  COMMON_SORTS,
+  createDocumentTerm,
   createEqualityFilter,
+  createIdTerm,
   createNameTerm,
   createPositionTerm,
   createSpeciesFilter,
@@ -102,6 +105,7 @@ export function createEntrySource(
     },
     sampleFilters: ['fromDate', 'toDate'],
     sorts: {
+      ...COMMON_SORTS,
       capturedAt: TIME_TERMS,
       ...appendTieBreakers(
         {
@@ -113,7 +117,14 @@ export function createEntrySource(
             ...createTerm(sql`rental.start_date`, 'date', ['rental']),
             isChronological: true,
           },
-          rentalId: createTerm(sql`record.rental_id`, 'uuid'),
+          rentalId: createIdTerm('record.rental_id'),
+          plantId: createIdTerm('record.plant_id'),
+          speciesId: createIdTerm('plant.species_id', ['plant']),
+          customerId: createIdTerm('rental.customer_id', ['rental']),
+          userId: createIdTerm('record.user_id'),
+          updatedAt: createTerm(sql`record.updated_at`, 'timestamptz'),
+          note: createDocumentTerm('note'),
+          inCare: createDocumentTerm('inCare'),
           type: query.typeOrder
             ? createPositionTerm('record.type', query.typeOrder.split(','))
             : createTerm(sql`record.type COLLATE "C"`, 'text'),

@@ -2,8 +2,10 @@ import {PLANT_RATINGS, POT_RATINGS} from '@frondlet/core/documents';
 import {sql} from 'kysely';
 import {
   appendTieBreakers,
+  COMMON_SORTS,
   createDocumentTerm,
   createEqualityFilter,
+  createIdTerm,
   createNameTerm,
   createPositionTerm,
   createTerm,
@@ -78,6 +80,7 @@ export function createPlantSource({
       potRating: createEqualityFilter('condition.pot_rating', ['condition']),
     },
     sorts: {
+      ...COMMON_SORTS,
       code: NAME_TERMS,
       ...appendTieBreakers(
         {
@@ -104,6 +107,11 @@ export function createPlantSource({
             'timestamptz',
             ['condition'],
           ),
+          speciesId: createIdTerm('record.species_id'),
+          customerId: createIdTerm('rental.customer_id', ['rental']),
+          currentRentalId: createIdTerm('record.current_rental_id'),
+          notes: createDocumentTerm('notes'),
+          createdBy: createDocumentTerm('createdBy'),
           potDescription: createDocumentTerm('potDescription'),
           purchaseDate: createTerm(sql`record.purchase_date`, 'date'),
         },
@@ -131,6 +139,7 @@ export function createCustomerSource({
     fields: {activeRentalCount, overdueRentalCount},
     filters: COMMON_FILTERS,
     sorts: {
+      ...COMMON_SORTS,
       name: NAME_TERMS,
       ...appendTieBreakers(
         {
@@ -168,10 +177,13 @@ export function createSpeciesSource({
     fields: {plantCount, availablePlantCount},
     filters: COMMON_FILTERS,
     sorts: {
+      ...COMMON_SORTS,
       commonName: NAME_TERMS,
       ...appendTieBreakers(
         {
           ...TIMESTAMP_TERMS,
+          careNotes: createDocumentTerm('careNotes'),
+          createdBy: createDocumentTerm('createdBy'),
           botanicalName: createDocumentTerm('botanicalName'),
           defaultDailyRate: createDocumentTerm('defaultDailyRate', 'numeric'),
           careIntervalDays: createDocumentTerm('careIntervalDays', 'integer'),

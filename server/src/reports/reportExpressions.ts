@@ -14,6 +14,14 @@ type Filter = (value: string) => JoinedExpression;
 
 export const ID_TERM: SortTerm = {expression: sql`record.id`, type: 'uuid'};
 
+export const COMMON_SORTS: Record<'id' | 'serverUpdatedAt', SortTerm[]> = {
+  id: [ID_TERM],
+  serverUpdatedAt: [
+    {expression: sql`record.server_updated_at`, type: 'numeric'},
+    ID_TERM,
+  ],
+};
+
 export function joinById(
   orgId: string,
   table: string,
@@ -78,6 +86,10 @@ export function createTerm(
   return {expression, type, joins, isNullable: true};
 }
 
+export function createIdTerm(column: string, joins?: JoinAlias[]): SortTerm {
+  return createTerm(sql.ref(column), 'uuid', joins);
+}
+
 /** Orders by the name of the last of `joins`. */
 export function createNameTerm(...joins: JoinAlias[]): SortTerm {
   return createTerm(sql.ref(`${joins.at(-1)}.sort_key`), 'text', joins);
@@ -99,7 +111,7 @@ export function createPositionTerm(
   );
 }
 
-/** Parses every matching document, which is too slow for rentals and entries. */
+/** Parses every matching document, which takes seconds for rentals and entries. */
 export function createDocumentTerm(
   field: string,
   type: SortValueType = 'text',
