@@ -4,7 +4,7 @@ const VALIDITY_MS = 365 * 24 * 60 * 60_000;
 const DNS_NAME_TYPE = 2;
 const IP_ADDRESS_TYPE = 7;
 
-export interface CertificatePair {
+interface CertificatePair {
   certificate: string;
   privateKey: string;
 }

@@ -8,7 +8,7 @@ export interface ReceivedMail extends ParsedMail {
   recipients: string[];
 }
 
-export interface SmtpServerOptions {
+interface SmtpServerOptions {
   port?: number;
   /** An error that it throws rejects the mail, with the error's `responseCode` if it has one. */
   onMail(mail: ReceivedMail): void;

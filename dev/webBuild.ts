@@ -6,7 +6,7 @@ type ConfigFactory = (
   options: {mode: 'development'},
 ) => Configuration;
 
-export interface WebBuild {
+interface WebBuild {
   /** Resolves after the first compilation, also one with errors. */
   firstCompilation: Promise<void>;
   close(): Promise<void>;

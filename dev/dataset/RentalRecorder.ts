@@ -1,6 +1,9 @@
 import {addCalendarDays, type CalendarDate} from '@frondlet/core/dates';
 import type {Rental, Signature} from '@frondlet/core/documents';
-import {computeAmountDue} from '@frondlet/core/rentals';
+import {
+  computeAmountDue,
+  createSignatureSnapshot,
+} from '@frondlet/core/rentals';
 import {createSignaturePath} from '../illustrations';
 import type {BatchBuilder} from './BatchBuilder';
 import {CONDITIONS, type Condition, type EntryRecorder} from './EntryRecorder';
@@ -17,7 +20,7 @@ const PLACEMENTS = [
   undefined,
 ];
 
-export interface RentalLine {
+interface RentalLine {
   item: StockItem;
   rental: Rental;
   /** The ratings under the latest signature. */
@@ -166,26 +169,17 @@ export class RentalRecorder {
     site: Site,
     {item, rental, condition}: RentalLine,
   ): Signature {
-    const {organisation} = this.builder.options;
-    const snapshot = {
-      organisationName: organisation.name,
-      organisationAddress: organisation.address,
-      currency: organisation.currency,
-      terms: organisation.rentalTerms,
-      customerName: site.customer.name,
-      address: site.location.address,
-      plantCode: item.plant.code,
-      speciesName: item.species.commonName,
-      placement: rental.placement,
-      startDate: rental.startDate,
-      plannedReturnDate: rental.plannedReturnDate,
-      returnDate: rental.returnDate,
-      dailyRate: rental.dailyRate,
-      amountDue: rental.amountDue,
-      plantRating: condition.plantRating,
-      potRating: condition.potRating,
-      conditionNote: condition.note,
-    };
+    const snapshot = createSignatureSnapshot(
+      rental.returnDate ? 'return' : 'out',
+      {
+        organisation: this.builder.options.organisation,
+        rental,
+        customer: site.customer,
+        plant: item.plant,
+        species: item.species,
+        condition,
+      },
+    );
     return {...signature, snapshot};
   }
 }

@@ -239,7 +239,7 @@ describe('PATCH /organisation', () => {
     expect(organisation.address).toBeUndefined();
   });
 
-  test('accepts 5,000 characters of text and refuses 5,001, a NUL and an unknown time zone', async () => {
+  test('accepts 5,000 characters of text and refuses 5,001, a NUL and an unknown time zone or currency', async () => {
     const {admin} = await createTestOrganisation(server);
     const rentalTerms = 'x'.repeat(LIMITS.freeTextLength);
     expect(
@@ -249,6 +249,7 @@ describe('PATCH /organisation', () => {
       [{rentalTerms: `${rentalTerms}x`}, /rentalTerms.*5000/],
       [{name: 'a\0b'}, /name.*NUL/],
       [{timeZone: 'Mars/Olympus'}, /timeZone/],
+      [{currency: 'EUT'}, /currency=EUT/],
     ] as const) {
       const response = await admin.client.patch('/organisation', changes);
       expectError(response, 'invalid_request');

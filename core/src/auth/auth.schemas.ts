@@ -16,7 +16,7 @@ const MAX_PASSWORD_LENGTH = 256;
 const passwordSchema = z.string().min(1).max(MAX_PASSWORD_LENGTH);
 const codeSchema = createTextSchema(200).min(1);
 
-export const newPasswordSchema = z
+const newPasswordSchema = z
   .string()
   .min(MIN_PASSWORD_LENGTH)
   .max(MAX_PASSWORD_LENGTH);

@@ -33,14 +33,13 @@ export type ConflictResolution = z.output<typeof conflictResolutionSchema>;
 
 /** "automatic" means that a sync rule decided, and nobody needs to act. */
 export const CONFLICT_STATUSES = ['open', 'resolved', 'automatic'] as const;
-export type ConflictStatus = (typeof CONFLICT_STATUSES)[number];
 
 export const conflictQuerySchema = auditLogQuerySchema.extend({
   status: z.enum(CONFLICT_STATUSES).optional(),
 });
 export type ConflictQuery = z.output<typeof conflictQuerySchema>;
 
-export const conflictRowSchema = auditLogRowSchema.extend({
+const conflictRowSchema = auditLogRowSchema.extend({
   status: z.enum(CONFLICT_STATUSES),
   /** The audited action that resolved the conflict; "update" is the renaming of a plant. */
   resolutionAction: z.enum(AUDIT_ACTIONS).nullable(),

@@ -12,10 +12,10 @@ import type {ConflictResolution} from './conflict.schemas';
 /** Sorts after every supported date and instant. */
 const OPEN_END = '9999';
 
-export type ResolutionRefusal =
+type ResolutionRefusal =
   ConflictReason | 'not_in_conflict' | 'dates_overlap' | 'invalid_dates';
 
-export interface ResolutionInput {
+interface ResolutionInput {
   rental: Rental;
   resolution: ConflictResolution;
   /** The plant that the rental is to hold. */
@@ -25,7 +25,7 @@ export interface ResolutionInput {
   currentTime: Instant;
 }
 
-export type ResolutionResult =
+type ResolutionResult =
   | {status: 'ok'; rental: Rental; plant?: Plant}
   | {status: 'refused'; reason: ResolutionRefusal; overlap?: RentalPeriod};
 

@@ -43,7 +43,9 @@ export function countDaysBetween(
 }
 
 function getDateFormat(timeZone: string): Intl.DateTimeFormat {
-  let dateFormat = dateFormatsByTimeZone.get(timeZone);
+  // Intl ignores case, so the lower-case key bounds the cache by the number of zones.
+  const cacheKey = timeZone.toLowerCase();
+  let dateFormat = dateFormatsByTimeZone.get(cacheKey);
   if (!dateFormat) {
     dateFormat = new Intl.DateTimeFormat('en-US', {
       timeZone,
@@ -51,7 +53,7 @@ function getDateFormat(timeZone: string): Intl.DateTimeFormat {
       month: '2-digit',
       day: '2-digit',
     });
-    dateFormatsByTimeZone.set(timeZone, dateFormat);
+    dateFormatsByTimeZone.set(cacheKey, dateFormat);
   }
   return dateFormat;
 }

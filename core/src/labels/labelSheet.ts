@@ -4,7 +4,7 @@ export type PaperSize = (typeof PAPER_SIZES)[number];
 export const MAX_LABEL_COUNT = 3_000;
 
 /** A grid of labels, centred on the page, whose rows touch. Lengths are millimetres. */
-export interface LabelSheetLayout {
+interface LabelSheetLayout {
   productName: string;
   pageWidthMm: number;
   pageHeightMm: number;

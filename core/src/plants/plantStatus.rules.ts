@@ -6,7 +6,7 @@ import type {
   PlantStatus,
 } from '../documents';
 
-export type PlantEvent =
+type PlantEvent =
   'activateRental' | 'returnRental' | 'setInCare' | 'clearInCare' | 'retire';
 
 const STATUS_TRANSITIONS: Record<

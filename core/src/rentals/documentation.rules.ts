@@ -13,7 +13,7 @@ export type DocumentationItem =
 
 type SignatureInput = Pick<Signature, 'signerName' | 'svgPath'>;
 
-export type DocumentedRental = Partial<
+type DocumentedRental = Partial<
   Omit<RentalFields, 'outSignature' | 'returnSignature'>
 > & {
   outSignature?: SignatureInput;

@@ -10,7 +10,7 @@ import type {
 } from '../documents';
 import {computeAmountDue} from './rental.rules';
 
-export interface SnapshotSources {
+interface SnapshotSources {
   organisation: Organisation;
   rental: Partial<RentalFields>;
   customer?: Pick<Customer, 'name'>;

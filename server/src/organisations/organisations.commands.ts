@@ -20,10 +20,11 @@ import {StartupError} from '../StartupError';
 import {issueInvitation} from '../users/invitations.service';
 import {
   insertOrganisation,
+  listOrganisations,
   updateOrganisation,
   type NewOrganisation,
 } from './organisations.service';
-import {assertKnownTimeZone} from './timeZones';
+import {assertKnownRegionalSettings} from './regionalSettings';
 
 interface InvitationOptions {
   adminEmail: string;
@@ -56,9 +57,9 @@ async function inviteAdmin(
         );
       }
       if (newOrganisation) {
-        await assertKnownTimeZone(
+        await assertKnownRegionalSettings(
           transaction.database,
-          newOrganisation.timeZone,
+          newOrganisation,
         );
         await insertOrganisation(transaction, newOrganisation);
       }
@@ -131,14 +132,6 @@ export default function registerOrganisationCommands(program: Command): void {
     .command('list-organisations')
     .description('list the organisations with their ids and plans')
     .action(async () => {
-      console.table(
-        await runWithDatabase(database =>
-          database
-            .selectFrom('organisations')
-            .select(['orgId', 'name', 'planActive'])
-            .orderBy('name')
-            .execute(),
-        ),
-      );
+      console.table(await runWithDatabase(listOrganisations));
     });
 }

@@ -4,7 +4,7 @@ import * as z from 'zod';
 import type {ApiInstance} from '../http/http.types';
 import {organisationResponseSchema} from '../http/schemas';
 import {updateOrganisation} from './organisations.service';
-import {assertKnownTimeZone, listTimeZones} from './timeZones';
+import {listRegionalSettings} from './regionalSettings';
 
 export default async function registerOrganisationRoutes(
   app: ApiInstance,
@@ -19,15 +19,9 @@ export default async function registerOrganisationRoutes(
         response: {200: organisationResponseSchema},
       },
     },
-    async ({auth, body}) => {
-      if (body.timeZone) {
-        await assertKnownTimeZone(app.database, body.timeZone);
-      }
-      return updateOrganisation(app.database, auth, body);
-    },
+    ({auth, body}) => updateOrganisation(app.database, auth, body),
   );
 
-  // Hermes lacks Intl.supportedValuesOf and Intl.DisplayNames.
   app.get(
     '/organisation/options',
     {
@@ -38,15 +32,6 @@ export default async function registerOrganisationRoutes(
         response: {200: organisationOptionsSchema},
       },
     },
-    async ({query}) => {
-      const names = new Intl.DisplayNames(query.language, {type: 'currency'});
-      return {
-        timeZones: await listTimeZones(app.database),
-        currencies: Intl.supportedValuesOf('currency').map(code => ({
-          code,
-          name: names.of(code) ?? code,
-        })),
-      };
-    },
+    ({query}) => listRegionalSettings(app.database, query.language),
   );
 }

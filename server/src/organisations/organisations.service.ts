@@ -9,6 +9,7 @@ import {
   type DocumentTransaction,
 } from '../documents';
 import {createNotFoundError} from '../http/ApiError';
+import {assertKnownRegionalSettings} from './regionalSettings';
 
 const DEFAULT_CARE_INTERVAL_DAYS = 14;
 
@@ -29,6 +30,16 @@ export async function loadOrganisation(
     throw createNotFoundError('organisation', orgId);
   }
   return organisation;
+}
+
+export function listOrganisations(
+  database: Database,
+): Promise<{orgId: string; name: string; planActive: boolean}[]> {
+  return database
+    .selectFrom('organisations')
+    .select(['orgId', 'name', 'planActive'])
+    .orderBy('name')
+    .execute();
 }
 
 /** Creates the transaction's organisation, with an active plan. */
@@ -56,11 +67,12 @@ export function createOrganisation(
 }
 
 /** `userId` is absent for an operator's command. */
-export function updateOrganisation(
+export async function updateOrganisation(
   database: Database,
   {orgId, userId}: {orgId: string; userId?: string},
   changes: Partial<OrganisationFields & {planActive: boolean}>,
 ): Promise<Organisation> {
+  await assertKnownRegionalSettings(database, changes);
   return runDocumentTransaction(database, orgId, async transaction => {
     const previous = await loadOrganisation(transaction.database, orgId);
     const next = {...previous, ...changes, updatedAt: transaction.currentTime};

@@ -64,7 +64,7 @@ export function createHint(text: string | undefined): OptionalContent {
   return text && {text, style: 'hint'};
 }
 
-export function createBrandMark(sizePt: number): ContentSvg {
+function createBrandMark(sizePt: number): ContentSvg {
   const {viewBoxSize: size, path} = BRAND_MARK;
   return {
     svg: `<svg viewBox="0 0 ${size} ${size}"><rect width="${size}" height="${size}" rx="${0.22 * size}" fill="${BRAND_COLOR}"/><path d="${path}" fill="white"/></svg>`,

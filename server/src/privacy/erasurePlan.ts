@@ -15,7 +15,7 @@ import {isLastActiveAdmin} from '../users/users.service';
 import type {ErasureSubject} from './privacy.types';
 
 /** The preview and the erasure use the same plan, so they cannot disagree. */
-export interface ErasurePlan {
+interface ErasurePlan {
   preview: ErasurePreview;
   writes: CollectionWrite[];
   mediaIds: string[];

@@ -3,15 +3,13 @@ import {
   invitationSummarySchema,
 } from '@frondlet/core/auth';
 import {invitationRequestSchema, invitationSchema} from '@frondlet/core/users';
-import {runDocumentTransaction} from '../documents';
-import {createNotFoundError} from '../http/ApiError';
 import type {ApiInstance} from '../http/http.types';
 import {idParamsSchema, NO_CONTENT_RESPONSE} from '../http/schemas';
 import {
-  deleteInvitation,
   findInvitationByCode,
-  issueInvitation,
+  inviteUser,
   resendInvitation,
+  revokeInvitation,
 } from './invitations.service';
 
 // No response holds a code: receiving it by mail proves ownership of the address.
@@ -28,14 +26,7 @@ export default async function registerInvitationRoutes(
         response: {200: invitationSchema},
       },
     },
-    async ({auth, body}) => {
-      const {invitation} = await runDocumentTransaction(
-        app.database,
-        auth.orgId,
-        transaction => issueInvitation(transaction, app.settings, body),
-      );
-      return invitation;
-    },
+    ({auth, body}) => inviteUser(app, auth.orgId, body),
   );
 
   app.post(
@@ -48,14 +39,7 @@ export default async function registerInvitationRoutes(
         response: {200: invitationSchema},
       },
     },
-    async ({auth, params}) => {
-      const {invitation} = await runDocumentTransaction(
-        app.database,
-        auth.orgId,
-        transaction => resendInvitation(transaction, app.settings, params.id),
-      );
-      return invitation;
-    },
+    ({auth, params}) => resendInvitation(app, auth.orgId, params.id),
   );
 
   app.delete(
@@ -68,15 +52,8 @@ export default async function registerInvitationRoutes(
         response: NO_CONTENT_RESPONSE,
       },
     },
-    async ({auth, params: {id}}, reply) => {
-      const invitation = await runDocumentTransaction(
-        app.database,
-        auth.orgId,
-        transaction => deleteInvitation(transaction, {id}),
-      );
-      if (!invitation) {
-        throw createNotFoundError('invitation', id);
-      }
+    async ({auth, params}, reply) => {
+      await revokeInvitation(app, auth.orgId, params.id);
       return reply.status(204).send();
     },
   );

@@ -40,7 +40,7 @@ const INVITATION_COLUMNS = [
   sql<boolean>`expires_at <= now()`.as('isExpired'),
 ] as const;
 
-export interface IssuedInvitation {
+interface IssuedInvitation {
   invitation: Invitation;
   invitationCode: string;
   invitationUrl: string;
@@ -99,24 +99,37 @@ export async function issueInvitation(
   return {invitation: {...row, mail}, invitationCode, invitationUrl};
 }
 
-export async function resendInvitation(
-  transaction: DocumentTransaction,
-  settings: MailContext['settings'],
-  invitationId: string,
-): Promise<IssuedInvitation> {
-  const request = await transaction.database
-    .selectFrom('invitations')
-    .select(['email', 'role'])
-    .where('orgId', '=', transaction.orgId)
-    .where('id', '=', invitationId)
-    .executeTakeFirstOrThrow(() =>
-      createNotFoundError('invitation', invitationId),
-    );
-  return issueInvitation(transaction, settings, request);
+export async function inviteUser(
+  {database, settings}: ServerContext,
+  orgId: string,
+  request: InvitationRequest,
+): Promise<Invitation> {
+  const {invitation} = await runDocumentTransaction(
+    database,
+    orgId,
+    transaction => issueInvitation(transaction, settings, request),
+  );
+  return invitation;
+}
+
+export function resendInvitation(
+  {database, settings}: ServerContext,
+  orgId: string,
+  id: string,
+): Promise<Invitation> {
+  return runDocumentTransaction(database, orgId, async transaction => {
+    const request = await transaction.database
+      .selectFrom('invitations')
+      .select(['email', 'role'])
+      .where(({and}) => and({orgId, id}))
+      .executeTakeFirstOrThrow(() => createNotFoundError('invitation', id));
+    const {invitation} = await issueInvitation(transaction, settings, request);
+    return invitation;
+  });
 }
 
 /** Deletes the matching invitation and its mail. Returns undefined if there is none. */
-export async function deleteInvitation(
+async function deleteInvitation(
   {database, orgId}: DocumentTransaction,
   filter: {id: string} | {codeHash: Buffer},
 ): Promise<InvitationRequest | undefined> {
@@ -129,6 +142,21 @@ export async function deleteInvitation(
     await deleteMails(database, orgId, 'referenceId', invitation.id);
   }
   return invitation;
+}
+
+export async function revokeInvitation(
+  {database}: ServerContext,
+  orgId: string,
+  id: string,
+): Promise<void> {
+  const invitation = await runDocumentTransaction(
+    database,
+    orgId,
+    transaction => deleteInvitation(transaction, {id}),
+  );
+  if (!invitation) {
+    throw createNotFoundError('invitation', id);
+  }
 }
 
 export async function listInvitations(
