@@ -22,6 +22,7 @@ export const radii = {
 
 export const MIN_TARGET_SIZE = 44;
 export const DESKTOP_MIN_WIDTH = 900;
+export const TOP_BAR_HEIGHT = 72;
 
 export const contentWidths = {
   narrow: 400,

@@ -1,6 +1,7 @@
 import {expect, test} from '@jest/globals';
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import type {RouteTarget} from '../../src/app/navigation/route.types';
+import {getPeriodEndDate} from '../../src/features/rentals/utils/rentalDates.utils';
 import type {PositionResult} from '../../src/services/device/device.types';
 import {DEFAULT_FAKE_POSITION} from '../fakes/fakeDeviceServices';
 import {renderApp, type RenderedApp} from '../support/app';
@@ -335,13 +336,26 @@ test('Rentals filters and sorts, links a conflict, and removes unfinished work a
   await screen.findByText(/^This handover is kept as a draft/);
   screen.getByLabelText('Resolve');
 
+  // Four screens above the tabs unmount the list.
+  await pressText('P-002');
+  await pressText('Harbour Hotel');
+  await pressControls('Extend', 'Go back', 'Go back', 'Go back', 'Go back');
+  await screen.findByLabelText('Search rentals');
+
   const params = {plantId: stock.getPlantId('P-003')};
   await app.navigateTo({name: 'RentOut', params});
   await pressControls('Save draft');
   await screen.findByText(/^Draft saved/);
   await app.navigateTo({name: 'RentOut', params});
   await screen.findByText(/^A draft was saved for this plant/);
-  await pressControls(/^Customer:/, 'Harbour Hotel', 'Go back');
+  await pressControls(/^Customer:/, 'Harbour Hotel');
+  // A second screen continues the flow, and the first must not keep its older values.
+  await app.navigateTo({name: 'PlantDetail', params});
+  await pressControls('Rent out', 'Next');
+  await typeText('Daily rate', '4.75');
+  await pressControls('Go back', 'Go back');
+  await screen.findByDisplayValue('4.75');
+  await pressControls('Go back');
   await screen.findByText(/^Kept on this device/);
   await app.navigateTo({name: 'RentalList'});
   await pressAndConfirm(/^Discard what you started/, 'Discard');
@@ -353,3 +367,15 @@ test('Rentals filters and sorts, links a conflict, and removes unfinished work a
     rentals.filter(({plantId}) => plantId === params.plantId),
   ).toMatchObject([{state: 'cancelled'}]);
 });
+
+test.each([
+  ['2027-01-31', {months: 1}, '2027-02-28'],
+  ['2027-01-28', {months: 1}, '2027-02-27'],
+  ['2028-02-29', {years: 1}, '2029-02-28'],
+  ['2027-01-31', {weeks: 1}, '2027-02-06'],
+])(
+  'the period from %s of %j ends on %s',
+  (firstDate, duration, expectedDate) => {
+    expect(getPeriodEndDate(firstDate, duration)).toBe(expectedDate);
+  },
+);

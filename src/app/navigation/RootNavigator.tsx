@@ -1,7 +1,6 @@
 import {
   DefaultTheme,
   NavigationContainer,
-  useNavigationState,
   type DocumentTitleOptions,
   type NavigationContainerRef,
   type ParamListBase,
@@ -19,10 +18,10 @@ import {LINKING_OPTIONS, NOT_FOUND_ROUTE_NAME} from './linking';
 import {isTabRoute, TABS_ROUTE_NAME} from './route.utils';
 import {RouteScreen} from './RouteScreen';
 import {ROUTES} from './routeTable';
+import {StackEntry, type StackEntryProps} from './StackEntry';
 import {TabNavigator} from './TabNavigator';
 
 const Stack = createNativeStackNavigator();
-const MAX_MOUNTED_SCREEN_COUNT = 4;
 
 const NAVIGATION_THEME = {
   ...DefaultTheme,
@@ -42,21 +41,6 @@ const DOCUMENT_TITLE_OPTIONS: DocumentTitleOptions = {
 
 export interface RootNavigatorProps {
   navigationRef?: Ref<NavigationContainerRef<ParamListBase>>;
-}
-
-interface StackEntryProps {
-  route: {key: string};
-  children: ReactNode;
-}
-
-/** Unmounts screens deep in the stack, which in a browser grows with every visited page. */
-function StackEntry({route, children}: StackEntryProps): ReactNode {
-  const isUnmounted = useNavigationState(state =>
-    state.routes
-      .slice(0, -MAX_MOUNTED_SCREEN_COUNT)
-      .some(({key}) => key === route.key),
-  );
-  return isUnmounted ? null : children;
 }
 
 function renderStackEntry({route, children}: StackEntryProps): ReactElement {

@@ -1,11 +1,12 @@
 import {useIsFocused, useRoute} from '@react-navigation/native';
-import {Suspense, useMemo, type ReactNode} from 'react';
+import {Suspense, useContext, useMemo, type ReactNode} from 'react';
 import {Platform, StyleSheet, View} from 'react-native';
 import {OFFICE_SCREENS} from '../../features/reports/reports.routes';
 import {useIsDesktop} from '../../shared/hooks/useIsDesktop';
 import {LoadingView} from '../LoadingView';
 import type {RouteName} from './route.types';
 import {ROUTES} from './routeTable';
+import {IsUnmountedContext} from './StackEntry';
 
 const IS_BROWSER = Platform.OS === 'web';
 
@@ -13,6 +14,7 @@ const IS_BROWSER = Platform.OS === 'web';
 export function RouteScreen(): ReactNode {
   const routeName = useRoute().name as RouteName;
   const isFocused = useIsFocused();
+  const isUnmounted = useContext(IsUnmountedContext);
   const isOffice = useIsDesktop() && IS_BROWSER;
   const Component =
     (isOffice && OFFICE_SCREENS[routeName]) ||
@@ -21,7 +23,7 @@ export function RouteScreen(): ReactNode {
   // Browsers would otherwise keep the controls of an inactive tab in the keyboard order.
   return (
     <View style={[styles.screen, IS_BROWSER && !isFocused && styles.hidden]}>
-      <Suspense fallback={<LoadingView />}>{content}</Suspense>
+      <Suspense fallback={<LoadingView />}>{!isUnmounted && content}</Suspense>
     </View>
   );
 }

@@ -12,7 +12,13 @@ import {
   Touchable,
 } from '../../shared/components';
 import {useDisclosure} from '../../shared/hooks/useDisclosure';
-import {colors, MIN_TARGET_SIZE, radii, spacing} from '../../theme';
+import {
+  colors,
+  MIN_TARGET_SIZE,
+  radii,
+  spacing,
+  TOP_BAR_HEIGHT,
+} from '../../theme';
 import {AccountMenu} from './AccountMenu';
 import {CreateSheet} from './CreateSheet';
 import {ROUTES} from './routeTable';
@@ -102,7 +108,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   items: {
-    height: 71,
+    height: TOP_BAR_HEIGHT - 1,
     alignItems: 'center',
     gap: 2,
     paddingHorizontal: spacing.xs,

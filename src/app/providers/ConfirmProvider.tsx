@@ -1,4 +1,5 @@
 import {useCallback, useState, type ReactNode} from 'react';
+import {Keyboard} from 'react-native';
 import {ConfirmDialog} from '../../shared/components/overlays/ConfirmDialog';
 import {
   ConfirmContext,
@@ -13,16 +14,16 @@ interface ConfirmRequest {
 
 export function ConfirmProvider({children}: {children: ReactNode}): ReactNode {
   const [request, setRequest] = useState<ConfirmRequest>();
-  const requestConfirmation = useCallback<RequestConfirmation>(
-    options =>
-      new Promise(resolve =>
-        setRequest(previousRequest => {
-          previousRequest?.resolve(false);
-          return {options, resolve};
-        }),
-      ),
-    [],
-  );
+  const requestConfirmation = useCallback<RequestConfirmation>(options => {
+    // An open keyboard would cover the dialog's buttons.
+    Keyboard.dismiss();
+    return new Promise(resolve =>
+      setRequest(previousRequest => {
+        previousRequest?.resolve(false);
+        return {options, resolve};
+      }),
+    );
+  }, []);
 
   return (
     <ConfirmContext value={requestConfirmation}>

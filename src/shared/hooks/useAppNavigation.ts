@@ -5,6 +5,7 @@ import {
   useNavigation,
   useRoute,
   type NavigationAction,
+  type NavigationState,
 } from '@react-navigation/native';
 import {useMemo} from 'react';
 import {Platform} from 'react-native';
@@ -14,6 +15,7 @@ import type {
   RouteTarget,
 } from '../../app/navigation/route.types';
 import {
+  findParentRoute,
   resolveStackRoute,
   TABS_ROUTE_NAME,
 } from '../../app/navigation/route.utils';
@@ -35,6 +37,18 @@ function createNavigateAction(target: RouteTarget): NavigationAction {
   return name === TABS_ROUTE_NAME
     ? CommonActions.navigate(name, params, {pop: Platform.OS !== 'web'})
     : StackActions.push(name, params);
+}
+
+function createParentAction({
+  routes,
+  routeNames,
+}: NavigationState): NavigationAction {
+  const parent = findParentRoute(routes[0]?.name);
+  const route = parent && resolveStackRoute(parent);
+  return StackActions.replace(
+    route?.name ?? routeNames[0] ?? TABS_ROUTE_NAME,
+    route?.params,
+  );
 }
 
 export function useAppNavigation(): AppNavigation {
@@ -73,7 +87,7 @@ export function useAppNavigation(): AppNavigation {
         navigation.dispatch(state =>
           navigation.canGoBack()
             ? CommonActions.goBack()
-            : StackActions.replace(state.routeNames[0] ?? TABS_ROUTE_NAME),
+            : createParentAction(state),
         ),
     };
   }, [navigation]);

@@ -1,13 +1,13 @@
 import type {FieldPath, FieldValues, UseFormReturn} from 'react-hook-form';
+import type {SubmittableForm} from '../components/forms/SubmitButton';
 import {getErrorCode, type ApiErrorCode} from './data';
 import {useAsyncAction} from './useAsyncAction';
 
-export interface FormSubmission<Values extends FieldValues, Output> {
+export interface FormSubmission<
+  Values extends FieldValues,
+  Output,
+> extends SubmittableForm {
   form: UseFormReturn<Values, unknown, Output>;
-  submitForm: () => Promise<void>;
-  isSubmitting: boolean;
-  /** The text of a failure that belongs to no field. */
-  errorText?: string;
 }
 
 interface FormSubmissionOptions<Values extends FieldValues> {

@@ -1,5 +1,5 @@
 import {format} from 'date-fns/format';
-import {formatDistanceStrict} from 'date-fns/formatDistanceStrict';
+import {formatDistance} from 'date-fns/formatDistance';
 import {de} from 'date-fns/locale/de';
 import {enGB} from 'date-fns/locale/en-GB';
 import {enUS} from 'date-fns/locale/en-US';
@@ -24,6 +24,8 @@ export interface Formatters {
   formatMonth(date: CalendarDate): string;
   /** The abbreviated month of `date`, without the year. */
   formatMonthName(date: CalendarDate): string;
+  /** Joins the dates that are present with a dash. */
+  formatPeriod(...dates: (CalendarDate | undefined)[]): string;
   formatDateTime(time: Instant | number): string;
   formatRelativeTime(time: Instant | number, currentTimeMs: number): string;
   formatNumber(value: number): string;
@@ -53,19 +55,30 @@ export function createFormatters(
     return numberFormat;
   }
 
+  function formatDate(date: CalendarDate): string {
+    return format(convertToLocalDate(date), 'PP', dateOptions);
+  }
+
   return {
-    formatDate: date => format(convertToLocalDate(date), 'PP', dateOptions),
+    formatDate,
+    formatPeriod: (...dates) =>
+      dates.flatMap(date => (date ? formatDate(date) : [])).join(' – '),
     formatShortDate: date =>
       format(convertToLocalDate(date), shortDatePattern, dateOptions),
     formatMonth: date => format(convertToLocalDate(date), 'LLL y', dateOptions),
     formatMonthName: date =>
       format(convertToLocalDate(date), 'LLL', dateOptions),
     formatDateTime: time => format(new Date(time), 'PPp', dateOptions),
+    // A server time can be later than the device's clock.
     formatRelativeTime: (time, currentTimeMs) =>
-      formatDistanceStrict(new Date(time), currentTimeMs, {
-        ...dateOptions,
-        addSuffix: true,
-      }),
+      formatDistance(
+        Math.min(new Date(time).getTime(), currentTimeMs),
+        currentTimeMs,
+        {
+          ...dateOptions,
+          addSuffix: true,
+        },
+      ),
     formatNumber: value => getNumberFormat('decimal').format(value),
     formatPercentage: fraction =>
       getNumberFormat('percent', {style: 'percent'}).format(fraction),

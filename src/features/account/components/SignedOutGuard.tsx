@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Banner, BrandedScreen, Button} from '../../../shared/components';
+import {BrandedScreen, Button, ErrorBanner} from '../../../shared/components';
 import {useSessionActions, useSessionState} from '../../../shared/hooks/data';
 import {useAppNavigation} from '../../../shared/hooks/useAppNavigation';
 import {useAsyncAction} from '../../../shared/hooks/useAsyncAction';
@@ -21,7 +21,7 @@ export function SignedOutGuard({children}: {children: ReactNode}): ReactNode {
     <BrandedScreen
       title={t('account.signedIn.title')}
       subtitle={t('account.signedIn.message')}>
-      {errorText ? <Banner tone="danger" message={errorText} /> : null}
+      <ErrorBanner message={errorText} />
       <Button
         label={t('account.signedIn.signOut')}
         isLoading={isRunning}

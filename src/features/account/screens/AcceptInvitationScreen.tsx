@@ -1,10 +1,9 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
-  Banner,
   BrandedScreen,
-  Button,
   FormTextField,
+  SubmitButton,
 } from '../../../shared/components';
 import {ServerAddressField} from '../../auth/components/ServerAddressField';
 import {NewPasswordField} from '../components/NewPasswordField';
@@ -14,16 +13,15 @@ import {useAcceptInvitation} from '../hooks/useAcceptInvitation';
 
 function AcceptInvitationForm(): ReactNode {
   const {t} = useTranslation();
+  const submission = useAcceptInvitation();
   const {
     form,
     serverAddress,
     invitation,
     isLinkInvalid,
     hasCodeField,
-    errorText,
-    isSubmitting,
     submitForm,
-  } = useAcceptInvitation();
+  } = submission;
   if (isLinkInvalid) {
     return (
       <BrandedScreen
@@ -74,11 +72,10 @@ function AcceptInvitationForm(): ReactNode {
         name="password"
         onSubmit={submitForm}
       />
-      {errorText ? <Banner tone="danger" message={errorText} /> : null}
-      <Button
+      <SubmitButton
+        form={submission}
         label={t('account.invitation.submit')}
-        isLoading={isSubmitting}
-        onPress={submitForm}
+        isFullWidth
       />
       <SignInButton />
     </BrandedScreen>

@@ -2,10 +2,10 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   Banner,
-  ButtonBar,
   Card,
   FormTextField,
   Screen,
+  SubmitButton,
 } from '../../../shared/components';
 import {useSession} from '../../../shared/hooks/data';
 import {NewPasswordField} from '../components/NewPasswordField';
@@ -14,23 +14,15 @@ import {useChangePassword} from '../hooks/useChangePassword';
 export function ChangePasswordScreen(): ReactNode {
   const {t} = useTranslation();
   const {user} = useSession();
-  const {form, errorText, isSubmitting, submitForm} = useChangePassword();
+  const submission = useChangePassword();
+  const {form, submitForm} = submission;
   const title = t('navigation.items.ChangePassword.label');
   return (
     <Screen
       title={title}
       subtitle={user.email}
       width="form"
-      footer={
-        <>
-          {errorText ? <Banner tone="danger" message={errorText} /> : null}
-          <ButtonBar
-            buttons={[
-              {label: title, isLoading: isSubmitting, onPress: submitForm},
-            ]}
-          />
-        </>
-      }>
+      footer={<SubmitButton form={submission} label={title} />}>
       <Card>
         <FormTextField
           control={form.control}

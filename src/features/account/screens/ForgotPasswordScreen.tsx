@@ -2,11 +2,11 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {RESET_CODE_LIFETIME_MINUTES} from '@frondlet/core/auth';
 import {
-  Banner,
   BrandedScreen,
   Button,
   FormTextField,
   Stack,
+  SubmitButton,
 } from '../../../shared/components';
 import {useAppNavigation} from '../../../shared/hooks/useAppNavigation';
 import {ServerAddressField} from '../../auth/components/ServerAddressField';
@@ -16,15 +16,9 @@ import {useForgotPassword} from '../hooks/useForgotPassword';
 export function ForgotPasswordScreen(): ReactNode {
   const {t} = useTranslation();
   const {replaceWith} = useAppNavigation();
-  const {
-    form,
-    serverAddress,
-    submittedEmail,
-    editEmail,
-    errorText,
-    isSubmitting,
-    submitForm,
-  } = useForgotPassword();
+  const submission = useForgotPassword();
+  const {form, serverAddress, submittedEmail, editEmail, submitForm} =
+    submission;
   if (submittedEmail) {
     return (
       <BrandedScreen
@@ -62,11 +56,10 @@ export function ForgotPasswordScreen(): ReactNode {
         returnKeyType="send"
         onSubmitEditing={submitForm}
       />
-      {errorText ? <Banner tone="danger" message={errorText} /> : null}
-      <Button
+      <SubmitButton
+        form={submission}
         label={t('account.forgot.submit')}
-        isLoading={isSubmitting}
-        onPress={submitForm}
+        isFullWidth
       />
       <SignInButton />
     </BrandedScreen>

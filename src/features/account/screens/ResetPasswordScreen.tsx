@@ -1,11 +1,11 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
-  Banner,
   BrandedScreen,
   Button,
   FormTextField,
   Stack,
+  SubmitButton,
 } from '../../../shared/components';
 import {useAppNavigation} from '../../../shared/hooks/useAppNavigation';
 import {NewPasswordField} from '../components/NewPasswordField';
@@ -16,7 +16,8 @@ import {useResetPassword} from '../hooks/useResetPassword';
 function ResetPasswordForm(): ReactNode {
   const {t} = useTranslation();
   const {replaceWith} = useAppNavigation();
-  const {form, errorText, isSubmitting, submitForm} = useResetPassword();
+  const submission = useResetPassword();
+  const {form, submitForm} = submission;
   return (
     <BrandedScreen
       title={t('account.reset.title')}
@@ -37,11 +38,10 @@ function ResetPasswordForm(): ReactNode {
         name="password"
         onSubmit={submitForm}
       />
-      {errorText ? <Banner tone="danger" message={errorText} /> : null}
-      <Button
+      <SubmitButton
+        form={submission}
         label={t('account.reset.submit')}
-        isLoading={isSubmitting}
-        onPress={submitForm}
+        isFullWidth
       />
       <Stack gap="xs">
         <Button

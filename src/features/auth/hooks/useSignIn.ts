@@ -1,5 +1,4 @@
 import {useEffect, useState} from 'react';
-import type {UseFormReturn} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {loginRequestSchema, type LoginRequest} from '@frondlet/core/auth';
 import {
@@ -7,7 +6,10 @@ import {
   useSessionState,
   type UnsentWork,
 } from '../../../shared/hooks/data';
-import {useAsyncAction} from '../../../shared/hooks/useAsyncAction';
+import {
+  useFormSubmission,
+  type FormSubmission,
+} from '../../../shared/hooks/useFormSubmission';
 import {useSchemaForm} from '../../../shared/hooks/useSchemaForm';
 import {useServerAddress, type ServerAddress} from './useServerAddress';
 
@@ -21,15 +23,11 @@ interface SignInValues {
   password: string;
 }
 
-export interface SignIn {
-  form: UseFormReturn<SignInValues, unknown, LoginRequest>;
+export interface SignIn extends FormSubmission<SignInValues, LoginRequest> {
   serverAddress: ServerAddress;
   unsentWork: UnsentWork[];
   /** Why the server ended the previous session. */
   signOutText?: string;
-  errorText?: string;
-  isSubmitting: boolean;
-  submitForm: () => Promise<void>;
 }
 
 export function useSignIn(): SignIn {
@@ -48,27 +46,21 @@ export function useSignIn(): SignIn {
     session.listUnsentWork().then(setUnsentWork, () => {});
   }, [session]);
 
-  const {runAction, isRunning, errorText} = useAsyncAction(async () => {
-    const isAddressValid = await serverAddress.saveAddress();
-    await form.handleSubmit(async ({email, password}) => {
-      if (isAddressValid) {
-        await session.signIn(email, password);
-      }
-    })();
-  });
+  const submission = useFormSubmission(
+    form,
+    ({email, password}) => session.signIn(email, password),
+    {prepareRequest: serverAddress.saveAddress},
+  );
 
   const reason =
     sessionState.status === 'signedOut' ? sessionState.reason : undefined;
   return {
-    form,
+    ...submission,
     serverAddress,
     unsentWork,
     signOutText:
       reason && !form.formState.isSubmitted
         ? t(SIGN_OUT_TEXT_KEYS[reason])
         : undefined,
-    errorText,
-    isSubmitting: isRunning,
-    submitForm: runAction,
   };
 }

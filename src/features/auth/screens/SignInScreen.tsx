@@ -7,6 +7,7 @@ import {
   Button,
   FormTextField,
   Stack,
+  SubmitButton,
 } from '../../../shared/components';
 import {ServerAddressField} from '../components/ServerAddressField';
 import {UnsentWorkNotice} from '../components/UnsentWorkNotice';
@@ -14,15 +15,8 @@ import {useSignIn} from '../hooks/useSignIn';
 
 export function SignInScreen(): ReactNode {
   const {t} = useTranslation();
-  const {
-    form,
-    serverAddress,
-    unsentWork,
-    signOutText,
-    errorText,
-    isSubmitting,
-    submitForm,
-  } = useSignIn();
+  const submission = useSignIn();
+  const {form, serverAddress, unsentWork, signOutText, submitForm} = submission;
   return (
     <BrandedScreen title={APP_NAME} subtitle={t('auth.subtitle')}>
       {signOutText ? <Banner tone="info" message={signOutText} /> : null}
@@ -52,12 +46,7 @@ export function SignInScreen(): ReactNode {
         returnKeyType="go"
         onSubmitEditing={() => submitForm()}
       />
-      {errorText ? <Banner tone="danger" message={errorText} /> : null}
-      <Button
-        label={t('auth.signIn')}
-        isLoading={isSubmitting}
-        onPress={submitForm}
-      />
+      <SubmitButton form={submission} label={t('auth.signIn')} isFullWidth />
       <Stack gap="xs">
         <Button
           variant="text"

@@ -5,7 +5,6 @@ import {StatusChip} from '../../../shared/components';
 import {DataTable, TableBar} from '../../../shared/components/table';
 import {useFormatters} from '../../../shared/hooks/useFormatters';
 import {joinMetadata} from '../../../shared/utils/metadata.utils';
-import {formatPeriod} from '../../rentals/utils/rentalDates.utils';
 import {useLocalPaging} from '../hooks/useLocalPaging';
 import {useTitledColumns} from '../hooks/useTitledColumns';
 
@@ -23,7 +22,7 @@ interface LineTableProps {
 
 export function LineTable({lines, currency}: LineTableProps): ReactNode {
   const {t} = useTranslation();
-  const {formatDate, formatMoney, formatNumber} = useFormatters();
+  const {formatMoney, formatNumber, formatPeriod} = useFormatters();
   const {pageRows, paging} = useLocalPaging(lines ?? []);
   const columns = useTitledColumns<StatementLine>([
     {
@@ -45,8 +44,7 @@ export function LineTable({lines, currency}: LineTableProps): ReactNode {
     {
       key: 'period',
       width: 210,
-      renderCell: line =>
-        formatPeriod([line.fromDate, line.toDate], formatDate),
+      renderCell: line => formatPeriod(line.fromDate, line.toDate),
     },
     {
       key: 'dayCount',

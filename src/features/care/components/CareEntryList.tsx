@@ -2,17 +2,14 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {CARE_TYPES} from '@frondlet/core/documents';
 import {
-  Banner,
-  Button,
   CardList,
   EmptyState,
-  ErrorState,
   LIST_CARD_HEIGHTS,
   ListToolbar,
   NoMatchState,
   Pill,
-  SkeletonList,
 } from '../../../shared/components';
+import {HistoryStatus} from '../../../shared/components/lists/HistoryStatus';
 import {useCareEntryList} from '../hooks/useCareEntryList';
 import {CareEntryCard} from './CareEntryCard';
 import {CareEntryFilters} from './CareEntryFilters';
@@ -22,18 +19,10 @@ export function CareEntryList(): ReactNode {
   const list = useCareEntryList();
   const {history, entries, filter, searchText} = list;
   const hasQuery = list.activeFilterCount > 0 || searchText !== '';
-  const isOlderUnavailable =
-    history.status === 'ready' &&
-    !history.isComplete &&
-    !history.isLoadingOlder &&
-    !history.loadOlder;
 
   function renderEmptyState(): ReactNode {
-    if (history.status === 'failed') {
-      return <ErrorState error={undefined} onRetry={history.retry} />;
-    }
-    if (history.status === 'loading' || history.isLoadingOlder) {
-      return <SkeletonList />;
+    if (history.status !== 'ready' || history.isLoadingOlder) {
+      return null;
     }
     return hasQuery ? (
       <NoMatchState onReset={list.resetQuery} />
@@ -83,29 +72,14 @@ export function CareEntryList(): ReactNode {
       items={entries}
       getItemKey={entry => entry.id}
       itemHeight={LIST_CARD_HEIGHTS.threeLines}
-      header={
-        <>
-          {isOlderUnavailable && (
-            <Banner
-              tone="neutral"
-              icon="cloud-off-outline"
-              message={t('care.entries.olderUnavailable')}
-            />
-          )}
-          {(hasQuery || entries.length > 0) && toolbar}
-        </>
-      }
+      header={(hasQuery || entries.length > 0) && toolbar}
       renderItem={entry => <CareEntryCard entry={entry} />}
       emptyState={renderEmptyState()}
       footer={
-        history.loadOlder && (
-          <Button
-            variant="secondary"
-            label={t('care.entries.loadOlder')}
-            isLoading={history.isLoadingOlder}
-            onPress={history.loadOlder}
-          />
-        )
+        <HistoryStatus
+          history={history}
+          loadOlderLabel={t('care.entries.loadOlder')}
+        />
       }
     />
   );

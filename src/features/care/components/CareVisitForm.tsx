@@ -8,11 +8,11 @@ import {
   EmptyState,
   NoMatchState,
   Screen,
+  SubmitButton,
 } from '../../../shared/components';
 import {useDisclosure} from '../../../shared/hooks/useDisclosure';
 import {PlantScannerPanel} from '../../scanning/components/PlantScannerPanel';
 import {useCareVisit} from '../hooks/useCareVisit';
-import {EntryFormFooter} from './EntryFormScreen';
 import {PlantDetailsPanel} from './PlantDetailsPanel';
 import {VisitHeader} from './VisitHeader';
 import {VISIT_ROW_HEIGHT, VisitGroupRow, VisitPlantRow} from './VisitRows';
@@ -65,9 +65,9 @@ export function CareVisitForm({
       footer={
         <>
           {limitText ? <Banner tone="warning" message={limitText} /> : null}
-          <EntryFormFooter
+          <SubmitButton
             form={form}
-            saveLabel={t('care.visit.save', {count: selectedIds.size})}
+            label={t('care.visit.save', {count: selectedIds.size})}
           />
         </>
       }>

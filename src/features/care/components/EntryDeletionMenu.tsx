@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {CareEntry, ConditionEntry} from '@frondlet/core/documents';
-import {Banner, MenuGroup, MenuRow} from '../../../shared/components';
+import {ErrorBanner, MenuGroup, MenuRow} from '../../../shared/components';
 import {useEntryDeletion} from '../hooks/useEntryDeletion';
 import type {VisitEntries} from '../hooks/useVisitEntries';
 
@@ -57,7 +57,7 @@ export function EntryDeletionMenu({
             !visit.isComplete && t('care.deletion.needsConnection'),
           )}
       </MenuGroup>
-      {errorText ? <Banner tone="danger" message={errorText} /> : null}
+      <ErrorBanner message={errorText} />
     </>
   );
 }

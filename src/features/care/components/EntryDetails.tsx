@@ -16,7 +16,6 @@ import {
   PlantRatingChip,
   PlantStatusChip,
   PotRatingChip,
-  RentalStateChip,
   Stack,
 } from '../../../shared/components';
 import {
@@ -29,6 +28,7 @@ import {CARE_TYPE_ICONS} from '../../../shared/utils/appearance.utils';
 import {LocationText} from '../../location/components/LocationText';
 import {PhotoGrid} from '../../photos/components/PhotoGrid';
 import {PlantCard} from '../../plants/components/PlantCard';
+import {RentalChip} from '../../rentals/components/RentalChip';
 import {EntryDeletionMenu} from './EntryDeletionMenu';
 import {VisitSection} from './VisitSection';
 
@@ -116,8 +116,8 @@ export function EntryDetails({entry}: EntryDetailsProps): ReactNode {
                   t('care.entry.rental', {date: formatDate(rental.startDate)}),
               ]}
               trailing={
-                <RentalStateChip
-                  state={rental.state}
+                <RentalChip
+                  rental={rental}
                   isOverdue={isRentalOverdue(rental, today)}
                 />
               }

@@ -1,11 +1,13 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, StyleSheet} from 'react-native';
 import type {Plant} from '@frondlet/core/documents';
-import {ButtonBar, ModalPanel} from '../../../shared/components';
+import {
+  ButtonBar,
+  ModalPanel,
+  OverlayContent,
+} from '../../../shared/components';
 import {useDocument, useLatestEntries} from '../../../shared/hooks/data';
 import {joinMetadata} from '../../../shared/utils/metadata.utils';
-import {spacing} from '../../../theme';
 import {PhotoField} from '../../photos/components/PhotoField';
 import type {PlantDetails} from '../care.types';
 import type {CareVisit} from '../hooks/useCareVisit';
@@ -57,9 +59,7 @@ export function PlantDetailsPanel({
           ]}
         />
       }>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}>
+      <OverlayContent>
         <ConditionFields
           value={details}
           onChange={changeRatings}
@@ -76,11 +76,7 @@ export function PlantDetailsPanel({
           onBusyChange={visit.form.setIsStoringPhotos}
         />
         <CareNotes speciesId={plant.speciesId} />
-      </ScrollView>
+      </OverlayContent>
     </ModalPanel>
   );
 }
-
-const styles = StyleSheet.create({
-  content: {gap: spacing.lg, padding: spacing.lg},
-});

@@ -7,6 +7,7 @@ import {
   Banner,
   Button,
   Card,
+  RestoredInputBanner,
   Row,
   SearchField,
 } from '../../../shared/components';
@@ -18,7 +19,6 @@ import type {CareVisit} from '../hooks/useCareVisit';
 import {AttachmentFields} from './AttachmentFields';
 import {CareNotes} from './CareNotes';
 import {CareTypeField} from './CareTypeField';
-import {RestoredEntryBanner} from './EntryFormScreen';
 import {ExpandableSection} from './ExpandableSection';
 
 const MIN_SEARCHABLE_PLANT_COUNT = 6;
@@ -39,7 +39,7 @@ export function VisitHeader({visit}: {visit: CareVisit}): ReactNode {
 
   return (
     <>
-      <RestoredEntryBanner form={form} />
+      <RestoredInputBanner onDiscard={form.discardRestoredInput} />
       <Card>
         <CareTypeField form={form} />
         <ExpandableSection

@@ -10,9 +10,9 @@ import {
   useToday,
   type ResidentCollections,
 } from '../../../shared/hooks/data';
+import {useFocusedValue} from '../../../shared/hooks/useFocusedValue';
 import {splitSearchTerms} from '../../../shared/utils/textIndex.utils';
 import {useCareDueSources} from './useCareDueSources';
-import {useFocusedValue} from './useFocusedValue';
 
 export interface CareDueRow extends CustomerCareSchedule {
   customerName: string;

@@ -13,6 +13,7 @@ import {
   type HistoryResult,
 } from '../../../shared/hooks/data';
 import {useRouteParams} from '../../../shared/hooks/useAppNavigation';
+import {useFocusedValue} from '../../../shared/hooks/useFocusedValue';
 import {useSearchText} from '../../../shared/hooks/useSearchText';
 import {
   CARE_SORT_KEYS,
@@ -22,7 +23,6 @@ import {
   type CareEntryFilter,
   type CareSortKey,
 } from '../utils/careEntryQuery.utils';
-import {useFocusedValue} from './useFocusedValue';
 
 export interface CareEntryListState {
   history: HistoryResult<CareEntry>;

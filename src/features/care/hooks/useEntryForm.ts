@@ -1,5 +1,6 @@
 import {useEffect, useState} from 'react';
 import type {Location} from '@frondlet/core/documents';
+import type {SubmittableForm} from '../../../shared/components';
 import {
   useClock,
   useFormDraft,
@@ -30,10 +31,7 @@ interface EntryFormOptions<Values> {
   describeSave: (values: Values) => string;
 }
 
-export interface EntryFormActions {
-  submitForm: () => Promise<void>;
-  isSaving: boolean;
-  errorText: string | undefined;
+export interface EntryFormActions extends SubmittableForm {
   /** Present while the form shows a restored draft. */
   discardRestoredInput?: () => void;
 }
@@ -143,7 +141,7 @@ export function useEntryForm<Values extends object>({
     wasSubmitted,
     setIsStoringPhotos,
     submitForm: submission.runAction,
-    isSaving: submission.isRunning || isStoringPhotos,
+    isSubmitting: submission.isRunning || isStoringPhotos,
     errorText: submission.errorText,
     discardRestoredInput:
       isRestored && hasInput ? discardRestoredInput : undefined,

@@ -1,11 +1,6 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {
-  EmptyState,
-  NotFoundScreen,
-  Screen,
-  SkeletonList,
-} from '../../../shared/components';
+import {MissingRecordScreen, Screen} from '../../../shared/components';
 import {
   useHistoryDocument,
   type EntryCollection,
@@ -22,23 +17,15 @@ function EntryDetailScreen({
   const [{entryId}] = useRouteParams<
     'CareEntryDetail' | 'ConditionEntryDetail'
   >();
-  const {status, document, retry} = useHistoryDocument(collection, entryId);
-  if (status === 'notFound') {
-    return <NotFoundScreen />;
-  }
-  return (
-    <Screen title={t(`care.entry.title.${collection}`)}>
-      {document && <EntryDetails entry={document} />}
-      {status === 'loading' && <SkeletonList rowCount={3} />}
-      {status === 'unavailable' && (
-        <EmptyState
-          icon="cloud-off-outline"
-          title={t('common.loadFailed')}
-          hint={t('care.entry.unavailable')}
-          action={{label: t('common.retry'), icon: 'refresh', onPress: retry}}
-        />
-      )}
+  const result = useHistoryDocument(collection, entryId);
+  const title = t(`care.entry.title.${collection}`);
+
+  return result.status === 'ready' ? (
+    <Screen title={title}>
+      <EntryDetails entry={result.document} />
     </Screen>
+  ) : (
+    <MissingRecordScreen title={title} result={result} />
   );
 }
 

@@ -2,12 +2,11 @@ import {useRef, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {ScrollViewInstance} from 'react-native';
 import type {Plant} from '@frondlet/core/documents';
-import {Card} from '../../../shared/components';
+import {Card, NotFoundScreen} from '../../../shared/components';
 import {useDocument} from '../../../shared/hooks/data';
 import {useRouteParams} from '../../../shared/hooks/useAppNavigation';
 import {AttachmentFields} from '../components/AttachmentFields';
 import {ConditionFields} from '../components/ConditionFields';
-import {PendingRecordScreen} from '../components/PendingRecordScreen';
 import {EntryFormScreen} from '../components/EntryFormScreen';
 import {useConditionForm} from '../hooks/useConditionForm';
 
@@ -46,12 +45,11 @@ function ConditionForm({plant}: {plant: Plant}): ReactNode {
 }
 
 export function LogConditionScreen(): ReactNode {
-  const {t} = useTranslation();
   const [{plantId}] = useRouteParams<'LogCondition'>();
   const plant = useDocument('plants', plantId);
   return plant ? (
     <ConditionForm key={plantId} plant={plant} />
   ) : (
-    <PendingRecordScreen title={t('care.condition.title')} />
+    <NotFoundScreen />
   );
 }

@@ -1,11 +1,14 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Screen} from '../../../shared/components';
+import {
+  LoadingScreen,
+  NotFoundScreen,
+  Screen,
+} from '../../../shared/components';
 import {useDocument} from '../../../shared/hooks/data';
 import {useRouteParams} from '../../../shared/hooks/useAppNavigation';
 import {CareDueList} from '../components/CareDueList';
 import {CareVisitForm} from '../components/CareVisitForm';
-import {PendingRecordScreen} from '../components/PendingRecordScreen';
 import {PlantCareForm} from '../components/PlantCareForm';
 import {useCareDueSources} from '../hooks/useCareDueSources';
 
@@ -13,13 +16,13 @@ function CareVisitLoader({customerId}: {customerId: string}): ReactNode {
   const {t} = useTranslation();
   const customer = useDocument('customers', customerId);
   const dueSources = useCareDueSources();
-  return customer && dueSources ? (
+  if (!dueSources) {
+    return <LoadingScreen title={t('care.visit.title')} />;
+  }
+  return customer ? (
     <CareVisitForm customer={customer} dueSources={dueSources} />
   ) : (
-    <PendingRecordScreen
-      title={t('care.visit.title')}
-      isLoading={!dueSources}
-    />
+    <NotFoundScreen />
   );
 }
 
@@ -31,7 +34,7 @@ export function RecordCareScreen(): ReactNode {
     return plant ? (
       <PlantCareForm key={plantId} plant={plant} />
     ) : (
-      <PendingRecordScreen title={t('care.form.title')} />
+      <NotFoundScreen />
     );
   }
   if (customerId) {

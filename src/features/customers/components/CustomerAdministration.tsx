@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Customer} from '@frondlet/core/documents';
-import {Banner, MenuGroup, MenuRow} from '../../../shared/components';
+import {ErrorBanner, MenuGroup, MenuRow} from '../../../shared/components';
 import {usePermission} from '../../../shared/hooks/data';
 import {useRecordDeletion} from '../../../shared/hooks/useRecordDeletion';
 
@@ -46,9 +46,7 @@ export function CustomerAdministration({
           />
         )}
       </MenuGroup>
-      {deletion.errorText ? (
-        <Banner tone="danger" message={deletion.errorText} />
-      ) : null}
+      <ErrorBanner message={deletion.errorText} />
     </>
   );
 }

@@ -10,6 +10,7 @@ import {
   Banner,
   ButtonBar,
   ChoiceField,
+  ErrorBanner,
   FormTextField,
   Sheet,
 } from '../../../shared/components';
@@ -79,7 +80,7 @@ export function PrintLabelsSheet({
           message={t('labels.limitExceeded', {limit: MAX_LABEL_COUNT})}
         />
       )}
-      {errorText ? <Banner tone="danger" message={errorText} /> : null}
+      <ErrorBanner message={errorText} />
     </Sheet>
   );
 }

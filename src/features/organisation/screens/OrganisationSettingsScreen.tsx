@@ -5,13 +5,13 @@ import {LANGUAGES} from '@frondlet/core/documents';
 import {LANGUAGE_NAMES} from '../../../i18n/language.service';
 import {
   Banner,
-  ButtonBar,
   Card,
   Columns,
   FormDateField,
   FormPickerField,
   FormTextField,
   Screen,
+  SubmitButton,
 } from '../../../shared/components';
 import {useOrganisationOptions} from '../hooks/useOrganisationOptions';
 import {useOrganisationSettings} from '../hooks/useOrganisationSettings';
@@ -23,27 +23,15 @@ const LANGUAGE_OPTIONS = LANGUAGES.map(value => ({
 
 export function OrganisationSettingsScreen(): ReactNode {
   const {t} = useTranslation();
-  const {form, errorText, isSubmitting, submitForm} = useOrganisationSettings();
+  const submission = useOrganisationSettings();
+  const {form} = submission;
   const {timeZoneOptions, currencyOptions, loadErrorText, reloadOptions} =
     useOrganisationOptions();
   const {control} = form;
   return (
     <Screen
       title={t('navigation.items.OrganisationSettings.label')}
-      footer={
-        <>
-          {errorText ? <Banner tone="danger" message={errorText} /> : null}
-          <ButtonBar
-            buttons={[
-              {
-                label: t('common.save'),
-                isLoading: isSubmitting,
-                onPress: submitForm,
-              },
-            ]}
-          />
-        </>
-      }>
+      footer={<SubmitButton form={submission} label={t('common.save')} />}>
       {loadErrorText ? (
         <Banner
           tone="warning"

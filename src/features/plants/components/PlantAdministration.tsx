@@ -2,7 +2,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Plant} from '@frondlet/core/documents';
 import {isPlantEventAllowed} from '@frondlet/core/plants';
-import {Banner, MenuGroup, MenuRow} from '../../../shared/components';
+import {ErrorBanner, MenuGroup, MenuRow} from '../../../shared/components';
 import {usePermission} from '../../../shared/hooks/data';
 import {useRecordDeletion} from '../../../shared/hooks/useRecordDeletion';
 import {useRetirePlant} from '../hooks/useRetirePlant';
@@ -55,7 +55,7 @@ export function PlantAdministration({
           />
         )}
       </MenuGroup>
-      {errorText ? <Banner tone="danger" message={errorText} /> : null}
+      <ErrorBanner message={errorText} />
     </>
   );
 }

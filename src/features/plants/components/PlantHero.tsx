@@ -46,7 +46,9 @@ export function PlantHero({list}: {list: PlantList}): ReactNode {
           const isSelected = list.query.status === status;
           const color = isSelected ? colors.primary : colors.onPrimary;
           const label = t(`domain.plantStatus.${status}`);
-          const countText = formatNumber(list.statusCounts[status]);
+          const countText = list.isLoading
+            ? '–'
+            : formatNumber(list.statusCounts[status]);
           return (
             <Touchable
               key={status}

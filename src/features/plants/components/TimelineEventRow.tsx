@@ -1,11 +1,12 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {getEffectiveReturnDate, isRentalOverdue} from '@frondlet/core/rentals';
-import {PlantStatusChip, RentalStateChip} from '../../../shared/components';
+import {PlantStatusChip} from '../../../shared/components';
 import {useDocument, useSession, useToday} from '../../../shared/hooks/data';
 import {useFormatters} from '../../../shared/hooks/useFormatters';
 import {CARE_TYPE_ICONS} from '../../../shared/utils/appearance.utils';
 import {joinMetadata} from '../../../shared/utils/metadata.utils';
+import {RentalChip} from '../../rentals/components/RentalChip';
 import type {TimelineEvent} from '../utils/timeline.utils';
 import {ConditionChips} from './ConditionChips';
 import {TimelineRow} from './TimelineRow';
@@ -20,7 +21,7 @@ function RentalEventRow({
   isLast,
 }: TimelineEventRowProps<TimelineEvent & {collection: 'rentals'}>): ReactNode {
   const {t} = useTranslation();
-  const {formatDate, formatMoney} = useFormatters();
+  const {formatPeriod, formatMoney} = useFormatters();
   const {currency} = useSession().organisation;
   const name = useDocument('customers', rental.customerId)?.name ?? '';
   const isOverdue = isRentalOverdue(rental, useToday());
@@ -61,11 +62,12 @@ function RentalEventRow({
       }
       userId={rental.lenderUserId}
       photoCount={rental.outPhotoIds.length}
-      description={[rental.startDate, getEffectiveReturnDate(rental)]
-        .flatMap(date => (date ? formatDate(date) : []))
-        .join(' – ')}>
+      description={formatPeriod(
+        rental.startDate,
+        getEffectiveReturnDate(rental),
+      )}>
       {rental.state !== 'returned' && (
-        <RentalStateChip state={rental.state} isOverdue={isOverdue} />
+        <RentalChip rental={rental} isOverdue={isOverdue} />
       )}
     </TimelineRow>
   );

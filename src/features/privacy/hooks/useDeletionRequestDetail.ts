@@ -6,7 +6,7 @@ import {
   resolveDeletionRequest,
 } from '../../../services/api/endpoints/privacy.api';
 import type {ButtonProps} from '../../../shared/components';
-import {useApi, useSyncNow, useSyncStatus} from '../../../shared/hooks/data';
+import {useApi, useSyncNow} from '../../../shared/hooks/data';
 import {useRouteParams} from '../../../shared/hooks/useAppNavigation';
 import {useConfirmedRequest} from '../../../shared/hooks/useConfirmedRequest';
 import {
@@ -16,7 +16,6 @@ import {
 
 interface DeletionRequestDetail {
   request?: NamedDeletionRequest;
-  isFirstSyncRunning: boolean;
   /** False while the request is only on this device. */
   isSynced: boolean;
   previewQuery: UseQueryResult<ErasurePreview>;
@@ -27,7 +26,6 @@ export function useDeletionRequestDetail(): DeletionRequestDetail {
   const {t} = useTranslation();
   const api = useApi();
   const syncNow = useSyncNow();
-  const isFirstSyncRunning = useSyncStatus(status => Boolean(status.firstSync));
   const [{requestId}] = useRouteParams<'DeletionRequestDetail'>();
   const request = useDeletionRequests().find(({id}) => id === requestId);
   const isSynced = Boolean(request?.serverUpdatedAt);
@@ -61,7 +59,6 @@ export function useDeletionRequestDetail(): DeletionRequestDetail {
   });
   return {
     request,
-    isFirstSyncRunning,
     isSynced,
     previewQuery,
     buttons: [

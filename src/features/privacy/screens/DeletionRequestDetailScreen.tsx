@@ -7,7 +7,6 @@ import {
   DetailRow,
   NotFoundScreen,
   Screen,
-  SkeletonList,
 } from '../../../shared/components';
 import {useFormatters} from '../../../shared/hooks/useFormatters';
 import {ErasurePreviewSection} from '../components/ErasurePreviewSection';
@@ -17,25 +16,16 @@ import {useDeletionRequestDetail} from '../hooks/useDeletionRequestDetail';
 export function DeletionRequestDetailScreen(): ReactNode {
   const {t} = useTranslation();
   const {formatDateTime} = useFormatters();
-  const {request, isFirstSyncRunning, isSynced, previewQuery, buttons} =
-    useDeletionRequestDetail();
-  const screenProps = {
-    title: t('privacy.detail.title'),
-    width: 'form',
-  } as const;
+  const {request, isSynced, previewQuery, buttons} = useDeletionRequestDetail();
+
   if (!request) {
-    return isFirstSyncRunning ? (
-      <Screen {...screenProps}>
-        <SkeletonList />
-      </Screen>
-    ) : (
-      <NotFoundScreen />
-    );
+    return <NotFoundScreen />;
   }
   const {state, subjectType, resolvedAt} = request;
   return (
     <Screen
-      {...screenProps}
+      title={t('privacy.detail.title')}
+      width="form"
       footer={state === 'open' && <ButtonBar buttons={buttons} />}>
       <Card
         title={t(`privacy.subjectType.${subjectType}`)}

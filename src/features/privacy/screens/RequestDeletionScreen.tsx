@@ -3,12 +3,12 @@ import {useTranslation} from 'react-i18next';
 import {
   AppText,
   Banner,
-  ButtonBar,
   Card,
   ChoiceField,
   FormPickerField,
   FormTextField,
   Screen,
+  SubmitButton,
 } from '../../../shared/components';
 import {useFormatters} from '../../../shared/hooks/useFormatters';
 import {ErasureScope} from '../components/ErasureScope';
@@ -19,6 +19,7 @@ const SUBJECT_TYPES = ['customer', 'user'] as const;
 export function RequestDeletionScreen(): ReactNode {
   const {t} = useTranslation();
   const {formatDateTime} = useFormatters();
+  const submission = useDeletionRequestForm();
   const {
     form,
     subjectType,
@@ -26,10 +27,7 @@ export function RequestDeletionScreen(): ReactNode {
     subjectOptions,
     existingRequest,
     canResolve,
-    errorText,
-    isSubmitting,
-    submitForm,
-  } = useDeletionRequestForm();
+  } = submission;
   const canSubmit = !existingRequest || existingRequest.state === 'rejected';
   return (
     <Screen
@@ -37,18 +35,7 @@ export function RequestDeletionScreen(): ReactNode {
       width="form"
       footer={
         canSubmit && (
-          <>
-            {errorText ? <Banner tone="danger" message={errorText} /> : null}
-            <ButtonBar
-              buttons={[
-                {
-                  label: t('privacy.form.submit'),
-                  isLoading: isSubmitting,
-                  onPress: submitForm,
-                },
-              ]}
-            />
-          </>
+          <SubmitButton form={submission} label={t('privacy.form.submit')} />
         )
       }>
       {existingRequest && (

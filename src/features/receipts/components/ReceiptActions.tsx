@@ -2,7 +2,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import type {Rental, RentalSide} from '@frondlet/core/documents';
-import {Banner, Button, Row, Stack} from '../../../shared/components';
+import {Button, ErrorBanner, Row, Stack} from '../../../shared/components';
 import {useDocument} from '../../../shared/hooks/data';
 import {useDisclosure} from '../../../shared/hooks/useDisclosure';
 import {MailSheet} from '../../mail/components/MailSheet';
@@ -49,9 +49,7 @@ export function ReceiptActions({rental, side}: ReceiptActionsProps): ReactNode {
           />
         )}
       </Row>
-      {download.errorText ? (
-        <Banner tone="danger" message={download.errorText} />
-      ) : null}
+      <ErrorBanner message={download.errorText} />
       <MailStatusBanner mail={latestMail} />
       {mailSheet.isOpen && (
         <MailSheet

@@ -12,7 +12,6 @@ import {joinMetadata} from '../../../shared/utils/metadata.utils';
 import {colors} from '../../../theme';
 import {PlantThumbnail} from '../../plants/components/PlantThumbnail';
 import {useRentalTexts} from '../hooks/useRentalTexts';
-import {formatPeriod} from '../utils/rentalDates.utils';
 import {RentalChip} from './RentalChip';
 
 export const RENTAL_CARD_HEIGHT = LIST_CARD_HEIGHTS.threeLines;
@@ -31,7 +30,7 @@ export const RentalCard = memo(function RentalCardContent({
   isStatic,
 }: RentalCardProps): ReactNode {
   const {t} = useTranslation();
-  const {formatDate} = useFormatters();
+  const {formatPeriod} = useFormatters();
   const {formatAmount, formatDailyRate} = useRentalTexts();
   const {id: rentalId, startDate, dailyRate, amountDue} = rental;
   const isOverdue = isRentalOverdue(rental, useToday());
@@ -51,9 +50,7 @@ export const RentalCard = memo(function RentalCardContent({
           : joinMetadata([plant?.code, species?.commonName])
       }
       metadata={[!context && customerName, lender?.displayName]}
-      detail={[
-        formatPeriod([startDate, getEffectiveReturnDate(rental)], formatDate),
-      ]}
+      detail={[formatPeriod(startDate, getEffectiveReturnDate(rental))]}
       trailing={
         <>
           <RentalChip rental={rental} isOverdue={isOverdue} />

@@ -1,17 +1,24 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {EmptyState, Screen} from '../../../shared/components';
+import {
+  EmptyState,
+  LoadingScreen,
+  NotFoundScreen,
+  Screen,
+} from '../../../shared/components';
 import {useSyncStatus} from '../../../shared/hooks/data';
 import {useRouteParams} from '../../../shared/hooks/useAppNavigation';
-import {PendingRecordScreen} from '../../care/components/PendingRecordScreen';
 
-/** Stands in for a form whose record has not arrived yet, does not exist or has changed its state. */
+/** Replaces a form whose record has not arrived yet, does not exist or has changed its state. */
 export function UnavailableRentalScreen({title}: {title: string}): ReactNode {
   const {t} = useTranslation();
   const [{rentalId}] = useRouteParams<'RentOut'>();
   const isFirstSync = useSyncStatus(({firstSync}) => firstSync !== undefined);
-  if (isFirstSync || !rentalId) {
-    return <PendingRecordScreen title={title} />;
+  if (!rentalId) {
+    return <NotFoundScreen />;
+  }
+  if (isFirstSync) {
+    return <LoadingScreen title={title} />;
   }
   return (
     <Screen title={title}>

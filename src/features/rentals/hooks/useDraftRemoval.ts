@@ -7,7 +7,7 @@ import {createCancellation} from '../utils/savedDraft.utils';
 import {useStoredFlows} from './useStoredFlows';
 
 /** Returns a function that asks before an unfinished flow is discarded. */
-export function useConfirmDiscard(): () => Promise<boolean> {
+export function useFlowDiscardConfirmation(): () => Promise<boolean> {
   const {t} = useTranslation();
   const requestConfirmation = useConfirm();
   return () =>

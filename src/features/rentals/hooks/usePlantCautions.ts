@@ -4,7 +4,7 @@ import {isPoorCondition} from '@frondlet/core/plants';
 import {useCollection, useLatestEntries} from '../../../shared/hooks/data';
 import {groupPreparedDrafts} from '../utils/savedDraft.utils';
 
-/** Reasons to think twice before renting out an available plant. */
+/** Warnings that do not prevent renting out an available plant. */
 export interface PlantCautions {
   /** The plant's latest condition entry, when its rating is poor. */
   findPoorCondition: (plantId: string) => ConditionEntry | undefined;

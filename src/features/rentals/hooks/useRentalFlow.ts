@@ -28,7 +28,7 @@ import {
   createSignedChanges,
 } from '../utils/signedChanges.utils';
 import {listSnapshots, sumSnapshots} from '../utils/summary.utils';
-import {useConfirmDiscard} from './useDraftRemoval';
+import {useFlowDiscardConfirmation} from './useDraftRemoval';
 import {useFlowForm, type FlowForm} from './useFlowForm';
 import {useFlowPersistence, type FlowPersistence} from './useFlowPersistence';
 import {useStoredFlows} from './useStoredFlows';
@@ -54,7 +54,7 @@ export function useRentalFlow(start: FlowStart): RentalFlow {
   const [params] = useRouteParams<'RentOut'>();
   const {goBack, replaceWith, returnTo} = useAppNavigation();
   const showToast = useToast();
-  const confirmDiscard = useConfirmDiscard();
+  const confirmDiscard = useFlowDiscardConfirmation();
   const clock = useClock();
   const reader = useDataReader();
   const media = useMediaActions();

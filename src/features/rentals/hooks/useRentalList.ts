@@ -8,8 +8,8 @@ import {
   type RentalSummary,
 } from '../../../shared/hooks/data';
 import {useRouteParams} from '../../../shared/hooks/useAppNavigation';
+import {useFocusedValue} from '../../../shared/hooks/useFocusedValue';
 import {useSearchText} from '../../../shared/hooks/useSearchText';
-import {useFocusedValue} from '../../care/hooks/useFocusedValue';
 import {
   filterRentals,
   parseRentalFilters,

@@ -3,9 +3,9 @@ import {useTranslation} from 'react-i18next';
 import {LIMITS} from '@frondlet/core/limits';
 import type {PickerOption} from '../../../shared/components';
 import {useCollection} from '../../../shared/hooks/data';
+import {groupItems} from '../../../shared/utils/group.utils';
 import {sortByName} from '../../../shared/utils/textIndex.utils';
 import {usePlantIndex} from '../../plants/hooks/usePlantIndex';
-import {groupItems} from '../utils/summary.utils';
 import type {PlantCautions} from './usePlantCautions';
 import type {PlantSelection} from './usePlantSelection';
 

@@ -8,7 +8,7 @@ import {useFormatters} from '../../../shared/hooks/useFormatters';
 import type {MetadataPart} from '../../../shared/utils/metadata.utils';
 import {FLOW_ROUTE_NAMES, type FlowKind, type StoredFlow} from '../flow.types';
 import {groupPreparedDrafts} from '../utils/savedDraft.utils';
-import {useCancelDrafts, useConfirmDiscard} from './useDraftRemoval';
+import {useCancelDrafts, useFlowDiscardConfirmation} from './useDraftRemoval';
 import {useFlowReferences} from './useFlowReferences';
 import {useStoredFlows} from './useStoredFlows';
 
@@ -34,7 +34,7 @@ export function useUnfinishedFlows(): UnfinishedFlow[] {
   const {formatShortDate} = useFormatters();
   const {plants, customers, openRentals} = useFlowReferences();
   const {discardFlow} = useStoredFlows();
-  const confirmDiscard = useConfirmDiscard();
+  const confirmDiscard = useFlowDiscardConfirmation();
   const cancelDrafts = useCancelDrafts();
   const formDrafts = [
     ...useFormDrafts<StoredFlow>('rentOut'),

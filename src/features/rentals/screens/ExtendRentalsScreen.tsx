@@ -6,6 +6,7 @@ import {
   ButtonBar,
   Card,
   Columns,
+  ErrorBanner,
   Screen,
   TextField,
 } from '../../../shared/components';
@@ -31,7 +32,7 @@ export function ExtendRentalsScreen(): ReactNode {
       width="form"
       footer={
         <>
-          {save.errorText && <Banner tone="danger" message={save.errorText} />}
+          <ErrorBanner message={save.errorText} />
           <ButtonBar
             buttons={[
               {

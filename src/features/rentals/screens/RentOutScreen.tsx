@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {Columns} from '../../../shared/components';
 import {CustomerPickerField} from '../../customers/components/CustomerPickerField';
 import {EvidenceFields} from '../components/flow/EvidenceFields';
-import {FlowGate, type FlowFormProps} from '../components/flow/FlowGate';
+import {FlowLoader, type FlowFormProps} from '../components/flow/FlowLoader';
 import {FlowStepForm} from '../components/flow/FlowStepForm';
 import {TermsFields} from '../components/flow/TermsFields';
 import {OutPlantsField} from '../components/selection/OutPlantsField';
@@ -80,5 +80,5 @@ function RentOutForm({start}: FlowFormProps): ReactNode {
 }
 
 export function RentOutScreen(): ReactNode {
-  return <FlowGate kind="rentOut" Form={RentOutForm} />;
+  return <FlowLoader kind="rentOut" Form={RentOutForm} />;
 }

@@ -3,14 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {countDaysBetween} from '@frondlet/core/dates';
 import type {Rental} from '@frondlet/core/documents';
 import {isRentalOverdue} from '@frondlet/core/rentals';
-import {
-  Banner,
-  Columns,
-  EmptyState,
-  NotFoundScreen,
-  Screen,
-  SkeletonList,
-} from '../../../shared/components';
+import {Banner, Columns, MissingRecordScreen} from '../../../shared/components';
 import {ActionScreen} from '../../../shared/components/layout/ActionScreen';
 import {useToday} from '../../../shared/hooks/data';
 import {RentalSideCard} from '../components/detail/RentalSideCard';
@@ -49,28 +42,11 @@ function RentalNotice({rental}: {rental: Rental}): ReactNode {
 }
 
 export function RentalDetailScreen(): ReactNode {
-  const {t} = useTranslation();
   const {result, title, customerName, actions, correctionAction} =
     useRentalDetail();
 
-  if (result.status === 'notFound') {
-    return <NotFoundScreen />;
-  }
   if (result.status !== 'ready') {
-    return (
-      <Screen title={title}>
-        {result.status === 'loading' ? (
-          <SkeletonList rowCount={3} />
-        ) : (
-          <EmptyState
-            icon="cloud-off-outline"
-            title={t('common.loadFailed')}
-            hint={t('rentals.detail.notOnDevice')}
-            action={{label: t('common.retry'), onPress: result.retry}}
-          />
-        )}
-      </Screen>
-    );
+    return <MissingRecordScreen title={title} result={result} />;
   }
 
   const rental = result.document;

@@ -8,10 +8,8 @@ import {
   Pill,
   Screen,
   SkeletonList,
-  Button,
 } from '../../../shared/components';
 import {HistoryStatus} from '../../../shared/components/lists/HistoryStatus';
-import {useIsOnline} from '../../../shared/hooks/data';
 import {RENTAL_CARD_HEIGHT, RentalCard} from '../components/RentalCard';
 import {RentalFilterFields} from '../components/RentalFilterFields';
 import {UnfinishedFlows} from '../components/UnfinishedFlows';
@@ -74,7 +72,6 @@ function RentalToolbar({list}: {list: RentalList}): ReactNode {
 
 export function RentalListScreen(): ReactNode {
   const {t} = useTranslation();
-  const isOnline = useIsOnline();
   const list = useRentalList();
   const {history} = list;
 
@@ -97,19 +94,6 @@ export function RentalListScreen(): ReactNode {
     );
   }
 
-  function renderFooter(): ReactNode {
-    return history.loadOlder && isOnline ? (
-      <Button
-        variant="secondary"
-        label={t('rentals.list.loadOlder')}
-        isLoading={history.isLoadingOlder}
-        onPress={history.loadOlder}
-      />
-    ) : (
-      <HistoryStatus history={history} emptyText={undefined} />
-    );
-  }
-
   return (
     <Screen
       title={t('domain.collection.rentals')}
@@ -127,7 +111,14 @@ export function RentalListScreen(): ReactNode {
           </>
         }
         emptyState={renderEmptyState()}
-        footer={!list.isLoading && renderFooter()}
+        footer={
+          !list.isLoading && (
+            <HistoryStatus
+              history={history}
+              loadOlderLabel={t('rentals.list.loadOlder')}
+            />
+          )
+        }
       />
     </Screen>
   );

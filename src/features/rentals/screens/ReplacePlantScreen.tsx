@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {Banner, Columns, Stack} from '../../../shared/components';
 import {CustomerLocationField} from '../components/flow/CustomerLocationField';
 import {EvidenceFields} from '../components/flow/EvidenceFields';
-import {FlowGate, type FlowFormProps} from '../components/flow/FlowGate';
+import {FlowLoader, type FlowFormProps} from '../components/flow/FlowLoader';
 import {FlowStepForm} from '../components/flow/FlowStepForm';
 import {ReturnDateField} from '../components/flow/ReturnDateField';
 import {ReturnedRentalsFields} from '../components/flow/ReturnedRentalsFields';
@@ -86,5 +86,5 @@ function ReplacePlantForm({start}: FlowFormProps): ReactNode {
 }
 
 export function ReplacePlantScreen(): ReactNode {
-  return <FlowGate kind="replacePlant" Form={ReplacePlantForm} />;
+  return <FlowLoader kind="replacePlant" Form={ReplacePlantForm} />;
 }

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {Columns, Stack, type FormStep} from '../../../shared/components';
 import {CustomerLocationField} from '../components/flow/CustomerLocationField';
 import {EvidenceFields} from '../components/flow/EvidenceFields';
-import {FlowGate, type FlowFormProps} from '../components/flow/FlowGate';
+import {FlowLoader, type FlowFormProps} from '../components/flow/FlowLoader';
 import {FlowStepForm} from '../components/flow/FlowStepForm';
 import {ReturnDateField} from '../components/flow/ReturnDateField';
 import {ReturnedRentalsFields} from '../components/flow/ReturnedRentalsFields';
@@ -60,5 +60,5 @@ function ReturnRentalForm({start}: FlowFormProps): ReactNode {
 }
 
 export function ReturnRentalScreen(): ReactNode {
-  return <FlowGate kind="returnRental" Form={ReturnRentalForm} />;
+  return <FlowLoader kind="returnRental" Form={ReturnRentalForm} />;
 }

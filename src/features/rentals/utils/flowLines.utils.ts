@@ -21,7 +21,7 @@ import {isPreparedDraft} from './savedDraft.utils';
 
 type LineFields = Partial<RentalFields>;
 
-/** Stands for the condition entry that is created on completion. */
+/** Placeholder id of the condition entry that is created on completion. */
 const PENDING_CONDITION_ID = 'pending';
 
 function createSharedFields(

@@ -12,25 +12,19 @@ import type {RentalSummary} from '../../../services/documents/documents.types';
 /** Returns the last day of a period that includes firstDate: one week is 7 charged days. */
 export function getPeriodEndDate(
   firstDate: CalendarDate,
-  duration: Duration,
+  duration: Pick<Duration, 'weeks' | 'months' | 'years'>,
 ): CalendarDate {
-  return addCalendarDays(
-    convertToCalendarDate(add(convertToLocalDate(firstDate), duration)),
-    -1,
-  );
+  const start = convertToLocalDate(firstDate);
+  const end = add(start, duration);
+  // In a shorter month, add() clamps to the last day, which already ends the period.
+  const isClamped = !duration.weeks && end.getDate() < start.getDate();
+  return addCalendarDays(convertToCalendarDate(end), isClamped ? 0 : -1);
 }
 
 export function getLatestDate(
   dates: readonly (CalendarDate | undefined)[],
 ): CalendarDate | undefined {
   return dates.filter(Boolean).sort().pop();
-}
-
-export function formatPeriod(
-  dates: readonly (CalendarDate | undefined)[],
-  formatDate: (date: CalendarDate) => string,
-): string {
-  return dates.flatMap(date => (date ? formatDate(date) : [])).join(' – ');
 }
 
 /** A replacement stands where the old plant stood. It starts the next day, so that swapDate is charged once. */

@@ -4,7 +4,7 @@ import type {
   RentalSummary,
   ResidentCollections,
 } from '../../../services/documents/documents.types';
-import {groupItems} from './summary.utils';
+import {groupItems} from '../../../shared/utils/group.utils';
 
 /** Named as the `sort` values of GET /reports/rentals. */
 export const RENTAL_SORT_KEYS = [

@@ -2,6 +2,7 @@ import type {Location} from '@frondlet/core/documents';
 import type {RentalSummary} from '../../../services/documents/documents.types';
 import {createId} from '../../../services/id.utils';
 import type {DocumentChange} from '../../../services/outbox/outbox.types';
+import {groupItems, type Group} from '../../../shared/utils/group.utils';
 import type {
   FlowLine,
   FlowReferences,
@@ -15,7 +16,6 @@ import {
   extractTypedLocation,
 } from './flowDetails.utils';
 import {sortRentals} from './rentalSort.utils';
-import {groupItems, type Group} from './summary.utils';
 
 /** False for a draft that holds a rejected activation, which only a conflict resolution may change. */
 export function isPreparedDraft(

@@ -1,28 +1,9 @@
 import type {RentalSide, SignatureSnapshot} from '@frondlet/core/documents';
 import {sumMoney, type Money} from '@frondlet/core/money';
+import {groupItems, type Group} from '../../../shared/utils/group.utils';
 import type {FlowLine} from '../flow.types';
 
 const MAX_LISTED_CODE_COUNT = 8;
-
-export type Group<Item> = [Item, ...Item[]];
-
-/** Keeps the order of first occurrence. */
-export function groupItems<Item>(
-  items: readonly Item[],
-  getKey: (item: Item) => unknown,
-): Group<Item>[] {
-  const groupsByKey = new Map<unknown, Group<Item>>();
-  for (const item of items) {
-    const key = getKey(item);
-    const group = groupsByKey.get(key);
-    if (group) {
-      group.push(item);
-    } else {
-      groupsByKey.set(key, [item]);
-    }
-  }
-  return [...groupsByKey.values()];
-}
 
 export function listSnapshots(
   lines: readonly FlowLine[],

@@ -1,22 +1,14 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {
-  Banner,
-  Button,
-  Card,
-  DetailRow,
-  TextLink,
-} from '../../../shared/components';
+import {Button, Card, DetailRow, TextLink} from '../../../shared/components';
 import {useSyncNow, useSyncStatus} from '../../../shared/hooks/data';
-import {useErrorText} from '../../../shared/hooks/useErrorText';
 import {useFormatters} from '../../../shared/hooks/useFormatters';
+import {SyncNotices} from '../../sync/components/SyncNotices';
 
 export function SyncSummaryCard(): ReactNode {
   const {t} = useTranslation();
   const {formatDateTime} = useFormatters();
-  const getErrorText = useErrorText();
-  const {pendingCount, lastSyncAt, isRunning, isOnline, lastErrorCode} =
-    useSyncStatus();
+  const {pendingCount, lastSyncAt, isRunning} = useSyncStatus();
   const syncNow = useSyncNow();
   return (
     <Card
@@ -42,16 +34,7 @@ export function SyncSummaryCard(): ReactNode {
           lastSyncAt ? formatDateTime(lastSyncAt) : t('settings.sync.never')
         }
       />
-      {!isOnline && (
-        <Banner
-          tone="neutral"
-          icon="cloud-off-outline"
-          message={t('settings.sync.offline')}
-        />
-      )}
-      {isOnline && lastErrorCode && (
-        <Banner tone="warning" message={getErrorText({code: lastErrorCode})} />
-      )}
+      <SyncNotices />
       <Button
         variant="tinted"
         icon="sync"

@@ -18,11 +18,11 @@ export function ConflictingRentalCard({
   rental,
 }: ConflictingRentalCardProps): ReactNode {
   const {t} = useTranslation();
-  const {formatDate, formatDateTime} = useFormatters();
+  const {formatPeriod, formatDateTime} = useFormatters();
   const customer = useDocument('customers', rental.customerId);
   const lender = useDocument('users', rental.lenderUserId);
   const {startDate, outSignature} = rental;
-  const endDate = getEffectiveReturnDate(rental);
+
   return (
     <Card
       title={title}
@@ -36,11 +36,7 @@ export function ConflictingRentalCard({
       <DetailRow label={t('sync.conflict.customer')} value={customer?.name} />
       <DetailRow
         label={t('sync.conflict.dates')}
-        value={
-          startDate &&
-          endDate &&
-          `${formatDate(startDate)} – ${formatDate(endDate)}`
-        }
+        value={formatPeriod(startDate, getEffectiveReturnDate(rental))}
       />
       <DetailRow
         label={t('sync.conflict.lender')}

@@ -2,9 +2,9 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   AppText,
-  Banner,
   Button,
   Card,
+  ErrorBanner,
   IconTile,
   Row,
   Stack,
@@ -38,7 +38,7 @@ export function ProblemActionCard({action}: ProblemActionCardProps): ReactNode {
         <StatusChip label={statusLabel} tone={tone} />
       </Row>
       <AppText variant="cell">{explanation}</AppText>
-      {errorText ? <Banner tone="danger" message={errorText} /> : null}
+      <ErrorBanner message={errorText} />
       <Row isWrapping>
         {buttons.map(button => (
           <Button

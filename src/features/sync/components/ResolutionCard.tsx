@@ -7,6 +7,7 @@ import {
   Card,
   ChoiceField,
   Columns,
+  ErrorBanner,
   FormDateField,
   FormPickerField,
   FormTextField,
@@ -80,9 +81,7 @@ export function ResolutionCard({
           message={t('sync.conflict.needsConnection')}
         />
       )}
-      {resolution.errorText ? (
-        <Banner tone="danger" message={resolution.errorText} />
-      ) : null}
+      <ErrorBanner message={resolution.errorText} />
       <ButtonBar
         buttons={[
           {

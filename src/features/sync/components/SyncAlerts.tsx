@@ -15,7 +15,7 @@ interface SyncAlertsProps {
   focusedRouteName?: string;
 }
 
-/** Floats above every screen without blocking it, so that it interrupts no signature. */
+/** A non-modal overlay, so that it does not interrupt a signature. */
 export function SyncAlerts({
   focusedRouteName = '',
 }: SyncAlertsProps): ReactNode {

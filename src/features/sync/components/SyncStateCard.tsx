@@ -1,25 +1,16 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {
-  AppText,
-  Banner,
-  Card,
-  IconTile,
-  Row,
-  Stack,
-} from '../../../shared/components';
-import {useSignedInState, useSyncStatus} from '../../../shared/hooks/data';
-import {useErrorText} from '../../../shared/hooks/useErrorText';
+import {AppText, Card, IconTile, Row, Stack} from '../../../shared/components';
+import {useSyncStatus} from '../../../shared/hooks/data';
 import {useFormatters} from '../../../shared/hooks/useFormatters';
 import {useSyncSummary} from '../hooks/useSyncSummary';
+import {SyncNotices} from './SyncNotices';
 
 export function SyncStateCard(): ReactNode {
   const {t} = useTranslation();
   const {formatDateTime} = useFormatters();
-  const getErrorText = useErrorText();
   const {label, icon, tone} = useSyncSummary();
-  const {lastSyncAt, isOnline, lastErrorCode} = useSyncStatus();
-  const remainingDays = useSignedInState(state => state.remainingOfflineDays);
+  const {lastSyncAt} = useSyncStatus();
   return (
     <Card>
       <Row gap="md">
@@ -33,30 +24,7 @@ export function SyncStateCard(): ReactNode {
           </AppText>
         </Stack>
       </Row>
-      {!isOnline && (
-        <Banner
-          tone="neutral"
-          icon="cloud-off-outline"
-          message={t('sync.offline')}
-        />
-      )}
-      {isOnline && lastErrorCode && (
-        <Banner
-          tone="warning"
-          title={t('sync.runFailed')}
-          message={
-            lastErrorCode === 'storage'
-              ? t('sync.storageFailed')
-              : getErrorText({code: lastErrorCode})
-          }
-        />
-      )}
-      {remainingDays !== undefined && (
-        <Banner
-          tone="warning"
-          message={t('sync.plan.message', {count: remainingDays})}
-        />
-      )}
+      <SyncNotices />
     </Card>
   );
 }

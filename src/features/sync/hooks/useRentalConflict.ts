@@ -31,6 +31,7 @@ import {useConfirm} from '../../../shared/hooks/useConfirm';
 import {useFormatters} from '../../../shared/hooks/useFormatters';
 import {useSaveOrThrow} from '../../../shared/hooks/useSaveOrThrow';
 import {useSchemaForm} from '../../../shared/hooks/useSchemaForm';
+import {createCancellation} from '../../rentals/utils/savedDraft.utils';
 import {resolveRentalConflict} from '../conflicts.api';
 
 export interface ResolutionValues {
@@ -106,12 +107,9 @@ export function useRentalConflict(rental: RentalSummary): RentalConflict {
       isDestructive: true,
     });
     if (isConfirmed) {
-      const fields = {state: 'cancelled'} as const;
       await saveOrThrow({
         kind: 'cancelRental',
-        changes: [
-          {op: 'upsert', collection: 'rentals', docId: rental.id, fields},
-        ],
+        changes: [createCancellation(rental.id)],
       });
     }
   }

@@ -4,10 +4,8 @@ import {
   Banner,
   Columns,
   EmptyState,
-  ErrorState,
-  NotFoundScreen,
+  MissingRecordScreen,
   Screen,
-  SkeletonList,
   Stack,
 } from '../../../shared/components';
 import {
@@ -71,23 +69,20 @@ export function RentalConflictScreen(): ReactNode {
   const {t} = useTranslation();
   const {returnTo} = useAppNavigation();
   const [{rentalId}] = useRouteParams<'RentalConflict'>();
-  const {
-    status,
-    document: rental,
-    retry,
-  } = useHistoryDocument('rentals', rentalId);
-  const plant = useDocument('plants', rental?.plantId);
-  if (status === 'notFound') {
-    return <NotFoundScreen />;
+  const result = useHistoryDocument('rentals', rentalId);
+  const plant = useDocument('plants', result.document?.plantId);
+  const title = t('sync.conflict.title');
+
+  if (result.status !== 'ready') {
+    return <MissingRecordScreen title={title} result={result} />;
   }
+
+  const rental = result.document;
   return (
-    <Screen title={t('sync.conflict.title')} subtitle={plant?.code}>
-      {status === 'loading' && <SkeletonList />}
-      {status === 'unavailable' && (
-        <ErrorState error={{code: 'network'}} onRetry={retry} />
-      )}
-      {rental?.conflictReason && <OpenConflict rental={rental} />}
-      {rental && !rental.conflictReason && (
+    <Screen title={title} subtitle={plant?.code}>
+      {rental.conflictReason ? (
+        <OpenConflict rental={rental} />
+      ) : (
         <EmptyState
           icon="check-circle-outline"
           title={t('sync.conflict.resolved')}

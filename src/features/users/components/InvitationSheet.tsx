@@ -3,9 +3,9 @@ import {useTranslation} from 'react-i18next';
 import {INVITATION_LIFETIME_DAYS} from '@frondlet/core/auth';
 import {ROLES} from '@frondlet/core/documents';
 import {
-  Banner,
   ButtonBar,
   ChoiceField,
+  ErrorBanner,
   FormTextField,
   Sheet,
 } from '../../../shared/components';
@@ -57,7 +57,7 @@ export function InvitationSheet({onClose}: InvitationSheetProps): ReactNode {
         value={role}
         onSelect={value => form.setValue('role', value)}
       />
-      {errorText ? <Banner tone="danger" message={errorText} /> : null}
+      <ErrorBanner message={errorText} />
     </Sheet>
   );
 }

@@ -110,7 +110,6 @@ export const care = {
       userName: 'User',
     },
     loadOlder: 'Load older entries',
-    olderUnavailable: 'Older entries need a connection.',
     empty: {
       title: 'No care recorded yet',
       hint: 'Open a plant and choose Record care, or start a visit under Due.',
@@ -130,7 +129,6 @@ export const care = {
     visit: 'Part of a visit',
     visitScope: 'Covers',
     visitCare: 'Care',
-    unavailable: 'This entry isn’t on this device, so it needs a connection.',
   },
   deletion: {
     title: 'Recorded by mistake?',

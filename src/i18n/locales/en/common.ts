@@ -9,7 +9,6 @@ export const common = {
   edit: 'Edit',
   goBack: 'Go back',
   next: 'Next',
-  remove: 'Remove',
   reset: 'Reset',
   retry: 'Retry',
   save: 'Save',
@@ -24,6 +23,8 @@ export const common = {
   language: 'Language',
   loading: 'Loading',
   loadFailed: 'This couldn’t be loaded',
+  notOnDevice:
+    'This record isn’t on this device, and the server can’t be reached.',
   filterAndSort: 'Filter and sort',
   sortBy: 'Sort by',
   sortOrder: {asc: 'ascending', desc: 'descending'},

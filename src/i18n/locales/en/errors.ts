@@ -20,7 +20,7 @@ export const errors = {
   service_unavailable:
     'The server isn’t available right now. Try again in a moment.',
   storage_full:
-    'This couldn’t be saved because the device’s storage is full. Free some space and try again. What you entered is still here.',
+    'This couldn’t be saved on the device. If its storage is full, free some space, then try again. What you entered is still here.',
   validation_failed: 'This couldn’t be saved. Check what you entered.',
   missing_documentation:
     'A photo, the condition check or the signature is missing.',

@@ -177,7 +177,7 @@ export const rentals = {
     title: 'To finish',
     kept: 'Kept on this device. You can finish it from Rentals.',
     notKept:
-      'The device’s storage is full, so what you enter here is lost if you leave. Free some space.',
+      'This can’t be kept on the device, so it’s lost if you leave. If the storage is full, free some space.',
     resumed: 'You started this earlier, so it continues here.',
     startNew: 'Start a new one',
     keep: 'Keep',
@@ -250,7 +250,5 @@ export const rentals = {
       out: 'The plant hasn’t been handed over.',
       return: 'The plant is still with the customer.',
     },
-    notOnDevice:
-      'This rental isn’t on this device, and the server can’t be reached.',
   },
 };

@@ -9,8 +9,6 @@ export const settings = {
     lastSync: 'Last sync',
     never: 'Not yet',
     syncNow: 'Sync now',
-    offline:
-      'You’re offline. Your work is safe on this device and is sent when you reconnect.',
   },
   data: 'Data',
   account: 'Account',

@@ -1,7 +1,8 @@
-import type {ReactNode} from 'react';
+import {useContext, useEffect, useRef, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, View, type ViewInstance} from 'react-native';
 import {colors} from '../../../theme';
+import {ScrollToFieldContext} from '../layout/screenContexts';
 import {AppText} from '../ui/AppText';
 
 export interface FieldProps {
@@ -20,8 +21,17 @@ export function Field({
   children,
 }: FieldProps & {children: ReactNode}): ReactNode {
   const {t} = useTranslation();
+  const fieldRef = useRef<ViewInstance>(null);
+  const scrollToField = useContext(ScrollToFieldContext);
+
+  useEffect(() => {
+    if (error && fieldRef.current) {
+      scrollToField?.(fieldRef.current);
+    }
+  }, [error, scrollToField]);
+
   return (
-    <View style={styles.field}>
+    <View ref={fieldRef} collapsable={false} style={styles.field}>
       <View style={styles.labelRow}>
         <AppText variant="label">{label}</AppText>
         {isOptional && <AppText variant="hint">{t('common.optional')}</AppText>}

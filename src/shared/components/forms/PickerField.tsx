@@ -54,11 +54,10 @@ export function PickerField({
   const selectedLabel =
     value && options.find(option => option.value === value)?.label;
   const displayText = selectedLabel || placeholder || t('common.choose');
-  const showOptions = (): void => setPanel({view: 'options'});
 
-  async function closePanel(): Promise<void> {
+  async function changeView(view: 'closed' | 'options'): Promise<void> {
     if (panel.view !== 'form' || !isFormDirty || (await confirmDiscard())) {
-      setPanel({view: 'closed'});
+      setPanel({view});
     }
   }
 
@@ -73,7 +72,7 @@ export function PickerField({
         style={[controlStyles.box, Boolean(error) && controlStyles.invalid]}>
         <Touchable
           aria-label={`${label}: ${displayText}`}
-          onPress={showOptions}
+          onPress={() => setPanel({view: 'options'})}
           style={styles.trigger}>
           <AppText
             color={selectedLabel ? colors.text : colors.textSecondary}
@@ -94,12 +93,12 @@ export function PickerField({
       <ModalPanel
         title={label}
         isOpen={panel.view !== 'closed'}
-        onClose={closePanel}>
+        onClose={() => changeView('closed')}>
         {panel.view === 'form' ? (
           inlineCreation?.renderForm({
             searchText: panel.searchText,
             onCreated: selectOption,
-            onCancel: showOptions,
+            onCancel: () => changeView('options'),
             onDirtyChange: setIsFormDirty,
           })
         ) : (

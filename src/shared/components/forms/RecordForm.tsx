@@ -1,6 +1,6 @@
 import {useEffect, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, StyleSheet} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {spacing} from '../../../theme';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useIsDesktop} from '../../hooks/useIsDesktop';
@@ -8,9 +8,11 @@ import type {RecordFormActions} from '../../hooks/useRecordForm';
 import {ButtonBar} from '../layout/ButtonBar';
 import {Card} from '../layout/Card';
 import {Screen} from '../layout/Screen';
+import {OverlayContent} from '../overlays/OverlayContent';
 import {OverlayFooter} from '../overlays/OverlayFooter';
-import {Banner} from '../ui/Banner';
+import {ErrorBanner} from '../ui/ErrorBanner';
 import type {InlineFormProps} from './PickerField';
+import {RestoredInputBanner} from './RestoredInputBanner';
 
 interface RecordFormProps {
   form: RecordFormActions;
@@ -34,9 +36,7 @@ function RecordFormFooter({form, onCancel}: RecordFormProps): ReactNode {
   const {t} = useTranslation();
   return (
     <>
-      {form.errorText ? (
-        <Banner tone="danger" message={form.errorText} />
-      ) : null}
+      <ErrorBanner message={form.errorText} />
       <ButtonBar
         buttons={[
           {label: t('common.cancel'), onPress: onCancel},
@@ -58,25 +58,12 @@ export function RecordFormScreen({
   relatedActions,
   children,
 }: RecordFormScreenProps): ReactNode {
-  const {t} = useTranslation();
   const {goBack} = useAppNavigation();
   const isDesktop = useIsDesktop();
   const footer = <RecordFormFooter form={form} onCancel={goBack} />;
   return (
     <Screen title={title} width="form" footer={!isDesktop && footer}>
-      {form.discardRestoredInput && (
-        <Banner
-          tone="info"
-          icon="history"
-          message={t('common.inputRestored')}
-          actions={[
-            {
-              label: t('common.startOver'),
-              onPress: form.discardRestoredInput,
-            },
-          ]}
-        />
-      )}
+      <RestoredInputBanner onDiscard={form.discardRestoredInput} />
       <Card style={isDesktop && styles.desktopCard}>
         {children}
         {isDesktop && footer}
@@ -97,11 +84,7 @@ export function InlineRecordForm({
   useEffect(() => onDirtyChange(hasChanges), [hasChanges, onDirtyChange]);
   return (
     <>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.fields}>
-        {children}
-      </ScrollView>
+      <OverlayContent>{children}</OverlayContent>
       <OverlayFooter>
         <RecordFormFooter form={form} onCancel={onCancel} />
       </OverlayFooter>
@@ -111,5 +94,4 @@ export function InlineRecordForm({
 
 const styles = StyleSheet.create({
   desktopCard: {gap: spacing.xxl, padding: spacing.xxl},
-  fields: {padding: spacing.lg},
 });

@@ -9,8 +9,8 @@ import {Card} from '../layout/Card';
 import {Row, Stack} from '../layout/Flex';
 import {Screen, type ScreenProps} from '../layout/Screen';
 import {AppText} from '../ui/AppText';
-import {Banner} from '../ui/Banner';
 import type {Action} from '../ui/Button';
+import {ErrorBanner} from '../ui/ErrorBanner';
 import type {IconName} from '../ui/Icon';
 import {StepIndicator} from './StepIndicator';
 
@@ -72,7 +72,7 @@ export function StepForm({
 
   const footer = (
     <>
-      {error ? <Banner tone="danger" message={error} /> : null}
+      <ErrorBanner message={error} />
       <FooterLayout gap="sm">
         {(isIncomplete || isDesktop) && (
           <Stack isFlexible={isDesktop}>

@@ -8,7 +8,8 @@ const VERBATIM_INPUT = {autoCapitalize: 'none', autoCorrect: false} as const;
 
 const INPUT_PRESETS = {
   text: {},
-  multiline: {multiline: true},
+  // iOS keeps the caret above the keyboard only when the input does not scroll itself.
+  multiline: {multiline: true, scrollEnabled: false},
   code: VERBATIM_INPUT,
   email: {...VERBATIM_INPUT, inputMode: 'email'},
   url: {...VERBATIM_INPUT, inputMode: 'url'},

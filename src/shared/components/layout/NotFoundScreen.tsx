@@ -1,8 +1,8 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSyncStatus} from '../../hooks/data';
-import {SkeletonList} from '../lists/SkeletonList';
 import {EmptyState} from '../ui/EmptyState';
+import {LoadingScreen} from './LoadingScreen';
 import {Screen} from './Screen';
 
 /** Shown for an unknown URL and for a record that does not exist. */
@@ -12,11 +12,7 @@ export function NotFoundScreen(): ReactNode {
     status => status.firstSync !== undefined && status.isOnline,
   );
   if (isFirstSyncRunning) {
-    return (
-      <Screen title={t('common.loading')}>
-        <SkeletonList />
-      </Screen>
-    );
+    return <LoadingScreen />;
   }
   return (
     <Screen title={t('common.notFound.title')}>

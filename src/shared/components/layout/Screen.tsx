@@ -9,7 +9,6 @@ import {
 } from 'react';
 import {
   KeyboardAvoidingView,
-  ScrollView,
   StyleSheet,
   View,
   type ScrollViewInstance,
@@ -20,9 +19,11 @@ import {
   colors,
   contentWidths,
   spacing,
+  TOP_BAR_HEIGHT,
   type ContentWidth,
 } from '../../../theme';
 import {useIsDesktop} from '../../hooks/useIsDesktop';
+import {FormScrollView} from './FormScrollView';
 import {ScreenHeader, type ScreenHeaderProps} from './ScreenHeader';
 import {
   ContentStyleContext,
@@ -55,7 +56,8 @@ export function Screen({
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const [isScrollLocked, setIsScrollLocked] = useState(false);
-  const padding = useIsDesktop() ? spacing.xxl : spacing.lg;
+  const isDesktop = useIsDesktop();
+  const padding = isDesktop ? spacing.xxl : spacing.lg;
   const bottomInset = useContext(TabHeaderContext) ? 0 : insets.bottom;
   const {title} = headerProps;
   const contentStyle = useMemo<ViewStyle>(
@@ -74,16 +76,18 @@ export function Screen({
     <ContentStyleContext value={contentStyle}>
       <KeyboardAvoidingView
         behavior="padding"
+        keyboardVerticalOffset={
+          isDesktop && hasHeader ? insets.top + TOP_BAR_HEIGHT : 0
+        }
         style={[
           styles.screen,
           {paddingLeft: insets.left, paddingRight: insets.right},
         ]}>
         {hasHeader && <ScreenHeader {...headerProps} />}
         {isScrollable ? (
-          <ScrollView
+          <FormScrollView
             ref={scrollRef}
             scrollEnabled={!isScrollLocked}
-            keyboardShouldPersistTaps="handled"
             contentContainerStyle={[
               contentStyle,
               styles.content,
@@ -92,7 +96,7 @@ export function Screen({
             <ScrollLockContext value={setIsScrollLocked}>
               {children}
             </ScrollLockContext>
-          </ScrollView>
+          </FormScrollView>
         ) : (
           <View
             style={[styles.screen, !footer && {paddingBottom: bottomInset}]}>

@@ -1,22 +1,27 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import type {HistoryResult} from '../../hooks/data';
+import {useIsOnline, type HistoryResult} from '../../hooks/data';
 import {AppText} from '../ui/AppText';
 import {Banner} from '../ui/Banner';
+import {Button} from '../ui/Button';
 import {SkeletonList} from './SkeletonList';
 
 interface HistoryStatusProps {
   history: Omit<HistoryResult<unknown>, 'documents'>;
   /** Pass it while the list has no items. */
-  emptyText: string | undefined;
+  emptyText?: string;
+  /** The label of the button for the next page, in a list that loads older pages on request. */
+  loadOlderLabel?: string;
 }
 
-/** Follows one record's history, and says when it is loading, failed, partial or empty. */
+/** Follows a history list, and says when it is loading, failed, partial or empty. */
 export function HistoryStatus({
-  history: {status, isComplete, isLoadingOlder, retry},
+  history: {status, isComplete, isLoadingOlder, loadOlder, retry},
   emptyText,
+  loadOlderLabel,
 }: HistoryStatusProps): ReactNode {
   const {t} = useTranslation();
+  const isOnline = useIsOnline();
   const actions = [{label: t('common.retry'), onPress: retry}];
   if (status === 'failed') {
     return (
@@ -24,6 +29,16 @@ export function HistoryStatus({
         tone="danger"
         message={t('common.loadFailed')}
         actions={actions}
+      />
+    );
+  }
+  if (loadOlderLabel && loadOlder && isOnline) {
+    return (
+      <Button
+        variant="secondary"
+        label={loadOlderLabel}
+        isLoading={isLoadingOlder}
+        onPress={loadOlder}
       />
     );
   }

@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {Modal, StyleSheet, View} from 'react-native';
+import {Modal, StatusBar, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {colors, radii, spacing} from '../../../theme';
 import {useIsDesktop} from '../../hooks/useIsDesktop';
@@ -42,6 +42,7 @@ export function ModalPanel({
       statusBarTranslucent
       navigationBarTranslucent
       onRequestClose={onClose}>
+      {!isDesktop && <StatusBar barStyle="dark-content" />}
       <Backdrop onPress={onClose}>
         <View
           style={
@@ -49,7 +50,12 @@ export function ModalPanel({
               ? [styles.desktopPanel, !fitsContent && styles.fixedHeight]
               : [
                   styles.phonePanel,
-                  {paddingTop: insets.top, paddingBottom: insets.bottom},
+                  {
+                    paddingTop: insets.top,
+                    paddingRight: insets.right,
+                    paddingBottom: insets.bottom,
+                    paddingLeft: insets.left,
+                  },
                 ]
           }>
           <OverlayHeader title={title} onClose={onClose} />

@@ -1,9 +1,8 @@
 import type {ReactNode} from 'react';
-import {ScrollView, StyleSheet} from 'react-native';
-import {spacing} from '../../../theme';
 import {useIsDesktop} from '../../hooks/useIsDesktop';
 import {BottomSheet} from './BottomSheet';
 import {ModalPanel, type OverlayProps} from './ModalPanel';
+import {OverlayContent} from './OverlayContent';
 
 /** Short content such as filters, a menu or a small form: a bottom sheet on a phone, a panel on desktop. */
 export function Sheet({
@@ -15,13 +14,7 @@ export function Sheet({
   if (!isOpen) {
     return null;
   }
-  const content = (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}>
-      {children}
-    </ScrollView>
-  );
+  const content = <OverlayContent>{children}</OverlayContent>;
   return isDesktop ? (
     <ModalPanel isOpen fitsContent {...overlayProps}>
       {content}
@@ -30,7 +23,3 @@ export function Sheet({
     <BottomSheet {...overlayProps}>{content}</BottomSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  content: {gap: spacing.lg, padding: spacing.lg},
-});

@@ -1,6 +1,5 @@
 import {useMemo, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, StyleSheet} from 'react-native';
 import type {Plant} from '@frondlet/core/documents';
 import {
   Button,
@@ -9,10 +8,10 @@ import {
   Icon,
   ListCard,
   ModalPanel,
+  OverlayContent,
   Row,
 } from '../../../../shared/components';
 import {joinMetadata} from '../../../../shared/utils/metadata.utils';
-import {spacing} from '../../../../theme';
 import {ConditionFields} from '../../../care/components/ConditionFields';
 import {PhotoField} from '../../../photos/components/PhotoField';
 import type {Condition, Evidence, FlowLine} from '../../flow.types';
@@ -119,9 +118,7 @@ export function ConditionExceptions({
           )
         }>
         {exception ? (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.form}>
+          <OverlayContent>
             <ConditionFields
               value={exception}
               onChange={value => changeException(editedId, value)}
@@ -134,7 +131,7 @@ export function ConditionExceptions({
               }
               onBusyChange={setIsStoringPhotos}
             />
-          </ScrollView>
+          </OverlayContent>
         ) : (
           <PlantSearchList
             candidateIds={candidateIds}
@@ -161,7 +158,3 @@ export function ConditionExceptions({
     </Field>
   );
 }
-
-const styles = StyleSheet.create({
-  form: {gap: spacing.lg, padding: spacing.lg},
-});

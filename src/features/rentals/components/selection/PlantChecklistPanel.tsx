@@ -4,8 +4,8 @@ import {StyleSheet} from 'react-native';
 import type {Plant} from '@frondlet/core/documents';
 import {
   AppText,
-  Banner,
   Button,
+  ErrorBanner,
   ModalPanel,
   Pill,
   Row,
@@ -73,7 +73,7 @@ export function PlantChecklistPanel({
       footer={
         !isSingle && (
           <>
-            {limitError ? <Banner tone="danger" message={limitError} /> : null}
+            <ErrorBanner message={limitError} />
             <Row gap="md">
               <Stack isFlexible>
                 <AppText variant="bodyStrong" aria-live="polite">

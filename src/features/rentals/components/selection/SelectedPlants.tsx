@@ -2,9 +2,10 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AppText, IconButton, ListCard} from '../../../../shared/components';
 import {useCollection} from '../../../../shared/hooks/data';
+import {groupItems} from '../../../../shared/utils/group.utils';
 import {PlantThumbnail} from '../../../plants/components/PlantThumbnail';
 import type {PlantSelection} from '../../hooks/usePlantSelection';
-import {abbreviateList, groupItems} from '../../utils/summary.utils';
+import {abbreviateList} from '../../utils/summary.utils';
 
 const MAX_CARD_COUNT = 6;
 

@@ -1,15 +1,14 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, StyleSheet} from 'react-native';
 import {
   ButtonBar,
   IconTile,
   ListCard,
   ModalPanel,
   OptionPicker,
+  OverlayContent,
   TextField,
 } from '../../../../shared/components';
-import {spacing} from '../../../../theme';
 import type {PlantCautions} from '../../hooks/usePlantCautions';
 import type {PlantSelection} from '../../hooks/usePlantSelection';
 import {useSpeciesQuantity} from '../../hooks/useSpeciesQuantity';
@@ -61,9 +60,7 @@ export function SpeciesQuantityPanel({
         )
       }>
       {selectedOption ? (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}>
+        <OverlayContent>
           <ListCard
             leading={<IconTile icon="leaf" />}
             title={selectedOption.label}
@@ -79,7 +76,7 @@ export function SpeciesQuantityPanel({
             error={form.error}
             autoFocus
           />
-        </ScrollView>
+        </OverlayContent>
       ) : (
         <OptionPicker
           options={form.options}
@@ -90,7 +87,3 @@ export function SpeciesQuantityPanel({
     </ModalPanel>
   );
 }
-
-const styles = StyleSheet.create({
-  content: {gap: spacing.lg, padding: spacing.lg},
-});

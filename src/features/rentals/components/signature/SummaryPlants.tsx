@@ -8,7 +8,6 @@ import {useFormatters} from '../../../../shared/hooks/useFormatters';
 import {joinMetadata} from '../../../../shared/utils/metadata.utils';
 import {colors} from '../../../../theme';
 import {useRentalTexts} from '../../hooks/useRentalTexts';
-import {formatPeriod} from '../../utils/rentalDates.utils';
 import {formatPlantCodes, groupSnapshots} from '../../utils/summary.utils';
 
 interface SummaryPlantsProps {
@@ -18,7 +17,7 @@ interface SummaryPlantsProps {
 /** Lists plants in groups with equal terms. Dates and ratings that hold for all groups are stated once. */
 export function SummaryPlants({snapshots}: SummaryPlantsProps): ReactNode {
   const {t} = useTranslation();
-  const {formatDate} = useFormatters();
+  const {formatPeriod} = useFormatters();
   const {formatAmount, formatCondition} = useRentalTexts();
 
   function formatPrice(
@@ -47,10 +46,7 @@ export function SummaryPlants({snapshots}: SummaryPlantsProps): ReactNode {
           ? joinMetadata([plantCode, speciesName, placement])
           : `${count} × ${speciesName}`,
       terms: [
-        formatPeriod(
-          [startDate, returnDate ?? snapshot.plannedReturnDate],
-          formatDate,
-        ),
+        formatPeriod(startDate, returnDate ?? snapshot.plannedReturnDate),
         price,
         formatCondition(snapshot),
         snapshot.conditionNote,

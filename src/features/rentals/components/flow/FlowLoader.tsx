@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import type {ComponentType, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {FlowKind, FlowStart} from '../../flow.types';
@@ -8,13 +9,12 @@ export interface FlowFormProps {
   start: FlowStart;
 }
 
-interface FlowGateProps {
+interface FlowLoaderProps {
   kind: FlowKind;
   Form: ComponentType<FlowFormProps>;
 }
 
-/** Mounts `Form` once the record that the route names is on the device. */
-export function FlowGate({kind, Form}: FlowGateProps): ReactNode {
+function StartedFlow({kind, Form}: FlowLoaderProps): ReactNode {
   const {t} = useTranslation();
   const start = useFlowStart(kind);
   return start ? (
@@ -22,4 +22,12 @@ export function FlowGate({kind, Form}: FlowGateProps): ReactNode {
   ) : (
     <UnavailableRentalScreen title={t(`rentals.${kind}.title`)} />
   );
+}
+
+/**
+ * Mounts `Form` once the record that the route names is on the device. A covered screen
+ * unmounts it and later rereads the form draft, which another screen may have continued.
+ */
+export function FlowLoader(props: FlowLoaderProps): ReactNode {
+  return useIsFocused() && <StartedFlow {...props} />;
 }
