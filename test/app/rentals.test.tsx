@@ -199,6 +199,34 @@ test.each([
   },
 );
 
+test('an open flow follows the date and the position until it has a photo', async () => {
+  const stock = buildStock(1);
+  const {id: rentalId} = stock.addRental('P-001', {
+    deliveryLocation: {lat: 48, lng: 11, address: 'Quay 1', source: 'manual'},
+  });
+  const app = await openApp(stock, {name: 'ReturnRental', params: {rentalId}});
+  const {controls} = app.device;
+  async function reopenApp(time: string, position: PositionResult) {
+    await act(async () => controls.setInForeground(false));
+    controls.setTime(time);
+    controls.position = position;
+    await act(async () => controls.setInForeground(true));
+    await app.syncNow();
+  }
+  await screen.findByText(/^€25.00 is owed/);
+
+  await reopenApp('2026-03-11T09:00:00Z', {
+    ...DEFAULT_FAKE_POSITION,
+    lat: 48,
+    lng: 11,
+  });
+  await addEvidence();
+  await reopenApp('2026-03-12T09:00:00Z', DEFAULT_FAKE_POSITION);
+
+  expect(screen.getByLabelText('Address')).toHaveDisplayValue('Quay 1');
+  screen.getByText(/^€27.50 is owed/);
+});
+
 test('a saved delivery keeps its condition check, and cancels the drafts of removed plants', async () => {
   const stock = buildStock(3, {defaultDailyRate: '1.50'});
   const app = await openApp(stock, {

@@ -30,7 +30,7 @@ export function CareVisitForm({
   const visit = useCareVisit(customer.id, dueSources);
   const scanner = useDisclosure();
   const [detailsPlant, setDetailsPlant] = useState<Plant>();
-  const {form, visitPlants, selectedIds, limitText} = visit;
+  const {form, visitPlants, selectedIds, feedback} = visit;
   const screenProps = {
     title: t('care.visit.title'),
     subtitle: customer.name,
@@ -64,7 +64,7 @@ export function CareVisitForm({
       }}
       footer={
         <>
-          {limitText ? <Banner tone="warning" message={limitText} /> : null}
+          {feedback && <Banner {...feedback} />}
           <SubmitButton
             form={form}
             label={t('care.visit.save', {count: selectedIds.size})}

@@ -10,7 +10,6 @@ import type {Plant} from '@frondlet/core/documents';
 import {LIMITS} from '@frondlet/core/limits';
 import {createSearchKey} from '@frondlet/core/text';
 import {useCollection, useToday} from '../../../shared/hooks/data';
-import {useToast} from '../../../shared/hooks/useToast';
 import {splitSearchTerms} from '../../../shared/utils/textIndex.utils';
 import {useResolveScannedPlant} from '../../scanning/hooks/useResolveScannedPlant';
 import type {ScanFeedback} from '../../scanning/scanning.types';
@@ -34,8 +33,8 @@ export interface CareVisit {
   rows: VisitRow[];
   schedulesByPlantId: ReadonlyMap<string, CareSchedule | undefined>;
   selectedIds: ReadonlySet<string>;
-  /** Set while the latest change of the selection was cut off at the limit. */
-  limitText: string | undefined;
+  /** The outcome of a submitted code, or of a selection that reached the limit. */
+  feedback: ScanFeedback | undefined;
   searchText: string;
   setSearchText: (searchText: string) => void;
   /** Selects the plant whose code or label `text` is. */
@@ -53,13 +52,12 @@ export function useCareVisit(
 ): CareVisit {
   const {t} = useTranslation();
   const today = useToday();
-  const showToast = useToast();
   const resolveScannedPlant = useResolveScannedPlant();
   const plants = useCollection('plants');
   const species = useCollection('species');
   const openRentals = useCollection('openRentals');
   const [searchText, setSearchText] = useState('');
-  const [isLimitExceeded, setIsLimitExceeded] = useState(false);
+  const [feedback, setFeedback] = useState<ScanFeedback>();
   const rentedPlants = useMemo(
     () => listVisitPlants(customerId, {plants, openRentals}),
     [customerId, plants, openRentals],
@@ -105,12 +103,15 @@ export function useCareVisit(
       ),
     );
   }, [visitPlants, species, searchText]);
-  const limitText = t('scanning.limitReached', {limit: LIMITS.plantsPerAction});
+  const limitFeedback: ScanFeedback = {
+    tone: 'warning',
+    message: t('scanning.limitReached', {limit: LIMITS.plantsPerAction}),
+  };
 
   function selectPlants(addedPlants: readonly VisitPlant[]): boolean {
     const result = addTargets(targets, addedPlants);
     form.changeValues({targets: result.targets});
-    setIsLimitExceeded(result.isLimitExceeded);
+    setFeedback(result.isLimitExceeded ? limitFeedback : undefined);
     return !result.isLimitExceeded;
   }
 
@@ -124,7 +125,7 @@ export function useCareVisit(
     }
     return selectPlants([visitPlant])
       ? {tone: 'success', message: t('scanning.added', {code})}
-      : {tone: 'warning', message: limitText};
+      : limitFeedback;
   }
 
   return {
@@ -134,14 +135,13 @@ export function useCareVisit(
     rows,
     schedulesByPlantId,
     selectedIds,
-    limitText: isLimitExceeded ? limitText : undefined,
+    feedback,
     searchText,
     setSearchText,
     submitSearch: text => {
       const plant = resolveScannedPlant(text);
       if (plant) {
-        const {tone, message} = scanPlant(plant);
-        showToast(message, tone === 'warning' ? 'danger' : 'success');
+        setFeedback(scanPlant(plant));
         setSearchText('');
       }
     },
@@ -151,7 +151,7 @@ export function useCareVisit(
       form.changeValues({
         targets: targets.filter(({plantId}) => !removedIds.has(plantId)),
       });
-      setIsLimitExceeded(false);
+      setFeedback(undefined);
     },
     scanPlant,
     changePlantDetails: (plantId, changes) =>

@@ -72,14 +72,14 @@ export function useEntryForm<Values extends object>({
   const [isRestored, setIsRestored] = useState(restoredDraft !== undefined);
   const [wasSubmitted, setWasSubmitted] = useState(false);
   const [isStoringPhotos, setIsStoringPhotos] = useState(false);
+  const isEdited = JSON.stringify(values) !== JSON.stringify(blankValues);
   const locationCapture = useLocationCapture({
     initialLocation: restoredDraft?.location,
     deliveryLocations,
+    isPositionFinal: isEdited,
   });
   const {location} = locationCapture;
-  const hasInput =
-    location.source === 'manual' ||
-    JSON.stringify(values) !== JSON.stringify(blankValues);
+  const hasInput = location.source === 'manual' || isEdited;
   const {disableGuard} = useDiscardGuard(hasInput, formDraft.closeDraft);
 
   useEffect(() => {

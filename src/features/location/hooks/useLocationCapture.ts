@@ -1,4 +1,4 @@
-import {useEffect, useMemo, useRef, useState} from 'react';
+import {useEffect, useEffectEvent, useMemo, useRef, useState} from 'react';
 import {EMPTY_LOCATION, type Location} from '@frondlet/core/documents';
 import {LOCATION_TIMEOUT_MS} from '../../../config';
 import type {PositionResult} from '../../../services/device/device.types';
@@ -11,6 +11,8 @@ import {
   extractDeviceLocation,
 } from '../location.utils';
 
+const MAX_FIX_AGE_MS = 2 * 60_000;
+
 export type LocationStatus = 'locating' | PositionResult['status'];
 
 export interface LocationCaptureOptions {
@@ -18,6 +20,8 @@ export interface LocationCaptureOptions {
   initialLocation?: Location;
   /** A fix near one of these takes its address. */
   deliveryLocations?: readonly Location[];
+  /** True once the form has input from the site. Until then, an old fix is renewed when the app returns to the foreground. */
+  isPositionFinal: boolean;
 }
 
 export interface LocationCapture {
@@ -41,9 +45,10 @@ interface FixState {
 export function useLocationCapture({
   initialLocation = EMPTY_LOCATION,
   deliveryLocations = [],
-}: LocationCaptureOptions = {}): LocationCapture {
+  isPositionFinal,
+}: LocationCaptureOptions): LocationCapture {
   const api = useApi();
-  const locationService = useDeviceServices().location;
+  const {clock, lifecycle, location: locationService} = useDeviceServices();
   const [{status, deviceLocation}, setFix] = useState((): FixState => {
     const restoredLocation = extractDeviceLocation(initialLocation);
     return {
@@ -93,6 +98,27 @@ export function useLocationCapture({
     return () => abortController.abort();
   }, [api, locationService, requestCount]);
 
+  function refreshPosition(): void {
+    setTypedAddress(text => (text?.trim() ? text : undefined));
+    setFix({status: 'locating', deviceLocation: EMPTY_LOCATION});
+    setRequestCount(requestCount + 1);
+  }
+
+  const renewPosition = useEffectEvent(() => {
+    if (!isPositionFinal) {
+      refreshPosition();
+    }
+  });
+
+  useEffect(() => {
+    const expiryTimeMs = clock.getTimeMs() + MAX_FIX_AGE_MS;
+    return lifecycle.subscribeToChanges(isInForeground => {
+      if (isInForeground && clock.getTimeMs() > expiryTimeMs) {
+        renewPosition();
+      }
+    });
+  }, [clock, lifecycle, requestCount]);
+
   const {lat, lng, accuracyM, address, isApproximate, source} = composeLocation(
     deviceLocation,
     typedAddress,
@@ -106,11 +132,7 @@ export function useLocationCapture({
     status,
     addressText: typedAddress ?? address ?? '',
     changeAddress: setTypedAddress,
-    refreshPosition: () => {
-      setTypedAddress(text => (text?.trim() ? text : undefined));
-      setFix({status: 'locating', deviceLocation: EMPTY_LOCATION});
-      setRequestCount(requestCount + 1);
-    },
+    refreshPosition,
     getPendingLocation: () =>
       status === 'locating'
         ? positionRequestRef.current?.then(position =>

@@ -18,6 +18,7 @@ import type {
   FlowValues,
   RequiredItem,
 } from '../flow.types';
+import {hasEvidence, refreshDefaultDates} from '../utils/flowDetails.utils';
 import {
   createFlowLines,
   listMissingDetails,
@@ -69,10 +70,23 @@ export function useFlowForm({kind, values: initial}: FlowStart): FlowForm {
   const currentReferences = useFlowReferences();
   const references = signedReferences ?? currentReferences;
 
+  const isOnSite = hasEvidence({details, signerName, signature});
+
+  // A flow that stays open overnight gets the same dates as one that is resumed.
+  const {today} = currentReferences;
+  const [renderedDate, setRenderedDate] = useState(today);
+  if (renderedDate !== today) {
+    setRenderedDate(today);
+    if (!isOnSite) {
+      setDetails(refreshDefaultDates(details, today));
+    }
+  }
+
   const activeRentals = useActiveRentals(details.customerId);
   const locationCapture = useLocationCapture({
     initialLocation: initial.location,
     deliveryLocations: activeRentals.map(rental => rental.deliveryLocation),
+    isPositionFinal: isOnSite,
   });
   const {location} = locationCapture;
   // A lookup that finishes after signing completes the record but not what was signed.
