@@ -91,7 +91,7 @@ describe('Plants list', () => {
     await renderSeededApp();
     const listCodes = () => listTexts(/^P-\d+$/);
     expect(listCodes()).toEqual(['P-2', 'P-10']);
-    expect(screen.getByText('Ficus · Harbour Hotel')).toBeTruthy();
+    expect(screen.getByText('Harbour Hotel')).toBeTruthy();
 
     await fillField('Search plants', 'harbour fic');
     expect(listCodes()).toEqual(['P-2']);

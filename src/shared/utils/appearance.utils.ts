@@ -27,13 +27,13 @@ export const PLANT_RATING_TONES: Record<PlantRating, Tone> = {
   good: 'success',
   fair: 'info',
   poor: 'warning',
-  dead: 'neutral',
+  dead: 'warning',
 };
 
 export const POT_RATING_TONES: Record<PotRating, Tone> = {
   intact: 'success',
   damaged: 'warning',
-  broken: 'neutral',
+  broken: 'warning',
 };
 
 export const CARE_TYPE_ICONS: Record<CareType, IconName> = {

@@ -15,6 +15,8 @@ import {
   type StatusChipProps,
 } from '../../../shared/components';
 import {useToday} from '../../../shared/hooks/data';
+import {useFirstRentalAction} from '../../rentals/hooks/useFirstRentalAction';
+import {FirstSyncProgress} from '../../sync/components/FirstSyncProgress';
 import {useCareDueList, type CareDueRow} from '../hooks/useCareDueList';
 import {UnfinishedEntries} from './UnfinishedEntries';
 
@@ -36,6 +38,7 @@ function describeDueDate(dayCount: number, t: TFunction): StatusChipProps {
 export function CareDueList({onSelectCustomer}: CareDueListProps): ReactNode {
   const {t} = useTranslation();
   const today = useToday();
+  const firstRentalAction = useFirstRentalAction();
   const {isLoading, isProvisional, rows, searchText, setSearchText} =
     useCareDueList();
   const dueCount = rows.filter(row => row.duePlantCount > 0).length;
@@ -81,7 +84,7 @@ export function CareDueList({onSelectCustomer}: CareDueListProps): ReactNode {
         icon="calendar-check-outline"
         title={t('care.due.empty.title')}
         hint={t('care.due.empty.hint')}
-        action={{label: t('care.due.empty.action'), link: {name: 'RentOut'}}}
+        action={firstRentalAction}
       />
     );
   }
@@ -93,6 +96,7 @@ export function CareDueList({onSelectCustomer}: CareDueListProps): ReactNode {
       itemHeight={LIST_CARD_HEIGHTS.threeLines}
       header={
         <>
+          {isLoading && <FirstSyncProgress />}
           <UnfinishedEntries />
           {rows.length > 0 || searchText ? (
             <ListToolbar

@@ -72,7 +72,7 @@ export function CareEntryList(): ReactNode {
       items={entries}
       getItemKey={entry => entry.id}
       itemHeight={LIST_CARD_HEIGHTS.threeLines}
-      header={(hasQuery || entries.length > 0) && toolbar}
+      header={(hasQuery || history.documents.length > 0) && toolbar}
       renderItem={entry => <CareEntryCard entry={entry} />}
       emptyState={renderEmptyState()}
       footer={

@@ -45,7 +45,7 @@ export function CareVisitForm({
           title={t('care.visit.empty.title')}
           hint={t('care.visit.empty.hint')}
           action={{
-            label: t('care.due.empty.action'),
+            label: t('rentals.rentOut.title'),
             link: {name: 'RentOut', params: {customerId: customer.id}},
           }}
         />

@@ -106,7 +106,7 @@ export function EntryDetails({entry}: EntryDetailsProps): ReactNode {
       </Stack>
       <Stack gap="lg">
         <Stack gap="sm">
-          {plant && <PlantCard plant={plant} metadata={[]} />}
+          {plant && <PlantCard plant={plant} detail={[]} />}
           {rental && (
             <ListCard
               leading={<IconTile icon="truck-outline" />}

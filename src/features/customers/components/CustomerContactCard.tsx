@@ -8,7 +8,7 @@ import {useToast} from '../../../shared/hooks/useToast';
 import {createCallUrl, createMailUrl} from '../utils/customer.utils';
 
 // A phone's header truncates longer names.
-const HEADER_NAME_LENGTH = 26;
+const HEADER_NAME_LENGTH = 40;
 
 export function CustomerContactCard({
   customer: {name, contact, email, billingAddress},

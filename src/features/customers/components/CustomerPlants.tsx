@@ -27,6 +27,7 @@ function RentedPlantCard({plant}: {plant: Plant}): ReactNode {
     <PlantCard
       plant={plant}
       metadata={[rental?.placement]}
+      detail={[]}
       trailing={
         rental && isRentalOverdue(rental, today) ? (
           <RentalStateChip state={rental.state} isOverdue />

@@ -12,9 +12,9 @@ interface PlantCardProps {
   onPress?: () => void;
   /** When defined, the card is a checkbox that `onPress` toggles. */
   isChecked?: boolean;
-  /** Replaces the current customer after the species. */
+  /** Follows the species. */
   metadata?: MetadataPart[];
-  /** A further line; the card is then LIST_CARD_HEIGHTS.threeLines high. */
+  /** Replaces the current customer on the third line. */
   detail?: MetadataPart[];
   /** Replaces the status chip; null removes it. */
   trailing?: ReactNode;
@@ -25,7 +25,7 @@ export const PlantCard = memo(function PlantListCard({
   plant,
   onPress,
   isChecked,
-  metadata,
+  metadata = [],
   detail,
   trailing = <PlantStatusChip status={plant.status} />,
   showsRentalCount,
@@ -38,8 +38,8 @@ export const PlantCard = memo(function PlantListCard({
     <ListCard
       leading={<PlantThumbnail plant={plant} />}
       title={plant.code}
-      metadata={[species?.commonName, ...(metadata ?? [customer?.name])]}
-      detail={detail}
+      metadata={[species?.commonName, ...metadata]}
+      detail={detail ?? [customer?.name]}
       trailing={
         showsRentalCount ? (
           <>

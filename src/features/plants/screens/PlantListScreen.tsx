@@ -7,6 +7,7 @@ import {
   Button,
   CardList,
   EmptyState,
+  LIST_CARD_HEIGHTS,
   NoMatchState,
   Screen,
   SkeletonList,
@@ -78,6 +79,7 @@ export function PlantListScreen(): ReactNode {
       <CardList
         items={list.plants}
         getItemKey={plant => plant.id}
+        itemHeight={LIST_CARD_HEIGHTS.threeLines}
         renderItem={plant => (
           <PlantCard plant={plant} showsRentalCount={showsRentalCount} />
         )}

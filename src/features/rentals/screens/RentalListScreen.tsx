@@ -10,9 +10,11 @@ import {
   SkeletonList,
 } from '../../../shared/components';
 import {HistoryStatus} from '../../../shared/components/lists/HistoryStatus';
+import {FirstSyncProgress} from '../../sync/components/FirstSyncProgress';
 import {RENTAL_CARD_HEIGHT, RentalCard} from '../components/RentalCard';
 import {RentalFilterFields} from '../components/RentalFilterFields';
 import {UnfinishedFlows} from '../components/UnfinishedFlows';
+import {useFirstRentalAction} from '../hooks/useFirstRentalAction';
 import {useRentalList, type RentalList} from '../hooks/useRentalList';
 
 const STATE_PILLS = [
@@ -72,6 +74,7 @@ function RentalToolbar({list}: {list: RentalList}): ReactNode {
 
 export function RentalListScreen(): ReactNode {
   const {t} = useTranslation();
+  const firstRentalAction = useFirstRentalAction();
   const list = useRentalList();
   const {history} = list;
 
@@ -89,7 +92,7 @@ export function RentalListScreen(): ReactNode {
         icon="truck-outline"
         title={t('rentals.list.empty')}
         hint={t('rentals.list.emptyHint')}
-        action={{label: t('rentals.rentOut.title'), link: {name: 'RentOut'}}}
+        action={firstRentalAction}
       />
     );
   }
@@ -106,8 +109,11 @@ export function RentalListScreen(): ReactNode {
         itemHeight={RENTAL_CARD_HEIGHT}
         header={
           <>
+            {list.isLoading && <FirstSyncProgress />}
             <UnfinishedFlows />
-            <RentalToolbar list={list} />
+            {(list.isFiltered || history.documents.length > 0) && (
+              <RentalToolbar list={list} />
+            )}
           </>
         }
         emptyState={renderEmptyState()}

@@ -42,7 +42,6 @@ function ReturnRentalForm({start}: FlowFormProps): ReactNode {
     content: (
       <Columns>
         <Stack gap="lg">
-          {isRentalFixed && rentals}
           <ReturnDateField flow={flow} />
           <EvidenceFields flow={flow} side="return" />
           <CustomerLocationField flow={flow} />
@@ -54,6 +53,7 @@ function ReturnRentalForm({start}: FlowFormProps): ReactNode {
   return (
     <FlowStepForm
       flow={flow}
+      summary={isRentalFixed && rentals}
       steps={isRentalFixed ? [returnStep] : [selectionStep, returnStep]}
     />
   );

@@ -91,7 +91,6 @@ export const care = {
     empty: {
       title: 'No visits to plan yet',
       hint: 'Customers appear here once they have plants, with the day their care is due.',
-      action: 'Rent out plants',
     },
   },
   entries: {

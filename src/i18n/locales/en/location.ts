@@ -1,7 +1,7 @@
 export const location = {
   address: 'Address',
   approximateAddress: 'Near {{address}}',
-  accuracy: '±{{metres, number}} m',
+  accuracy: '±{{metres, number}}\u00a0m',
   notRecorded: 'Not recorded',
   refresh: 'Find my position again',
   openSettings: 'Allow location in Settings',

@@ -78,7 +78,7 @@ export const rentals = {
     search: 'Search by code or species',
     onlySelected: 'Selected only',
     selectAll: 'Select all {{total, number}}',
-    deselectAll: 'Untick all {{total, number}}',
+    deselectAll: 'Clear all {{total, number}}',
     count_one: '{{count}} plant selected',
     count_other: '{{count}} plants selected',
     omitted_one: 'and {{count}} more plant',

@@ -91,7 +91,7 @@ export function PickerField({
         ) : null}
       </View>
       <ModalPanel
-        title={label}
+        title={(panel.view === 'form' && inlineCreation?.getLabel('')) || label}
         isOpen={panel.view !== 'closed'}
         onClose={() => changeView('closed')}>
         {panel.view === 'form' ? (

@@ -57,7 +57,7 @@ export function ScreenHeader({
           <AppText
             variant={isDesktop ? 'pageTitle' : phoneTitleVariant}
             headingLevel={1}
-            numberOfLines={1}>
+            numberOfLines={2}>
             {title}
           </AppText>
           {subtitle ? (

@@ -8,7 +8,7 @@ import type {Action} from '../ui/Button';
 import {Touchable} from '../ui/Touchable';
 
 /** CardList item heights for a ListCard without and with `detail`. */
-export const LIST_CARD_HEIGHTS = {twoLines: 64, threeLines: 80} as const;
+export const LIST_CARD_HEIGHTS = {twoLines: 64, threeLines: 76} as const;
 
 interface ListCardProps extends Pick<
   Action,

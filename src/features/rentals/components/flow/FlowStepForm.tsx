@@ -15,6 +15,8 @@ interface FlowStepFormProps {
   flow: RentalFlow;
   steps: FormStep[];
   secondaryAction?: Action;
+  /** Shown above the steps. */
+  summary?: ReactNode;
 }
 
 /** The frame that all flows share: header, notices, Discard and Complete. */
@@ -22,6 +24,7 @@ export function FlowStepForm({
   flow,
   steps,
   secondaryAction,
+  summary,
 }: FlowStepFormProps): ReactNode {
   const {t} = useTranslation();
   const [params] = useRouteParams<'RentOut'>();
@@ -78,6 +81,7 @@ export function FlowStepForm({
           {persistence.hasSaveFailed && (
             <Banner tone="warning" message={t('rentals.unfinished.notKept')} />
           )}
+          {summary}
         </>
       }
       steps={steps}

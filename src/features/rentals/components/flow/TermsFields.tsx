@@ -62,58 +62,58 @@ export function TermsFields({flow}: {flow: RentalFlow}): ReactNode {
   }
 
   return (
-    <Columns>
-      <Stack gap="lg">
-        <Columns minColumnWidth={220}>
-          <DateField
-            label={t('rentals.fields.startDate')}
-            value={startDate}
-            onChange={date => changeDetails({startDate: date})}
-          />
-          <PlannedReturnField
-            label={t('rentals.fields.plannedReturnDate')}
-            firstDate={startDate}
-            minimumDate={startDate}
-            value={details.plannedReturnDate}
-            onChange={plannedReturnDate => changeDetails({plannedReturnDate})}
-          />
-        </Columns>
-        <Columns minColumnWidth={220}>
-          <TextField
-            {...bindTerm('dailyRate')}
-            inputType="decimal"
-            suffix={flow.references.organisation.currency}
-            hint={hasSeveralPlants ? describeRates() : undefined}
-            error={
-              outPlants.some(hasInvalidRate)
-                ? t('validation.reasons.invalidMoney')
-                : undefined
-            }
-          />
+    <>
+      <Columns minColumnWidth={220}>
+        <DateField
+          label={t('rentals.fields.startDate')}
+          value={startDate}
+          onChange={date => changeDetails({startDate: date})}
+        />
+        <PlannedReturnField
+          label={t('rentals.fields.plannedReturnDate')}
+          firstDate={startDate}
+          minimumDate={startDate}
+          value={details.plannedReturnDate}
+          onChange={plannedReturnDate => changeDetails({plannedReturnDate})}
+        />
+        <TextField
+          {...bindTerm('dailyRate')}
+          inputType="decimal"
+          suffix={flow.references.organisation.currency}
+          hint={hasSeveralPlants ? describeRates() : undefined}
+          error={
+            outPlants.some(hasInvalidRate)
+              ? t('validation.reasons.invalidMoney')
+              : undefined
+          }
+        />
+      </Columns>
+      <Columns>
+        <CustomerLocationField
+          flow={flow}
+          label={t('rentals.fields.deliveryLocation')}
+        />
+        <Stack gap="lg">
           <TextField
             {...bindTerm('placement')}
             isOptional
             hint={t('rentals.terms.placementHint')}
             maxLength={LIMITS.nameLength}
           />
-        </Columns>
-        {hasSeveralPlants && (
-          <Button
-            variant="secondary"
-            size="compact"
-            icon="format-list-bulleted"
-            label={t('rentals.terms.perPlant')}
-            onPress={plantPanel.onOpen}
-          />
-        )}
-        {plantPanel.isOpen && (
-          <PlantTermsPanel flow={flow} onClose={plantPanel.onClose} />
-        )}
-      </Stack>
-      <CustomerLocationField
-        flow={flow}
-        label={t('rentals.fields.deliveryLocation')}
-      />
-    </Columns>
+          {hasSeveralPlants && (
+            <Button
+              variant="secondary"
+              size="compact"
+              icon="format-list-bulleted"
+              label={t('rentals.terms.perPlant')}
+              onPress={plantPanel.onOpen}
+            />
+          )}
+          {plantPanel.isOpen && (
+            <PlantTermsPanel flow={flow} onClose={plantPanel.onClose} />
+          )}
+        </Stack>
+      </Columns>
+    </>
   );
 }

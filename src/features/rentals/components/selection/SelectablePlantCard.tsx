@@ -24,7 +24,7 @@ export function SelectablePlantCard({
   return (
     <PlantCard
       {...cardProps}
-      metadata={[]}
+
       trailing={
         alertTone ? <Icon name="alert" color={tones[alertTone].accent} /> : null
       }
