@@ -1,5 +1,5 @@
 import {useState, type ReactNode} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 import type {CalendarDate} from '@frondlet/core/dates';
 import {
   AppText,
@@ -12,6 +12,8 @@ import {useFormatters} from '../../../shared/hooks/useFormatters';
 import {useIsDesktop} from '../../../shared/hooks/useIsDesktop';
 import {MonthColumns, type MonthSeries} from './MonthColumns';
 
+const CHARACTER_WIDTH = 8;
+
 interface MonthChartProps extends MonthSeries {
   title: string;
   definition: string;
@@ -19,6 +21,10 @@ interface MonthChartProps extends MonthSeries {
 
 function MonthBars({points, axisMaximum, tone}: MonthSeries): ReactNode {
   const {formatMonth} = useFormatters();
+  const {fontScale} = useWindowDimensions();
+  // One width for every value keeps the tracks equally long.
+  const maxLength = Math.max(...points.map(point => point.valueText.length));
+  const valueStyle = {minWidth: (maxLength + 1) * CHARACTER_WIDTH * fontScale};
   return (
     <Stack gap="sm" role="list">
       {[...points].reverse().map(({date, value, valueText}) => (
@@ -29,7 +35,7 @@ function MonthBars({points, axisMaximum, tone}: MonthSeries): ReactNode {
           <Stack isFlexible>
             <ProgressBar fraction={value / axisMaximum} tone={tone} />
           </Stack>
-          <AppText variant="label" align="right" style={styles.value}>
+          <AppText variant="label" align="right" style={valueStyle}>
             {valueText}
           </AppText>
         </Row>
@@ -84,5 +90,4 @@ export function MonthChart({
 const styles = StyleSheet.create({
   title: {flex: 1},
   month: {minWidth: '22%'},
-  value: {minWidth: '26%'},
 });
