@@ -315,6 +315,28 @@ test('rows past the limit of a sheet continue on further sheets', async () => {
   ]);
 });
 
+test('writeWorkbook stops reading rows while its output is blocked', async () => {
+  let rowCount = 0;
+  function* generateBatches(): Generator<string[]> {
+    for (; rowCount < 5_000; rowCount += 1) {
+      yield [randomBytes(3_000).toString('base64')];
+    }
+  }
+  await expect(
+    writeWorkbook(
+      {
+        title: 'Care',
+        timeZone: 'UTC',
+        columns: [{header: 'Note', type: 'text', getValue: row => row}],
+        rowBatches: generateBatches(),
+      },
+      new PassThrough(),
+      {signal: AbortSignal.timeout(1_000)},
+    ),
+  ).rejects.toThrow('timeout');
+  expect(rowCount).toBeLessThan(2_000);
+});
+
 test('createLocalTimeConverter follows a transition at half past the hour', () => {
   const convertToLocalTime = createLocalTimeConverter('America/St_Johns');
   expect(

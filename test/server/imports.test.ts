@@ -204,7 +204,9 @@ test('dateOrder and columnMapping override the suggestion, and are validated', a
     importFile(emptyClient, 'plants', content, {...DRY_RUN, ...params});
   const dated = await previewPlants({dateOrder: 'dmy'});
   expect(dated.data.rows[0]?.fieldValues.purchaseDate).toBe('2026-04-03');
-  const mapped = await previewPlants({columnMapping: '{"code":1,"species":0}'});
+  const mapped = await previewPlants({
+    columnMapping: '{"code":1,"species":0,"notes":null}',
+  });
   expect(mapped.data.rows[0]?.fieldValues).toEqual({
     code: 'Ficus',
     species: 'P-1',

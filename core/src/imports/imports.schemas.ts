@@ -24,7 +24,7 @@ export const IMPORT_FILE_PROBLEMS = [
 ] as const;
 export type ImportFileProblem = (typeof IMPORT_FILE_PROBLEMS)[number];
 
-export const INVALID_ROW_REASONS = [
+const INVALID_ROW_REASONS = [
   'missing_value',
   'value_too_long',
   'invalid_date',
@@ -37,7 +37,7 @@ export const INVALID_ROW_REASONS = [
 ] as const;
 export type InvalidRowReason = (typeof INVALID_ROW_REASONS)[number];
 
-export const SKIPPED_ROW_REASONS = [
+const SKIPPED_ROW_REASONS = [
   'duplicate_plant_code',
   'duplicate_customer',
   'duplicate_species',
@@ -49,7 +49,7 @@ const columnMappingSchema = z.partialRecord(fieldSchema, z.int().min(0));
 
 const jsonTextSchema = z.string().transform((text, context): unknown => {
   try {
-    return JSON.parse(text);
+    return JSON.parse(text, (_key, value) => value ?? undefined);
   } catch {
     context.addIssue('expected JSON');
     return z.NEVER;
@@ -69,7 +69,7 @@ export const importQuerySchema = z.strictObject({
 export type ImportOptions = z.output<typeof importQuerySchema>;
 
 /** How a file was read. Also `details.layout` of missing_column and ambiguous_date_order. */
-export const fileLayoutSchema = z.object({
+const fileLayoutSchema = z.object({
   /** Empty for a text file. */
   sheetNames: z.array(z.string()),
   sheetIndex: z.int(),

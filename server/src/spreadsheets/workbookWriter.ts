@@ -1,5 +1,4 @@
 import type {Writable} from 'node:stream';
-import {setImmediate} from 'node:timers/promises';
 import {stream, type CellValue, type Style, type Worksheet} from 'exceljs';
 import {createLocalTimeConverter} from './localTime';
 import type {
@@ -11,8 +10,7 @@ import type {
 const EXCEL_ROW_LIMIT = 1_048_576;
 const SHEET_TITLE_LENGTH = 27;
 const MAX_COLUMN_WIDTH = 45;
-// exceljs ignores backpressure. The compressor takes one chunk per turn of the event loop.
-const ROWS_PER_TURN = 10;
+const ROWS_PER_FLUSH = 50;
 
 const RESERVED_TITLE_PATTERN = /[*?:\\/[\]']/g;
 // XML cannot hold these characters, or normalises them; OOXML spells them _xHHHH_.
@@ -46,6 +44,26 @@ function measureColumn<Row>(
     Math.max(header.length, 'YYYY-MM-DD'.length),
   );
   return Math.min(characterCount + 3, MAX_COLUMN_WIDTH);
+}
+
+/**
+ * Resolves when the compressor has taken the sheet's rows, or on abort. exceljs
+ * ignores backpressure, and its undocumented `stream` is the only access to it.
+ */
+async function flushSheet(
+  sheet: Worksheet,
+  signal?: AbortSignal,
+): Promise<void> {
+  const {pipes} = (sheet as Worksheet & {stream: {pipes: [Writable]}}).stream;
+  signal?.throwIfAborted();
+  await new Promise<void>(resolve => {
+    const finishWaiting = (): void => {
+      signal?.removeEventListener('abort', finishWaiting);
+      setImmediate(resolve);
+    };
+    signal?.addEventListener('abort', finishWaiting);
+    pipes[0].write('', finishWaiting);
+  });
 }
 
 /** Writes an .xlsx file. Rows past `sheetRowLimit`, header included, continue on further sheets. */
@@ -114,9 +132,8 @@ export async function writeWorkbook<Row>(
       });
       sheetRow.commit();
       rowCount += 1;
-      if (rowCount % ROWS_PER_TURN === 0) {
-        await setImmediate();
-        signal?.throwIfAborted();
+      if (rowCount % ROWS_PER_FLUSH === 0) {
+        await flushSheet(sheet, signal);
       }
     }
   }
