@@ -1,6 +1,7 @@
 import {getDefaultPeriodEndDate} from '@frondlet/core/billing';
 import {addCalendarDays, type CalendarDate} from '@frondlet/core/dates';
 import {convertToHundredths, convertToMoney} from '@frondlet/core/money';
+import {sql} from 'kysely';
 import {correctRental} from '../server/src/billing/corrections.service';
 import {executeRun} from '../server/src/billing/runs.service';
 import {voidStatement} from '../server/src/billing/statements.service';
@@ -33,6 +34,7 @@ async function correctBilledRentals(
     .select(['id', 'startDate', 'dailyRate'])
     .where(({and}) => and({orgId, state: 'active'}))
     .where('startDate', '>=', billingStartDate)
+    .where(sql`planned_return_date - start_date`, '>=', LATE_START_DAY_COUNT)
     .orderBy('startDate')
     .orderBy('id')
     .execute();

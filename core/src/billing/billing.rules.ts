@@ -1,6 +1,6 @@
 import {addCalendarDays, type CalendarDate} from '../dates';
 import {convertToHundredths, convertToMoney, type Money} from '../money';
-import {computeAmountDue, countRentalDays} from '../rentals';
+import {countRentalDays} from '../rentals';
 import {compareKeys} from '../text';
 import type {LineTotals} from './billing.schemas';
 import {
@@ -80,15 +80,15 @@ export function computeRentalBill(
     unitHundredths: number,
   ): void {
     for (const [fromDate, toDate] of unitHundredths === 0 ? [] : ranges) {
-      const unitPrice = convertToMoney(unitHundredths);
+      const dayCount = countRentalDays(fromDate, toDate);
       lines.push({
         rentalId,
         lineType,
         fromDate,
         toDate,
-        dayCount: countRentalDays(fromDate, toDate),
-        unitPrice,
-        amount: computeAmountDue(unitPrice, fromDate, toDate),
+        dayCount,
+        unitPrice: convertToMoney(unitHundredths),
+        amount: convertToMoney(dayCount * unitHundredths),
       });
     }
   }

@@ -39,29 +39,31 @@ export async function selectUnsettledRentals(
   orgId: string,
   customerId: string | undefined,
 ): Promise<UnsettledRental[]> {
-  // OFFSET 0 forces primary key lookups, so that the time is linear whatever the table statistics say.
+  const rentals = sql`rentals WHERE org_id = ${orgId} AND NOT deleted
+    AND state IN ('active', 'returned') ${customerId ? sql`AND customer_id = ${customerId}` : sql``}`;
+  // FULL JOIN excludes a nested loop and OFFSET 0 forces primary key lookups, so that the
+  // time is linear even before a run's new rows are in the table statistics.
   const {rows} = await sql<UnsettledRental>`
     SELECT rental.id, customer_id AS "customerId", start_date AS "startDate",
       return_date AS "returnDate", daily_rate AS "dailyRate", billed_days AS "billedDays",
       code AS "plantCode", sort_key AS "plantSortKey", common_name AS "speciesName"
     FROM (
-      SELECT id, org_id, customer_id, plant_id, start_date, return_date, daily_rate,
+      SELECT id, customer_id, plant_id, start_date, return_date, daily_rate,
         CASE WHEN date_ranges IS NOT NULL THEN
           json_build_object('dateRanges', date_ranges, 'dailyRate', billed_rate::text)
         END AS billed_days
-      FROM rentals LEFT JOIN LATERAL (
-        SELECT date_ranges, daily_rate AS billed_rate FROM billed_rentals
-        WHERE rental_id = rentals.id AND org_id = rentals.org_id OFFSET 0
-      ) AS billed ON true
-      WHERE org_id = ${orgId} AND NOT deleted AND state IN ('active', 'returned')
-        AND ${customerId ? sql`customer_id = ${customerId}` : sql`true`}
-        AND (date_ranges = ARRAY[[start_date, return_date]] AND billed_rate = daily_rate) IS NOT TRUE
+      FROM (SELECT * FROM ${rentals}) AS confirmed FULL JOIN (
+        SELECT rental_id, date_ranges, daily_rate AS billed_rate FROM billed_rentals
+        WHERE org_id = ${orgId}
+          ${customerId ? sql`AND rental_id = ANY (ARRAY(SELECT id FROM ${rentals}))` : sql``}
+      ) AS billed ON rental_id = id
+      WHERE (date_ranges = ARRAY[[start_date, return_date]] AND billed_rate = daily_rate) IS NOT TRUE
       OFFSET 0
     ) AS rental, LATERAL (
       SELECT code, sort_key, species_id FROM plants
-      WHERE id = plant_id AND org_id = rental.org_id OFFSET 0
+      WHERE id = plant_id AND org_id = ${orgId} OFFSET 0
     ) AS plant, LATERAL (
-      SELECT common_name FROM species WHERE id = species_id AND org_id = rental.org_id OFFSET 0
+      SELECT common_name FROM species WHERE id = species_id AND org_id = ${orgId} OFFSET 0
     ) AS species
   `.execute(database.withoutPlugins());
   return rows;

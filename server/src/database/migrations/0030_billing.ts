@@ -42,7 +42,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       rental_id uuid NOT NULL,
       date_ranges date[][] NOT NULL,
       daily_rate numeric(8, 2) NOT NULL,
-      PRIMARY KEY (rental_id, org_id)
+      PRIMARY KEY (org_id, rental_id)
     );
   `.execute(database);
 }

@@ -4,18 +4,17 @@ import type {StatementDetail} from '@frondlet/core/billing';
 import {
   AppText,
   Banner,
-  Button,
-  ButtonBar,
   ErrorState,
   NotFoundScreen,
   Screen,
   SkeletonList,
   type Action,
+  type ButtonProps,
 } from '../../../shared/components';
+import {ActionScreen} from '../../../shared/components/layout/ActionScreen';
 import {getErrorCode, useDocument} from '../../../shared/hooks/data';
 import {useRouteParams} from '../../../shared/hooks/useAppNavigation';
 import {useDisclosure} from '../../../shared/hooks/useDisclosure';
-import {useIsDesktop} from '../../../shared/hooks/useIsDesktop';
 import {MailSheet} from '../../mail/components/MailSheet';
 import {MailStatusBanner} from '../../mail/components/MailStatusBanner';
 import {LineTable} from '../components/LineTable';
@@ -26,16 +25,16 @@ import {useStatementActions} from '../hooks/useStatementActions';
 
 function StatementPage({statement}: {statement: StatementDetail}): ReactNode {
   const {t} = useTranslation();
-  const isDesktop = useIsDesktop();
   const mailSheet = useDisclosure();
   const voidSheet = useDisclosure();
   const {id, statementNumber, status, isVoidable} = statement;
   const customer = useDocument('customers', statement.customerId);
   const {download, latestMail, sendMail} = useStatementActions(id);
-  const voidAction: Action | undefined = isVoidable
+  const voidAction: ButtonProps | undefined = isVoidable
     ? {
         label: t('billing.voiding.open'),
         icon: 'cancel',
+        variant: 'secondary',
         onPress: voidSheet.onOpen,
       }
     : undefined;
@@ -55,23 +54,10 @@ function StatementPage({statement}: {statement: StatementDetail}): ReactNode {
       : undefined;
 
   return (
-    <Screen
+    <ActionScreen
       title={t('billing.statementTitle', {statementNumber})}
-      accessory={[voidAction, isDesktop && downloadAction].map(
-        action =>
-          action && (
-            <Button
-              key={action.label}
-              variant="secondary"
-              size="compact"
-              {...action}
-            />
-          ),
-      )}
-      action={isDesktop ? mailAction : undefined}
-      footer={
-        !isDesktop && <ButtonBar buttons={[downloadAction, mailAction]} />
-      }>
+      editAction={voidAction}
+      actions={mailAction ? [downloadAction, mailAction] : [downloadAction]}>
       {download.errorText ? (
         <Banner tone="danger" message={download.errorText} />
       ) : null}
@@ -94,7 +80,7 @@ function StatementPage({statement}: {statement: StatementDetail}): ReactNode {
         isOpen={voidSheet.isOpen}
         onClose={voidSheet.onClose}
       />
-    </Screen>
+    </ActionScreen>
   );
 }
 

@@ -95,7 +95,7 @@ export const billing = {
     confirmTitle_one: 'Issue {{count, number}} statement?',
     confirmTitle_other: 'Issue {{count, number}} statements?',
     confirmMessage:
-      'This bills {{amount}} through {{date}}. An issued statement can be voided but not changed. Nothing is e-mailed yet.',
+      'This bills {{amount}} through {{date}}. An issued statement can be voided but not changed. Nothing is sent to customers yet.',
     confirm: 'Issue',
     issued_one: '{{count, number}} statement issued',
     issued_other: '{{count, number}} statements issued',
