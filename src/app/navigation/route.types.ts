@@ -63,7 +63,7 @@ export interface RouteDefinition {
   permission?: Permission;
 }
 
-export type RouteTable<Params> = Partial<Record<keyof Params, RouteDefinition>>;
+export type RouteTable<Params> = Record<keyof Params, RouteDefinition>;
 
 /** The screens that replace a route's component at desktop width in a browser. */
 export type OfficeScreens = Partial<Record<RouteName, ComponentType>>;
