@@ -1,7 +1,7 @@
 import {addCalendarDays, type CalendarDate} from '@frondlet/core/dates';
 import type {BatchBuilder} from './BatchBuilder';
 import {CONDITIONS, type Condition, type EntryRecorder} from './EntryRecorder';
-import {changePlantStatus, type StockItem} from './masterData';
+import {recordStatusChange, type StockItem} from './masterData';
 import {DEPOT_LOCATION} from './sites';
 
 /** Tracks the plants that are not rented: available, or in care until a release date. */
@@ -32,14 +32,14 @@ export class Depot {
     const {builder} = this;
     if (plantRating === 'dead') {
       const updatedAt = builder.advanceClock();
-      changePlantStatus(builder, item, {status: 'retired', updatedAt});
+      recordStatusChange(builder, item, {status: 'retired', updatedAt});
     } else if (plantRating === 'poor') {
       this.entries.recordCare(
         {plantId: item.plant.id, location: DEPOT_LOCATION},
         'pestTreatment',
         {inCare: true, note: 'Quarantined in the greenhouse.'},
       );
-      changePlantStatus(builder, item, {status: 'inCare'});
+      recordStatusChange(builder, item, {status: 'inCare'});
       const dayCount = builder.random.nextInteger(14, 28);
       this.releaseDatesByItem.set(
         item,
@@ -56,7 +56,7 @@ export class Depot {
         const context = {plantId: item.plant.id, location: DEPOT_LOCATION};
         this.entries.recordCondition(context, CONDITIONS.good);
         this.entries.recordCare(context, 'repotting');
-        changePlantStatus(this.builder, item, {status: 'available'});
+        recordStatusChange(this.builder, item, {status: 'available'});
         this.releaseDatesByItem.delete(item);
         this.restockItem(item);
       }

@@ -7,7 +7,7 @@ import {
 import {createSignaturePath} from '../illustrations';
 import type {BatchBuilder} from './BatchBuilder';
 import {CONDITIONS, type Condition, type EntryRecorder} from './EntryRecorder';
-import {changePlantStatus, createMetadata, type StockItem} from './masterData';
+import {recordStatusChange, createMetadata, type StockItem} from './masterData';
 import type {Site} from './sites';
 
 const PLACEMENTS = [
@@ -77,7 +77,7 @@ export class RentalRecorder {
         outSignature: this.attachSnapshot(signature, site, line),
         outSignatureGroupId,
       });
-      changePlantStatus(builder, line.item, {
+      recordStatusChange(builder, line.item, {
         status: 'rented',
         currentRentalId: line.rental.id,
         rentalCount: line.item.plant.rentalCount + 1,
@@ -108,7 +108,7 @@ export class RentalRecorder {
         returnSignature: this.attachSnapshot(signature, site, line),
         returnSignatureGroupId,
       });
-      changePlantStatus(builder, line.item, {
+      recordStatusChange(builder, line.item, {
         status: 'available',
         currentRentalId: undefined,
       });

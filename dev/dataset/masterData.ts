@@ -1,5 +1,6 @@
 import {addCalendarDays} from '@frondlet/core/dates';
 import type {Plant, Species} from '@frondlet/core/documents';
+import {changePlantStatus} from '@frondlet/core/plants';
 import {POT_STYLES, type PlantIllustration} from '../illustrations';
 import type {BatchBuilder} from './BatchBuilder';
 import {createSite, type Site} from './sites';
@@ -67,11 +68,16 @@ export function createStock(builder: BatchBuilder): StockItem[] {
   });
 }
 
-export function changePlantStatus(
+export function recordStatusChange(
   builder: BatchBuilder,
   item: StockItem,
   changes: Pick<Plant, 'status'> & Partial<Plant>,
 ): void {
-  item.plant = {...item.plant, ...changes, statusChangedAt: builder.time};
+  item.plant = changePlantStatus(
+    {...item.plant, ...changes},
+    changes.status,
+    builder.time,
+    builder.time,
+  );
   builder.addWrite({collection: 'plants', document: item.plant});
 }

@@ -230,6 +230,31 @@ describe('plant status', () => {
     }
   });
 
+  test('an edited copy of a retired plant does not retire it again after it was put in care', () => {
+    const {pushBatch, plant, getPlant} = createPushTestContext();
+    pushBatch(
+      [createUpsertItem('plants', {...plant, status: 'retired'})],
+      ADMIN,
+    );
+    const retiredCopy = getPlant();
+    const entry = buildCareEntry({
+      plantId: plant.id,
+      inCare: true,
+      capturedAt: getAprilTime(1),
+    });
+    pushBatch([createUpsertItem('careEntries', entry)]);
+    for (const actor of [STAFF, ADMIN]) {
+      const notes = actor.role;
+      pushBatch([createUpsertItem('plants', {...retiredCopy, notes})], actor);
+      expect(getPlant()).toMatchObject({status: 'inCare', notes});
+    }
+    pushBatch(
+      [createUpsertItem('plants', {...getPlant(), status: 'retired'})],
+      ADMIN,
+    );
+    expect(getPlant().status).toBe('retired');
+  });
+
   test('a rented plant can be neither retired nor put in care', () => {
     const {pushBatch, plant, parties, getPlant} = createPushTestContext();
     pushBatch(createRentalItems(buildHandover(parties)));

@@ -37,6 +37,25 @@ function createActiveRentalContext() {
 }
 
 describe('activation', () => {
+  test('a partial snapshot keeps its values and gains those that a receipt needs', () => {
+    const {pushBatch, plant, parties, getRental} = createPushTestContext();
+    const handover = buildHandover(parties);
+    const rental = {
+      ...handover.rental,
+      placement: 'Lobby',
+      outSignature: buildSignature({snapshot: {customerName: 'As displayed'}}),
+    };
+    pushBatch(createRentalItems({...handover, rental}));
+    const snapshot = getRental(rental.id).outSignature?.snapshot;
+    expect(snapshot?.placement).toBeUndefined();
+    expect(snapshot).toMatchObject({
+      customerName: 'As displayed',
+      plantCode: plant.code,
+      speciesName: 'Ficus',
+      dailyRate: rental.dailyRate,
+    });
+  });
+
   test('a draft needs only plantId, and its activation bypasses last write wins', () => {
     const {pushBatch, plant, parties, getPlant, getRental} =
       createPushTestContext();

@@ -2,7 +2,7 @@ import {randomUUID} from 'node:crypto';
 import {after, before, test} from 'node:test';
 import {addCalendarDays, getDateInTimeZone} from '@frondlet/core/dates';
 import {expect} from 'expect';
-import {anonymizeAuditEvents} from '../../server/src/audit/audit.repository';
+import {anonymizeAuditEvents} from '../../server/src/privacy/auditAnonymization';
 import {
   buildCareEntry,
   buildCustomer,

@@ -65,6 +65,8 @@ export interface Plant extends OrganisationDocument, PlantFields {
   status: PlantStatus;
   /** Capture time of the latest status change; earlier care entries do not change `status`. */
   statusChangedAt?: Instant;
+  /** Set while the plant is retired. */
+  retiredAt?: Instant;
   currentRentalId?: string;
   rentalCount: number;
   /** The duplicate code that was pushed, while `code` carries a suffix in its stead. */

@@ -147,7 +147,11 @@ const APPEND_ONLY_TIMESTAMP_SHAPE = {updatedAt: makeOptional(instantSchema)};
 
 export const PAYLOAD_SCHEMAS = {
   species: speciesFieldsSchema.extend(TIMESTAMP_SHAPE),
-  plants: plantFieldsSchema.extend(TIMESTAMP_SHAPE),
+  plants: plantFieldsSchema.extend({
+    ...TIMESTAMP_SHAPE,
+    /** Marks a copy of a retired plant, whose `status` is not the retire action. */
+    retiredAt: makeOptional(instantSchema),
+  }),
   customers: customerFieldsSchema.extend(TIMESTAMP_SHAPE),
   rentals: rentalFieldsSchema.extend(TIMESTAMP_SHAPE),
   careEntries: careEntryFieldsSchema.extend(APPEND_ONLY_TIMESTAMP_SHAPE),

@@ -45,14 +45,16 @@ export function changePlantStatus(
   capturedAt: Instant,
   currentTime: Instant,
 ): Plant {
+  const statusChangedAt = clampInstant(
+    capturedAt,
+    plant.statusChangedAt,
+    currentTime,
+  );
   return {
     ...plant,
     status,
-    statusChangedAt: clampInstant(
-      capturedAt,
-      plant.statusChangedAt,
-      currentTime,
-    ),
+    statusChangedAt,
+    retiredAt: status === 'retired' ? statusChangedAt : undefined,
   };
 }
 

@@ -51,3 +51,25 @@ export function createSignatureSnapshot(
     terms: organisation.rentalTerms,
   };
 }
+
+/** Adds the values that every receipt needs. An optional text that `pushed` lacks was not displayed, and stays absent. */
+export function completeSignatureSnapshot(
+  pushed: SignatureSnapshot | undefined,
+  current: SignatureSnapshot,
+): SignatureSnapshot {
+  const pushedEntries = Object.entries(pushed ?? {}).filter(
+    ([, value]) => value !== undefined,
+  );
+  if (pushedEntries.length === 0) {
+    return current;
+  }
+  return {
+    ...current,
+    organisationAddress: undefined,
+    placement: undefined,
+    conditionNote: undefined,
+    address: undefined,
+    terms: undefined,
+    ...Object.fromEntries(pushedEntries),
+  };
+}

@@ -1,3 +1,4 @@
+import {existsSync} from 'node:fs';
 import {extname, join, sep} from 'node:path';
 import fastifyStatic from '@fastify/static';
 import type {FastifyInstance} from 'fastify';
@@ -30,6 +31,12 @@ export async function registerWebApp(
     const path = request.params['*'];
     if (path.split('/').some(segment => segment.startsWith('.'))) {
       throw new ApiError('not_found', 'the path has a dot segment');
+    }
+    if (!existsSync(webDirectory)) {
+      throw new ApiError(
+        'not_found',
+        'the browser app is not built; run "npm run build"',
+      );
     }
     return reply.sendFile(extname(path) ? path : 'index.html');
   });

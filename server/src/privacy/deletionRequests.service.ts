@@ -2,7 +2,6 @@ import {createAuditEvent} from '@frondlet/core/audit';
 import type {DeletionRequest} from '@frondlet/core/documents';
 import {anonymizeValues} from '@frondlet/core/erasure';
 import type {ErasurePreview} from '@frondlet/core/privacy';
-import {anonymizeAuditEvents} from '../audit/audit.repository';
 import type {Database} from '../database/database.types';
 import {
   loadDocument,
@@ -13,6 +12,7 @@ import {createConflictError, createNotFoundError} from '../http/ApiError';
 import type {RequestAuth} from '../http/http.types';
 import {markMediaErased} from '../media/media.service';
 import {createLastAdminError} from '../users/users.service';
+import {anonymizeAuditEvents} from './auditAnonymization';
 import {planErasure} from './erasurePlan';
 import type {ErasureHandler} from './privacy.types';
 

@@ -108,7 +108,8 @@ export function upsertPlant(
   const {docId, payload} = item;
   const stored = context.documents.get('plants', docId);
   const isRetireAction =
-    payload.status === 'retired' && stored?.status !== 'retired';
+    payload.status === 'retired' &&
+    (!stored || (stored.status !== 'retired' && !payload.retiredAt));
   const refusal =
     isRetireAction && checkPermission(context.actor.role, 'plants.retire');
   if (refusal) {
@@ -117,11 +118,13 @@ export function upsertPlant(
   if (isRetireAction && stored) {
     return stored.deleted ? OK_OUTCOME : retirePlant(context, stored, item);
   }
+  const versionFields = createVersionFields(context, docId, payload, stored);
   const plant: Plant = {
     ...payload,
-    ...createVersionFields(context, docId, payload, stored),
+    ...versionFields,
     status: stored?.status ?? (isRetireAction ? 'retired' : 'available'),
     statusChangedAt: stored?.statusChangedAt,
+    retiredAt: isRetireAction ? versionFields.updatedAt : stored?.retiredAt,
     currentRentalId: stored?.currentRentalId,
     rentalCount: stored?.rentalCount ?? 0,
     requestedCode:

@@ -1,5 +1,9 @@
 import type {ConditionEntryFields, Rental, RentalSide} from '../../documents';
-import {createSignatureSnapshot, listMissingDocumentation} from '../../rentals';
+import {
+  completeSignatureSnapshot,
+  createSignatureSnapshot,
+  listMissingDocumentation,
+} from '../../rentals';
 import type {PushOutcome} from '../protocol.types';
 import {createInvalidOutcome} from './outcomes';
 import type {PushContext} from './pushContext.types';
@@ -39,23 +43,24 @@ export function checkDocumentation(
   sides: readonly RentalSide[],
 ): PushOutcome | undefined {
   for (const side of sides) {
-    const missingItems = listMissingDocumentation(
-      isConditionUnrelated(context, rental, side)
-        ? {...rental, [`${side}ConditionId`]: undefined}
-        : rental,
-      side,
-    );
+    const missingItems = listMissingDocumentation(rental, side);
     if (missingItems.length > 0) {
       return createInvalidOutcome(
         'missing_documentation',
         `side=${side} lacks a valid ${missingItems.join(', ')}`,
       );
     }
+    if (isConditionUnrelated(context, rental, side)) {
+      return createInvalidOutcome(
+        'missing_documentation',
+        `${side}ConditionId=${rental[`${side}ConditionId`]} names the condition entry of another plant, rental or side`,
+      );
+    }
   }
   return checkReferences(context, 'rentals', rental);
 }
 
-/** Fills the snapshots that the client omitted from the current data. */
+/** Fills what the client omitted of each snapshot from the current data. */
 export function fillSnapshots(
   context: PushContext,
   rental: Rental,
@@ -65,17 +70,26 @@ export function fillSnapshots(
   const completedRental = {...rental};
   for (const side of sides) {
     const signature = rental[`${side}Signature`];
-    if (signature && !signature.snapshot) {
+    if (signature) {
       const plant = documents.get('plants', rental.plantId);
-      const snapshot = createSignatureSnapshot(side, {
+      const currentSnapshot = createSignatureSnapshot(side, {
         organisation,
         rental,
         plant,
-        species: documents.get('species', plant?.speciesId),
+        // The species is the only source that costs the server another query.
+        species: signature.snapshot?.speciesName
+          ? undefined
+          : documents.get('species', plant?.speciesId),
         customer: documents.get('customers', rental.customerId),
         condition: findCondition(context, rental[`${side}ConditionId`]),
       });
-      completedRental[`${side}Signature`] = {...signature, snapshot};
+      completedRental[`${side}Signature`] = {
+        ...signature,
+        snapshot: completeSignatureSnapshot(
+          signature.snapshot,
+          currentSnapshot,
+        ),
+      };
     }
   }
   return completedRental;
