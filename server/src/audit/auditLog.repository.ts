@@ -4,6 +4,7 @@ import {sql, type RawBuilder} from 'kysely';
 import type {Database} from '../database/database.types';
 import type {RequestAuth} from '../http/http.types';
 import {createKeysetPage} from '../reports/keyset';
+import {getDayStart} from '../reports/reportExpressions';
 
 const FILTER_FIELDS = [
   'action',
@@ -46,14 +47,10 @@ export async function selectAuditLogPage<Row extends AuditLogRow>(
     ),
   ];
   if (fromDate) {
-    conditions.push(
-      sql`occurred_at >= ${fromDate}::timestamp AT TIME ZONE ${timeZone}`,
-    );
+    conditions.push(sql`occurred_at >= ${getDayStart(fromDate, timeZone)}`);
   }
   if (toDate) {
-    conditions.push(
-      sql`occurred_at < (${toDate}::date + 1)::timestamp AT TIME ZONE ${timeZone}`,
-    );
+    conditions.push(sql`occurred_at < ${getDayStart(toDate, timeZone, 1)}`);
   }
   const matches = sql`${source} AS event WHERE ${sql.join(conditions, sql` AND `)}`;
   const isBackward = cursor?.startsWith('-');

@@ -10,6 +10,7 @@ import {
   createPositionTerm,
   createSpeciesFilter,
   createTerm,
+  getDayStart,
   ID_TERM,
   joinById,
   matchPlant,
@@ -97,10 +98,10 @@ export function createEntrySource(
       plantRating: createEqualityFilter('record.plant_rating'),
       potRating: createEqualityFilter('record.pot_rating'),
       fromDate: date => ({
-        expression: sql`record.captured_at >= ${date}::timestamp AT TIME ZONE ${timeZone}`,
+        expression: sql`record.captured_at >= ${getDayStart(date, timeZone)}`,
       }),
       toDate: date => ({
-        expression: sql`record.captured_at < (${date}::date + 1)::timestamp AT TIME ZONE ${timeZone}`,
+        expression: sql`record.captured_at < ${getDayStart(date, timeZone, 1)}`,
       }),
     },
     sampleFilters: ['fromDate', 'toDate'],

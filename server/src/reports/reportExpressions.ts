@@ -136,3 +136,12 @@ export function appendTieBreakers<Key extends string>(
     ]),
   ) as Record<Key, SortTerm[]>;
 }
+
+/** Returns the instant at which the day `dayOffset` days after `date` starts in `timeZone`. */
+export function getDayStart(
+  date: string,
+  timeZone: string,
+  dayOffset = 0,
+): SqlExpression {
+  return sql`(${date}::date + ${sql.lit(dayOffset)})::timestamp AT TIME ZONE ${timeZone}`;
+}
