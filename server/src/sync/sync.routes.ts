@@ -1,4 +1,3 @@
-import {constants} from 'node:zlib';
 import {LIMITS} from '@frondlet/core/limits';
 import {
   pullQuerySchema,
@@ -12,16 +11,7 @@ import type {ApiInstance} from '../http/http.types';
 import {pullChanges} from './pull.service';
 import {pushItems} from './push.service';
 import {assertSharedHistory} from './restoreDetection';
-
-// Ids dominate what remains after the fastest level, so higher levels cost time and save little.
-const CHUNK_SIZE = 256 * 1024;
-const FAST_COMPRESSION = {
-  brotliOptions: {
-    chunkSize: CHUNK_SIZE,
-    params: {[constants.BROTLI_PARAM_QUALITY]: 1},
-  },
-  zlibOptions: {chunkSize: CHUNK_SIZE, level: constants.Z_BEST_SPEED},
-};
+import {SYNC_COMPRESSION} from './syncCompression';
 
 function assertWithinLimit(name: string, count: number, limit: number): void {
   if (count > limit) {
@@ -43,7 +33,7 @@ export default async function registerSyncRoutes(
     {
       config: {permission: 'data.sync'},
       bodyLimit: LIMITS.pushByteCount,
-      compress: FAST_COMPRESSION,
+      compress: SYNC_COMPRESSION,
       schema: {
         summary: 'Apply a batch of outbox items',
         body: pushRequestSchema,
@@ -61,7 +51,7 @@ export default async function registerSyncRoutes(
     '/sync/pull',
     {
       config: {permission: 'data.sync', recordsSync: true},
-      compress: FAST_COMPRESSION,
+      compress: SYNC_COMPRESSION,
       schema: {
         summary: 'Get the documents that changed after a cursor',
         querystring: pullQuerySchema,
