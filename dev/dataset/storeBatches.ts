@@ -64,6 +64,7 @@ function applyWritesInParallel(
 /**
  * storeBatches for a disposable database with no other writer. Like pg_restore, it loads
  * without foreign keys and then adds them, which validates each with a single join.
+ * The trigger that checks the references of care entries is off meanwhile.
  */
 export async function storeBatchesInBulk(
   database: Database,
@@ -80,12 +81,18 @@ export async function storeBatchesInBulk(
     WHERE contype = 'f' AND connamespace = current_schema()::regnamespace
   `.execute(database);
   const {dropStatements, addStatements} = rows[0]!;
-  await sql.raw(dropStatements).execute(database);
+  await sql
+    .raw(`${dropStatements}; ALTER TABLE care_entries DISABLE TRIGGER USER`)
+    .execute(database);
   try {
     return await storeBatches(database, orgId, batches, (transaction, writes) =>
       applyWritesInParallel(database, transaction, writes),
     );
   } finally {
-    await sql.raw(`ANALYZE; ${addStatements}`).execute(database);
+    await sql
+      .raw(
+        `ALTER TABLE care_entries ENABLE TRIGGER USER; ANALYZE; ${addStatements}`,
+      )
+      .execute(database);
   }
 }

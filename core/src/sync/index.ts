@@ -7,3 +7,4 @@ export * from './push/finalizePushResults';
 export * from './push/parsePushItem';
 export * from './push/references';
 export * from './pushBatch.types';
+export * from './push/DocumentMap';

@@ -1,3 +1,4 @@
+import {once} from 'node:events';
 import {userInfo} from 'node:os';
 import {
   CamelCasePlugin,
@@ -7,7 +8,14 @@ import {
   type PostgresPool,
   type PostgresPoolClient,
 } from 'kysely';
-import {defaults, Pool, TypeOverrides, types} from 'pg';
+import {
+  defaults,
+  Pool,
+  Query,
+  TypeOverrides,
+  types,
+  type QueryConfig,
+} from 'pg';
 import Cursor from 'pg-cursor';
 import type {Database} from './database.types';
 
@@ -98,7 +106,15 @@ export function createDatabase(pool: Pool): Database {
   });
 }
 
-/** Runs `text` as a prepared statement, which each connection plans once. Column names are not converted. */
+/** Formats an array parameter several times faster than pg does. Not for free text: JSON escapes control characters differently. */
+export function formatArrayLiteral(values: readonly unknown[]): string {
+  return `{${JSON.stringify(values).slice(1, -1)}}`;
+}
+
+/**
+ * Runs `text` as a prepared statement, which each connection plans once. Column names are not converted.
+ * Write `unnest((SELECT $1::uuid[]))`: PostgreSQL plans every call anew when it can see that an array is short.
+ */
 export async function queryPrepared<Row>(
   database: Database,
   statementName: string,
@@ -111,4 +127,20 @@ export async function queryPrepared<Row>(
       CompiledQuery.raw(`/* prepare ${statementName} */ ${text}`, values),
     );
   return rows;
+}
+
+/** Runs a prepared statement and passes each row to `onRow` as it arrives. `onRow` must not throw. */
+export async function streamPrepared<Row>(
+  pool: Pool,
+  statement: QueryConfig<unknown[]>,
+  onRow: (row: Row) => void,
+): Promise<void> {
+  const client = await pool.connect();
+  try {
+    await once(client.query(new Query(statement)).on('row', onRow), 'end');
+    client.release();
+  } catch (error) {
+    client.release(error as Error);
+    throw error;
+  }
 }

@@ -16,7 +16,8 @@ import {advanceClock, lockClock} from './clock.repository';
 import {
   loadDocument,
   loadDocuments,
-  upsertDocuments,
+  storeDocuments,
+  type WriteMode,
 } from './documents.repository';
 import {enqueueWrite} from './writeQueue';
 
@@ -68,6 +69,7 @@ export class DocumentTransaction {
   async writeDocuments<Name extends Collection>(
     collection: Name,
     documents: readonly DocumentOf<Name>[],
+    writeMode: WriteMode = 'upsert',
   ): Promise<DocumentOf<Name>[]> {
     // rentals_active_plant_key is checked row by row, so a return precedes the next activation.
     const orderedDocuments = [
@@ -84,12 +86,13 @@ export class DocumentTransaction {
           serverUpdatedAt: formatClockValue(firstValue + index),
         }));
       this.writeCount += chunk.length;
-      await upsertDocuments(
+      await storeDocuments(
         this.database,
         this.orgId,
         collection,
         chunk,
         firstValue,
+        writeMode,
       );
       storedDocuments.push(...chunk);
     }
@@ -104,16 +107,23 @@ export class DocumentTransaction {
     return storedDocument as DocumentOf<Name>;
   }
 
-  /** writeDocuments for documents of several collections. */
+  /** writeDocuments for documents of several collections. `isNew` permits the faster insert. */
   async applyWrites(
     writes: readonly CollectionWrite[],
+    isNew: (write: CollectionWrite) => boolean = () => false,
   ): Promise<CollectionWrite[]> {
     const storedWrites: CollectionWrite[] = [];
     for (const collection of WRITE_ORDER) {
-      const documents = writes
-        .filter(write => write.collection === collection)
-        .map(write => write.document);
-      for (const document of await this.writeDocuments(collection, documents)) {
+      const group = writes.filter(write => write.collection === collection);
+      if (group.length === 0) {
+        continue;
+      }
+      const storedDocuments = await this.writeDocuments(
+        collection,
+        group.map(write => write.document),
+        group.every(isNew) ? 'insert' : 'upsert',
+      );
+      for (const document of storedDocuments) {
         storedWrites.push({collection, document} as CollectionWrite);
       }
     }

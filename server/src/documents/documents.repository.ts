@@ -1,9 +1,10 @@
-import type {
-  Collection,
-  DocumentOf,
-  SyncedDocument,
+import {
+  COLLECTIONS,
+  type Collection,
+  type DocumentOf,
+  type SyncedDocument,
 } from '@frondlet/core/documents';
-import {queryPrepared} from '../database/database';
+import {formatArrayLiteral, queryPrepared} from '../database/database';
 import type {Database} from '../database/database.types';
 import {
   COLUMNS_BY_COLLECTION,
@@ -12,15 +13,16 @@ import {
   type ColumnDefinitions,
 } from './documentColumns';
 
-/** Selects (collection, document) for the ids in idsParameter, in the organisation $1. */
+/** Selects the collection and `columns` for the ids in the array idsExpression, in the organisation $1. */
 export function buildLookupSql(
   collection: Collection,
-  idsParameter: string,
+  idsExpression: string,
+  columns = 'document',
 ): string {
   // OFFSET 0 forces one primary key lookup per id, whatever the table statistics say.
-  return `SELECT '${collection}' AS collection, document
-    FROM unnest(${idsParameter}::uuid[]) AS doc_id, LATERAL (
-      SELECT org_id, document FROM ${TABLE_NAMES[collection]} WHERE id = doc_id OFFSET 0
+  return `SELECT '${collection}' AS collection, ${columns}
+    FROM unnest(${idsExpression}) AS doc_id, LATERAL (
+      SELECT org_id, ${columns} FROM ${TABLE_NAMES[collection]} WHERE id = doc_id OFFSET 0
     ) AS stored WHERE org_id = $1`;
 }
 
@@ -37,7 +39,7 @@ export async function loadDocuments<Name extends Collection>(
   const rows = await queryPrepared<{document: DocumentOf<Name>}>(
     database,
     `load_${collection}`,
-    buildLookupSql(collection, '$2'),
+    buildLookupSql(collection, '(SELECT $2::uuid[])'),
     [orgId, [...new Set(docIds)]],
   );
   return rows.map(row => row.document);
@@ -53,42 +55,64 @@ export async function loadDocument<Name extends Collection>(
   return document;
 }
 
-/** Upserts `documents` in one statement; the document at index N gets firstClockValue + N. */
-export async function upsertDocuments(
+interface WriteStatement {
+  definitions: ColumnDefinitions<SyncedDocument>[string][];
+  insert: string;
+  upsert: string;
+}
+
+/** `insert` is faster, and fails for a document that exists. */
+export type WriteMode = 'insert' | 'upsert';
+
+function buildWriteStatement(collection: Collection): WriteStatement {
+  const columns = {
+    ...COMMON_COLUMNS,
+    ...COLUMNS_BY_COLLECTION[collection],
+  } as ColumnDefinitions<SyncedDocument>;
+  const names = [...Object.keys(columns), 'server_updated_at', 'document'];
+  const definitions = Object.values(columns);
+  const values = definitions.map(
+    ([sqlType], index) => `unnest((SELECT $${index + 5}::${sqlType}[]))`,
+  );
+  const assignments = names.map(name => `${name} = excluded.${name}`);
+  // The documents travel as JSON lines, which unlike an array literal need no escaping.
+  const insert = `
+    INSERT INTO ${TABLE_NAMES[collection]} AS stored (org_id, ${names.join(', ')})
+    SELECT $1, ${values.join(', ')},
+      generate_series((SELECT $2::bigint), (SELECT $3::bigint)),
+      string_to_table($4, chr(10))::json`;
+  const upsert = `${insert} ON CONFLICT (id, org_id) DO UPDATE
+    SET version = stored.version + 1, ${assignments.join(', ')}`;
+  return {definitions, insert, upsert};
+}
+
+const WRITE_STATEMENTS = new Map(
+  COLLECTIONS.map(collection => [collection, buildWriteStatement(collection)]),
+);
+
+/** Stores `documents` in one statement; the document at index N gets firstClockValue + N. */
+export async function storeDocuments(
   database: Database,
   orgId: string,
   collection: Collection,
   documents: readonly SyncedDocument[],
   firstClockValue: number,
+  writeMode: WriteMode,
 ): Promise<void> {
-  const columns = {
-    ...COMMON_COLUMNS,
-    ...COLUMNS_BY_COLLECTION[collection],
-  } as ColumnDefinitions<SyncedDocument>;
-  const names = Object.keys(columns).join(', ');
-  const definitions = Object.values(columns);
-  const arrays = definitions.map(
-    ([sqlType], index) => `$${index + 4}::${sqlType}[]`,
-  );
-  const assignments = [...Object.keys(columns), 'server_updated_at', 'document']
-    .map(name => `${name} = excluded.${name}`)
-    .join(', ');
-  // The documents travel as JSON lines, which unlike an array literal need no escaping.
+  const statement = WRITE_STATEMENTS.get(collection)!;
   await queryPrepared(
     database,
-    `upsert_${collection}`,
-    `INSERT INTO ${TABLE_NAMES[collection]} AS stored
-       (org_id, server_updated_at, document, ${names})
-     SELECT $1, $2::bigint + row_number - 1, json_line::json, ${names}
-     FROM unnest(string_to_array($3, chr(10)), ${arrays.join(', ')})
-       WITH ORDINALITY AS input (json_line, ${names}, row_number)
-     ON CONFLICT (id, org_id) DO UPDATE
-       SET version = stored.version + 1, ${assignments}`,
+    `${writeMode}_${collection}`,
+    statement[writeMode],
     [
       orgId,
       firstClockValue,
+      firstClockValue + documents.length - 1,
       documents.map(document => JSON.stringify(document)).join('\n'),
-      ...definitions.map(([, getValue]) => documents.map(getValue)),
+      ...statement.definitions.map(([sqlType, getValue]) => {
+        const values = documents.map(getValue);
+        return sqlType === 'text' ? values : formatArrayLiteral(values);
+      }),
     ],
   );
 }

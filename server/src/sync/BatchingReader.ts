@@ -7,6 +7,7 @@ import type {
 import type {RentalPeriod} from '@frondlet/core/rentals';
 import {
   createDocumentKey,
+  DocumentMap,
   listReferences,
   type DocumentReader,
   type DocumentReference,
@@ -41,10 +42,9 @@ class LookupCache<Request, Value> {
  * no list of its own of what each rule reads.
  */
 export class BatchingReader implements DocumentReader {
-  private readonly documents = new LookupCache<
-    DocumentReference<Collection>,
-    SyncedDocument | undefined
-  >();
+  /** null stands for a document that is absent or not loaded yet. */
+  private readonly documents = new DocumentMap<SyncedDocument | null>();
+  private readonly documentMisses: DocumentReference<Collection>[] = [];
   private readonly results = new LookupCache<string, PushResult | undefined>();
   private readonly plantIds = new LookupCache<string, string | undefined>();
   private readonly periods = new LookupCache<string, RentalPeriod[]>();
@@ -80,11 +80,12 @@ export class BatchingReader implements DocumentReader {
     collection: Name,
     docId: string,
   ): DocumentOf<Name> | undefined {
-    return this.documents.get(
-      createDocumentKey(collection, docId),
-      {collection, docId},
-      undefined,
-    ) as DocumentOf<Name> | undefined;
+    const document = this.documents.get(collection, docId);
+    if (document === undefined) {
+      this.documents.set(collection, docId, null);
+      this.documentMisses.push({collection, docId});
+    }
+    return (document ?? undefined) as DocumentOf<Name> | undefined;
   }
 
   getRecordedResult(idempotencyKey: string): PushResult | undefined {
@@ -110,35 +111,33 @@ export class BatchingReader implements DocumentReader {
 
   cacheDocuments(writes: readonly CollectionWrite[]): void {
     for (const {collection, document} of writes) {
-      this.documents.values.set(
-        createDocumentKey(collection, document.id),
-        document,
-      );
+      this.documents.set(collection, document.id, document);
     }
   }
 
   /** Returns the result of the first run of the pure function `evaluate` that had no cache miss. */
   async evaluateWithData<Result>(evaluate: () => Result): Promise<Result> {
-    const {documents, results, plantIds, periods, referrers} = this;
-    const caches = [documents, results, plantIds, periods, referrers];
+    const {documentMisses, results, plantIds, periods, referrers} = this;
+    const caches = [results, plantIds, periods, referrers];
+    const missLists = [documentMisses, ...caches.map(cache => cache.misses)];
     let result: Result;
     do {
       await this.loadDocumentMisses();
       await this.loadIndexMisses();
       result = evaluate();
-    } while (caches.some(cache => cache.misses.length > 0));
+    } while (missLists.some(misses => misses.length > 0));
     return result;
   }
 
   private async loadDocumentMisses(): Promise<void> {
-    const {transaction, documents, results} = this;
-    if (documents.misses.length + results.misses.length === 0) {
+    const {transaction, documentMisses, results} = this;
+    if (documentMisses.length + results.misses.length === 0) {
       return;
     }
     const rows = await loadResultsAndDocuments(
       transaction,
       results.misses.splice(0),
-      documents.misses.splice(0),
+      documentMisses.splice(0),
     );
     for (const row of rows) {
       if (row.collection === 'pushResults') {

@@ -1,8 +1,8 @@
 import type {Instant} from '@frondlet/core/dates';
 import {COLLECTIONS, type Collection} from '@frondlet/core/documents';
 import {parseClockValue} from '@frondlet/core/sync';
-import {queryPrepared} from '../database/database';
-import type {Database} from '../database/database.types';
+import type {Pool} from 'pg';
+import {streamPrepared} from '../database/database';
 import {TABLE_NAMES} from '../documents';
 
 export interface ChangeFilter {
@@ -18,11 +18,19 @@ export interface ChangeFilter {
   historySince?: Instant;
 }
 
-/** Holds, per collection, the stored JSON texts joined by commas. */
-export interface ChangePage extends Record<Collection, string | null> {
+/** Consecutive documents of one collection. */
+export interface ChangeChunk {
+  /** An index into COLLECTIONS. */
+  collectionIndex: number;
+  /** The stored JSON texts, joined by commas. */
+  documents: string;
   documentCount: number;
   lastClockValue: number;
 }
+
+// A row per document costs Node an object each. A row per collection costs both sides
+// megabyte allocations, and nothing can be sent until the last document has been read.
+const DOCUMENTS_PER_CHUNK = 25;
 
 // A rewritten row counts from its server time: an earlier page may have delivered
 // its previous version, which the client would otherwise keep for ever.
@@ -59,8 +67,8 @@ function buildChangesSql(
   // ordered index scans, and never sorts a whole table because of outdated statistics.
   // `server_updated_at > 0` is the predicate of those indexes.
   const branches = COLLECTIONS.map(
-    collection => `(
-      SELECT '${collection}' AS collection, server_updated_at, document
+    (collection, index) => `(
+      SELECT ${index} AS collection_index, server_updated_at, document
       FROM ${TABLE_NAMES[collection]}
       WHERE org_id = $1 AND server_updated_at > 0 AND '${collection}' = ANY ($5::text[])
         AND server_updated_at > (SELECT $2::bigint) AND server_updated_at <= (SELECT $3::bigint)
@@ -68,17 +76,18 @@ function buildChangesSql(
       ORDER BY server_updated_at LIMIT (SELECT $4::integer)
     )`,
   );
-  const aggregates = COLLECTIONS.map(
-    collection =>
-      `string_agg(document::text, ',') FILTER (WHERE collection = '${collection}') AS "${collection}"`,
-  );
   return `
-    SELECT ${aggregates.join(', ')},
+    SELECT collection_index AS "collectionIndex", string_agg(document::text, ',') AS documents,
       count(*)::integer AS "documentCount", max(server_updated_at)::float8 AS "lastClockValue"
     FROM (
-      SELECT * FROM (${branches.join(' UNION ALL ')}) AS change
-      ORDER BY server_updated_at LIMIT (SELECT $4::integer)
-    ) AS page`;
+      SELECT *, row_number() OVER (ORDER BY server_updated_at ROWS CURRENT ROW) / ${DOCUMENTS_PER_CHUNK} AS chunk_index
+      FROM (
+        SELECT * FROM (${branches.join(' UNION ALL ')}) AS change
+        ORDER BY server_updated_at LIMIT (SELECT $4::integer)
+      ) AS page
+      ORDER BY collection_index, chunk_index, server_updated_at
+    ) AS sorted_page
+    GROUP BY collection_index, chunk_index ORDER BY collection_index, chunk_index`;
 }
 
 const CHANGES_SQL = buildChangesSql(VISIBILITY_CONDITIONS);
@@ -87,20 +96,21 @@ const RECENT_CHANGES_SQL = buildChangesSql({
   ...HISTORY_CONDITIONS,
 });
 
-/** Selects the first `limit` changes in clock order, grouped by collection. */
-export async function selectChanges(
-  database: Database,
+/** Selects the first `limit` changes in clock order, and passes them to `onChunk` collection by collection. */
+export function streamChanges(
+  pool: Pool,
   filter: ChangeFilter,
-): Promise<ChangePage | undefined> {
+  onChunk: (chunk: ChangeChunk) => void,
+): Promise<void> {
   const {orgId, since, clock, limit, collections, historySince} = filter;
   const values = [orgId, since, clock, limit, collections, filter.requestedBy];
-  const [page] = await (historySince === undefined
-    ? queryPrepared<ChangePage>(database, 'select_changes', CHANGES_SQL, values)
-    : queryPrepared<ChangePage>(
-        database,
-        'select_recent_changes',
-        RECENT_CHANGES_SQL,
-        [...values, historySince, parseClockValue(historySince)],
-      ));
-  return page;
+  const statement =
+    historySince === undefined
+      ? {name: 'select_changes', text: CHANGES_SQL, values}
+      : {
+          name: 'select_recent_changes',
+          text: RECENT_CHANGES_SQL,
+          values: [...values, historySince, parseClockValue(historySince)],
+        };
+  return streamPrepared(pool, statement, onChunk);
 }

@@ -1,22 +1,18 @@
 import {COLLECTIONS, type Collection} from '@frondlet/core/documents';
 import type {RentalPeriod} from '@frondlet/core/rentals';
 import type {DocumentReference, PushResult} from '@frondlet/core/sync';
-import {queryPrepared} from '../database/database';
+import {formatArrayLiteral, queryPrepared} from '../database/database';
 import type {CollectionWrite, DocumentTransaction} from '../documents';
 import {buildLookupSql} from '../documents/documents.repository';
 
 export type LookupRow =
   CollectionWrite | {collection: 'pushResults'; document: PushResult};
 
-const LOOKUP_SQL = [
-  `SELECT 'pushResults' AS collection, result AS document
-   FROM unnest($2::uuid[]) AS idempotency_key, LATERAL (
-     SELECT result FROM push_results WHERE item_id = idempotency_key AND org_id = $1 OFFSET 0
-   ) AS recorded`,
-  ...COLLECTIONS.map((collection, index) =>
-    buildLookupSql(collection, `$${index + 3}`),
-  ),
-].join(' UNION ALL ');
+const RESULTS_SQL = `
+  SELECT 'pushResults' AS collection, result AS document
+  FROM unnest((SELECT $2::uuid[])) AS idempotency_key, LATERAL (
+    SELECT result FROM push_results WHERE item_id = idempotency_key AND org_id = $1 OFFSET 0
+  ) AS recorded`;
 
 const REFERRERS_SQL = `
   SELECT target.collection AS "targetCollection", target.id AS "targetId",
@@ -42,21 +38,37 @@ const REFERRERS_SQL = `
     WHERE org_id = $1 AND NOT deleted AND id <> ALL ($4::uuid[]) LIMIT 1
   ) AS referrer`;
 
+function buildBranchSql(collection: Collection, index: number): string {
+  const ids = `(SELECT $${index + 3}::uuid[])`;
+  const lookupSql = buildLookupSql(collection, ids);
+  // Every rule that reads a rental goes on to its customer, who may have been erased.
+  return collection === 'rentals'
+    ? `(WITH rental AS (${buildLookupSql(collection, ids, 'document, customer_id')})
+        SELECT collection, document FROM rental
+        UNION ALL ${buildLookupSql('customers', 'ARRAY(SELECT DISTINCT customer_id FROM rental)')})`
+    : lookupSql;
+}
+
 /** Loads recorded results and documents of any collection in one round trip. */
 export function loadResultsAndDocuments(
   {database, orgId}: DocumentTransaction,
   idempotencyKeys: readonly string[],
   references: readonly DocumentReference<Collection>[],
 ): Promise<LookupRow[]> {
-  return queryPrepared(database, 'load_push_documents', LOOKUP_SQL, [
-    orgId,
-    idempotencyKeys,
-    ...COLLECTIONS.map(collection =>
-      references
-        .filter(reference => reference.collection === collection)
-        .map(reference => reference.docId),
-    ),
-  ]);
+  const idLists = COLLECTIONS.map((): string[] => []);
+  for (const {collection, docId} of references) {
+    idLists[COLLECTIONS.indexOf(collection)]!.push(docId);
+  }
+  // Opening a table costs more than a lookup in it, so each set of collections has its own statement.
+  const usageFlags = idLists.map(ids => Math.sign(ids.length));
+  const collections = COLLECTIONS.filter((_, index) => usageFlags[index]);
+  const arrays = [idempotencyKeys, ...idLists.filter(ids => ids.length > 0)];
+  return queryPrepared(
+    database,
+    `load_push_documents_${usageFlags.join('')}`,
+    [...collections.map(buildBranchSql), RESULTS_SQL].join(' UNION ALL '),
+    [orgId, ...arrays.map(formatArrayLiteral)],
+  );
 }
 
 /** When one of normalizedCodes has a suffix, every suffixed code is loaded, since the next suffix may be taken too. */
@@ -68,7 +80,7 @@ export function loadPlantCodes(
     database,
     'load_plant_codes',
     `SELECT id, normalized_code AS "normalizedCode"
-     FROM unnest($2::text[]) AS requested_code, LATERAL (
+     FROM unnest((SELECT $2::text[])) AS requested_code, LATERAL (
        SELECT id, org_id, normalized_code FROM plants
        WHERE normalized_code = requested_code OFFSET 0
      ) AS plant WHERE org_id = $1
@@ -89,7 +101,7 @@ export async function loadRentalPeriods(
     `SELECT id, plant_id AS "plantId", state, start_date AS "startDate",
        return_date AS "returnDate", signed_at AS "signedAt", returned_at AS "returnedAt",
        CASE WHEN returned_at > updated_at THEN document ->> 'returnRecordedAt' END AS "returnRecordedAt"
-     FROM unnest($2::uuid[]) AS requested_id,
+     FROM unnest((SELECT $2::uuid[])) AS requested_id,
        LATERAL (SELECT * FROM rentals WHERE plant_id = requested_id OFFSET 0) AS rental
      WHERE org_id = $1 AND state IN ('active', 'returned')`,
     [orgId, plantIds],
@@ -129,10 +141,10 @@ export async function insertPushResults(
     database,
     'insert_push_results',
     `INSERT INTO push_results (org_id, item_id, result)
-     SELECT $1, unnest($2::uuid[]), json_array_elements($3)`,
+     SELECT $1, unnest((SELECT $2::uuid[])), json_array_elements($3)`,
     [
       orgId,
-      [...resultsByKey.keys()],
+      formatArrayLiteral([...resultsByKey.keys()]),
       JSON.stringify([...resultsByKey.values()]),
     ],
   );

@@ -2,9 +2,11 @@ import {
   applyParsedItems,
   fillMissingAddresses,
   finalizePushResults,
-  parsePushItem,
+  parsePushItemWith,
+  PUSH_ITEM_SCHEMAS,
   type PushResult,
 } from '@frondlet/core/sync';
+import * as z from 'zod';
 import type {Database} from '../database/database.types';
 import {runDocumentTransaction} from '../documents';
 import {findAddresses} from '../geo/geo.service';
@@ -13,13 +15,22 @@ import {BatchingReader} from './BatchingReader';
 import {eraseUnreferencedMedia} from './lateMediaErasure';
 import {insertPushResults} from './push.repository';
 
+const COMPILED_SCHEMAS = Object.fromEntries(
+  Object.entries(PUSH_ITEM_SCHEMAS).map(([name, schema]) => [
+    name,
+    z.compile(schema, {strict: true}),
+  ]),
+) as typeof PUSH_ITEM_SCHEMAS;
+
 /** Applies a batch in one transaction, and resolves after the commit. */
 export async function pushItems(
   database: Database,
   actor: Pick<RequestAuth, 'orgId' | 'userId' | 'role'>,
   sentItems: readonly unknown[],
 ): Promise<PushResult[]> {
-  const items = sentItems.map(parsePushItem);
+  const items = sentItems.map(item =>
+    parsePushItemWith(COMPILED_SCHEMAS, item),
+  );
   await fillMissingAddresses(items, points => findAddresses(database, points));
   return runDocumentTransaction(database, actor.orgId, async transaction => {
     const reader = new BatchingReader(transaction, items);
@@ -32,7 +43,13 @@ export async function pushItems(
         currentTime: transaction.currentTime,
       }),
     );
-    reader.cacheDocuments(await transaction.applyWrites(output.writes));
+    reader.cacheDocuments(
+      await transaction.applyWrites(
+        output.writes,
+        ({collection, document}) =>
+          !reader.getDocument(collection, document.id),
+      ),
+    );
     await transaction.appendAuditEvents(output.auditEvents);
     await eraseUnreferencedMedia(transaction, output.erasedMediaIds);
     const {results, newResultsByKey} = finalizePushResults(

@@ -6,6 +6,7 @@ import {
   pushResponseSchema,
 } from '@frondlet/core/sync';
 import type {FastifyReply} from 'fastify';
+import * as z from 'zod';
 import {ApiError} from '../http/ApiError';
 import type {ApiInstance} from '../http/http.types';
 import {pullChanges} from './pull.service';
@@ -26,7 +27,7 @@ function assertWithinLimit(name: string, count: number, limit: number): void {
 export default async function registerSyncRoutes(
   app: ApiInstance,
 ): Promise<void> {
-  const {database} = app;
+  const {database, pool} = app;
 
   app.post(
     '/sync/push',
@@ -36,7 +37,7 @@ export default async function registerSyncRoutes(
       compress: SYNC_COMPRESSION,
       schema: {
         summary: 'Apply a batch of outbox items',
-        body: pushRequestSchema,
+        body: z.compile(pushRequestSchema, {strict: true}),
         response: {200: pushResponseSchema},
       },
     },
@@ -54,14 +55,14 @@ export default async function registerSyncRoutes(
       compress: SYNC_COMPRESSION,
       schema: {
         summary: 'Get the documents that changed after a cursor',
-        querystring: pullQuerySchema,
+        querystring: z.compile(pullQuerySchema, {strict: true}),
         response: {200: pullResponseSchema},
       },
     },
     async ({auth, query}, reply) => {
       assertWithinLimit('limit', query.limit ?? 0, LIMITS.pullDocumentCount);
       await assertSharedHistory(database, auth, query.lastServerUpdatedAt);
-      const json = await pullChanges(database, auth, query);
+      const json = await pullChanges(pool, auth, query);
       return (reply as FastifyReply)
         .type('application/json; charset=utf-8')
         .send(json);

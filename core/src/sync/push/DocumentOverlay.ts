@@ -6,15 +6,17 @@ import type {
   DocumentReference,
   DocumentWrite,
 } from '../pushBatch.types';
+import {DocumentMap} from './DocumentMap';
 import {appendToGroup} from './groups';
-import {createDocumentKey, hasReference, listReferences} from './references';
+import {hasReference, listReferences} from './references';
 
 /** The stored documents with the batch's writes on top. */
 export class DocumentOverlay {
-  private readonly writesByKey = new Map<string, DocumentWrite>();
+  private readonly writes: DocumentWrite[] = [];
+  private readonly writeIndexes = new DocumentMap<number>();
   private readonly plantIdsByCode = new Map<string, string>();
   private readonly periodsByPlantId = new Map<string, RentalPeriod[]>();
-  private readonly referrersByKey = new Map<string, DocumentReference[]>();
+  private readonly referrers = new DocumentMap<DocumentReference[]>();
 
   constructor(private readonly reader: DocumentReader) {}
 
@@ -36,7 +38,10 @@ export class DocumentOverlay {
     document: DocumentOf<Name>,
   ): void {
     const write = {collection, document} as DocumentWrite;
-    this.writesByKey.set(createDocumentKey(collection, document.id), write);
+    const writeIndex =
+      this.writeIndexes.get(collection, document.id) ?? this.writes.length;
+    this.writeIndexes.set(collection, document.id, writeIndex);
+    this.writes[writeIndex] = write;
     if (write.collection === 'plants' && !write.document.deleted) {
       this.plantIdsByCode.set(
         normalizePlantCode(write.document.code),
@@ -48,16 +53,15 @@ export class DocumentOverlay {
       appendToGroup(this.periodsByPlantId, write.document.plantId, period);
     }
     for (const target of listReferences(collection, document)) {
-      appendToGroup(
-        this.referrersByKey,
-        createDocumentKey(target.collection, target.docId),
-        {collection, docId: document.id},
-      );
+      const referrers =
+        this.referrers.get(target.collection, target.docId) ?? [];
+      referrers.push({collection, docId: document.id});
+      this.referrers.set(target.collection, target.docId, referrers);
     }
   }
 
   listWrites(): DocumentWrite[] {
-    return [...this.writesByKey.values()];
+    return [...this.writes];
   }
 
   /** True when a plant other than `plantId` holds `code`. */
@@ -84,10 +88,9 @@ export class DocumentOverlay {
   }
 
   isReferenced(target: DocumentReference): boolean {
-    const key = createDocumentKey(target.collection, target.docId);
     return [
       ...(this.reader.listReferrers?.(target.collection, target.docId) ?? []),
-      ...(this.referrersByKey.get(key) ?? []),
+      ...(this.referrers.get(target.collection, target.docId) ?? []),
     ].some(({collection, docId}) => {
       const written = this.getWritten(collection, docId);
       return (
@@ -101,7 +104,9 @@ export class DocumentOverlay {
     collection: Name,
     docId: string,
   ): DocumentOf<Name> | undefined {
-    return this.writesByKey.get(createDocumentKey(collection, docId))
-      ?.document as DocumentOf<Name> | undefined;
+    const writeIndex = this.writeIndexes.get(collection, docId);
+    return writeIndex === undefined
+      ? undefined
+      : (this.writes[writeIndex]!.document as DocumentOf<Name>);
   }
 }

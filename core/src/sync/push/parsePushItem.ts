@@ -23,6 +23,12 @@ const deletePayloadSchema = z
   .object({updatedAt: makeOptional(instantSchema)})
   .nullish();
 
+export const PUSH_ITEM_SCHEMAS = {
+  ...PAYLOAD_SCHEMAS,
+  envelope: pushItemSchema,
+  delete: deletePayloadSchema,
+};
+
 function createMalformedItem(
   id: string,
   rootName: string,
@@ -40,17 +46,19 @@ function createMalformedItem(
   };
 }
 
-/** Validates any JSON value as a push item. Never throws. */
-export function parsePushItem(item: unknown): ParsedItem {
+/** parsePushItem with equivalent `schemas`: the server passes compiled ones, which Hermes and the browser's CSP rule out. */
+export function parsePushItemWith(
+  schemas: typeof PUSH_ITEM_SCHEMAS,
+  item: unknown,
+): ParsedItem {
   const sentId = (item as {id?: unknown} | null | undefined)?.id;
   const id = typeof sentId === 'string' ? sentId : '';
-  const envelope = pushItemSchema.safeParse(item);
+  const envelope = schemas.envelope.safeParse(item);
   if (!envelope.success) {
     return createMalformedItem(id, 'item', envelope.error);
   }
   const {id: idempotencyKey, collection, docId, op} = envelope.data;
-  const payloadSchema =
-    op === 'delete' ? deletePayloadSchema : PAYLOAD_SCHEMAS[collection];
+  const payloadSchema = schemas[op === 'delete' ? op : collection];
   const {data: payload, error} = payloadSchema.safeParse(envelope.data.payload);
   if (error) {
     return createMalformedItem(id, 'payload', error);
@@ -58,4 +66,9 @@ export function parsePushItem(item: unknown): ParsedItem {
   return op === 'delete'
     ? {id, idempotencyKey, collection, docId, op, updatedAt: payload?.updatedAt}
     : ({id, idempotencyKey, collection, docId, op, payload} as ParsedItem);
+}
+
+/** Validates any JSON value as a push item. Never throws. */
+export function parsePushItem(item: unknown): ParsedItem {
+  return parsePushItemWith(PUSH_ITEM_SCHEMAS, item);
 }

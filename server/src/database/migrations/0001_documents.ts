@@ -32,10 +32,30 @@ const ENTRY_COLUMNS = sql`
   user_id uuid NOT NULL,
   visit_id uuid,
   captured_at timestamptz NOT NULL,
-  search_key text COLLATE "C" NOT NULL,
-  FOREIGN KEY (plant_id, org_id) REFERENCES plants ${DEFERRED},
-  FOREIGN KEY (rental_id, org_id) REFERENCES rentals ${DEFERRED},
-  FOREIGN KEY (user_id, org_id) REFERENCES users ${DEFERRED}
+  search_key text COLLATE "C" NOT NULL
+`;
+
+// Foreign keys run one query per row and key, which doubles the cost of storing a care visit.
+// This checks a whole statement at once. The referenced rows cannot disappear: deleting is soft.
+const CARE_ENTRY_REFERENCE_CHECK = sql`
+  CREATE FUNCTION check_care_entry_references() RETURNS trigger LANGUAGE plpgsql AS $$
+  BEGIN
+    IF EXISTS (
+      SELECT FROM (SELECT DISTINCT org_id, plant_id, rental_id, user_id FROM written) AS entry
+      WHERE (SELECT 1 FROM plants WHERE id = entry.plant_id AND org_id = entry.org_id) IS NULL
+        OR (SELECT 1 FROM users WHERE id = entry.user_id AND org_id = entry.org_id) IS NULL
+        OR rental_id IS NOT NULL
+          AND (SELECT 1 FROM rentals WHERE id = entry.rental_id AND org_id = entry.org_id) IS NULL
+    ) THEN
+      RAISE foreign_key_violation
+        USING MESSAGE = 'plant_id, rental_id or user_id of a care entry is not present in its organisation';
+    END IF;
+    RETURN NULL;
+  END $$;
+  CREATE TRIGGER check_inserted_references AFTER INSERT ON care_entries
+    REFERENCING NEW TABLE AS written EXECUTE FUNCTION check_care_entry_references();
+  CREATE TRIGGER check_updated_references AFTER UPDATE ON care_entries
+    REFERENCING NEW TABLE AS written EXECUTE FUNCTION check_care_entry_references()
 `;
 
 export async function up(database: Kysely<unknown>): Promise<void> {
@@ -126,6 +146,8 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       FOREIGN KEY (lender_user_id, org_id) REFERENCES users ${DEFERRED},
       FOREIGN KEY (replaces_rental_id, org_id) REFERENCES rentals ${DEFERRED}
     );
+    -- Signature paths compress poorly, and every pull would have to decompress them.
+    ALTER TABLE rentals ALTER document SET STORAGE EXTERNAL;
     CREATE UNIQUE INDEX rentals_active_plant_key ON rentals (plant_id, org_id)
       WHERE state = 'active';
     CREATE INDEX ON rentals (plant_id);
@@ -139,11 +161,15 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       ${ENTRY_COLUMNS},
       type text NOT NULL
     );
+    ${CARE_ENTRY_REFERENCE_CHECK};
 
     CREATE TABLE condition_entries (
       ${ENTRY_COLUMNS},
       plant_rating text NOT NULL,
-      pot_rating text NOT NULL
+      pot_rating text NOT NULL,
+      FOREIGN KEY (plant_id, org_id) REFERENCES plants ${DEFERRED},
+      FOREIGN KEY (rental_id, org_id) REFERENCES rentals ${DEFERRED},
+      FOREIGN KEY (user_id, org_id) REFERENCES users ${DEFERRED}
     );
 
     CREATE INDEX ON care_entries (plant_id, captured_at);
