@@ -1,6 +1,5 @@
 import type {CalendarDate, Instant} from '@frondlet/core/dates';
 import type {
-  ConditionEntryFields,
   Location,
   Organisation,
   RentalFields,
@@ -9,6 +8,7 @@ import type {
 } from '@frondlet/core/documents';
 import type {DocumentationItem} from '@frondlet/core/rentals';
 import type {ResidentCollections} from '../../services/documents/documents.types';
+import type {PlantDetails} from '../care/care.types';
 
 // A flow hands plants out, takes plants back, or does both, under one signature.
 
@@ -39,9 +39,7 @@ export interface OutPlant extends PlantTerms {
   rentalId: string;
 }
 
-export type Condition = Partial<
-  Pick<ConditionEntryFields, 'plantRating' | 'potRating' | 'note' | 'photoIds'>
->;
+export type Condition = PlantDetails;
 
 export interface Evidence {
   photoIds: string[];

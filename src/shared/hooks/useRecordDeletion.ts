@@ -1,9 +1,10 @@
 import {useTranslation} from 'react-i18next';
 import {useAppNavigation} from './useAppNavigation';
-import {useAsyncAction, type AsyncAction} from './useAsyncAction';
-import {useConfirm} from './useConfirm';
+import {
+  useConfirmedRequest,
+  type ConfirmedRequest,
+} from './useConfirmedRequest';
 import {useSaveOrThrow} from './useSaveOrThrow';
-import {useToast} from './useToast';
 
 const DELETIONS = {
   plants: {kind: 'deletePlant', listRoute: {name: 'PlantList'}},
@@ -11,31 +12,31 @@ const DELETIONS = {
   customers: {kind: 'deleteCustomer', listRoute: {name: 'CustomerList'}},
 } as const;
 
+export type DeletableCollection = keyof typeof DELETIONS;
+
 /** Deletes a record after a confirmation, and returns to its list. */
 export function useRecordDeletion(
-  collection: keyof typeof DELETIONS,
+  collection: DeletableCollection,
   docId: string,
   name: string,
-): AsyncAction {
+): ConfirmedRequest {
   const {t} = useTranslation();
   const {returnTo} = useAppNavigation();
-  const requestConfirmation = useConfirm();
   const saveOrThrow = useSaveOrThrow();
-  const showToast = useToast();
   const {kind, listRoute} = DELETIONS[collection];
 
-  return useAsyncAction(async () => {
-    const isConfirmed = await requestConfirmation({
+  return useConfirmedRequest({
+    confirmation: {
       title: t(`${collection}.deletion.title`, {name}),
       message: t(`${collection}.deletion.message`),
       confirmLabel: t('common.delete'),
       icon: 'trash-can-outline',
       isDestructive: true,
-    });
-    if (isConfirmed) {
+    },
+    sendRequest: async () => {
       await saveOrThrow({kind, changes: [{op: 'delete', collection, docId}]});
-      showToast(t(`${collection}.deletion.done`, {name}));
       returnTo(listRoute);
-    }
+    },
+    successText: t(`${collection}.deletion.done`, {name}),
   });
 }

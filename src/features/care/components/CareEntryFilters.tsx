@@ -1,14 +1,8 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {
-  Columns,
-  DateField,
-  PickerField,
-  SortField,
-} from '../../../shared/components';
-import {useCollection} from '../../../shared/hooks/data';
-import {sortByName} from '../../../shared/utils/textIndex.utils';
+import {Columns, DateField, SortField} from '../../../shared/components';
 import {SpeciesPickerField} from '../../species/components/SpeciesPickerField';
+import {UserPickerField} from '../../users/components/UserPickerField';
 import type {CareEntryListState} from '../hooks/useCareEntryList';
 import {CARE_SORT_KEYS} from '../utils/careEntryQuery.utils';
 
@@ -18,7 +12,7 @@ export function CareEntryFilters({
   list: CareEntryListState;
 }): ReactNode {
   const {t} = useTranslation();
-  const users = useCollection('users');
+
   return (
     <>
       <SortField
@@ -35,14 +29,11 @@ export function CareEntryFilters({
         value={filter.speciesId}
         onChange={speciesId => changeFilter({speciesId})}
       />
-      <PickerField
+      <UserPickerField
         isClearable
         label={t('care.entry.author')}
         placeholder={t('common.all')}
-        options={sortByName(users, user => user.displayName).map(user => ({
-          value: user.id,
-          label: user.displayName,
-        }))}
+
         value={filter.userId}
         onChange={userId => changeFilter({userId})}
       />

@@ -1,10 +1,9 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Screen} from '../../../shared/components';
+import {Screen, ViewSwitch} from '../../../shared/components';
 import {useRouteParams} from '../../../shared/hooks/useAppNavigation';
 import {CareDueList} from '../components/CareDueList';
 import {CareEntryList} from '../components/CareEntryList';
-import {ViewSwitch} from '../components/ViewSwitch';
 
 export function CareListScreen(): ReactNode {
   const {t} = useTranslation();

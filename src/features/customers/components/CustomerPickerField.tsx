@@ -28,7 +28,7 @@ function InlineCustomerForm({
 export function CustomerPickerField({
   value,
   isClearable,
-  canCreate = !isClearable,
+
   ...pickerProps
 }: RecordPickerFieldProps): ReactNode {
   const {t} = useTranslation();
@@ -51,15 +51,15 @@ export function CustomerPickerField({
       value={value}
       isClearable={isClearable}
       inlineCreation={
-        canCreate
-          ? {
+        isClearable
+          ? undefined
+          : {
               getLabel: name =>
                 name
                   ? t('customers.picker.addNamed', {name})
                   : t('customers.add'),
               renderForm: formProps => <InlineCustomerForm {...formProps} />,
             }
-          : undefined
       }
       {...pickerProps}
     />

@@ -2,9 +2,8 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Plant} from '@frondlet/core/documents';
 import {isPlantEventAllowed} from '@frondlet/core/plants';
-import {ErrorBanner, MenuGroup, MenuRow} from '../../../shared/components';
+import {DeleteRecordRow, MenuGroup, MenuRow} from '../../../shared/components';
 import {usePermission} from '../../../shared/hooks/data';
-import {useRecordDeletion} from '../../../shared/hooks/useRecordDeletion';
 import {useRetirePlant} from '../hooks/useRetirePlant';
 
 interface PlantAdministrationProps {
@@ -18,44 +17,39 @@ export function PlantAdministration({
 }: PlantAdministrationProps): ReactNode {
   const {t} = useTranslation();
   const retirement = useRetirePlant(plant);
-  const deletion = useRecordDeletion('plants', plant.id, plant.code);
   const offersRetirement =
     usePermission('plants.retire') && plant.status !== 'retired';
   const offersDeletion =
     usePermission('plants.delete') && isHistoryEmpty && plant.rentalCount === 0;
   const isRetirable = isPlantEventAllowed(plant.status, 'retire');
-  const errorText = retirement.errorText ?? deletion.errorText;
+
   if (!offersRetirement && !offersDeletion) {
     return null;
   }
   return (
-    <>
-      <MenuGroup title={t('navigation.groups.administration')}>
-        {offersRetirement && (
-          <MenuRow
-            icon="archive-outline"
-            tone="neutral"
-            label={t('plants.retirement.label')}
-            description={t(
-              isRetirable
-                ? 'plants.retirement.description'
-                : 'plants.retirement.blocked',
-            )}
-            isDisabled={!isRetirable}
-            onPress={retirement.runAction}
-          />
-        )}
-        {offersDeletion && (
-          <MenuRow
-            icon="trash-can-outline"
-            tone="danger"
-            label={t('plants.deletion.label')}
-            description={t('plants.deletion.description')}
-            onPress={deletion.runAction}
-          />
-        )}
-      </MenuGroup>
-      <ErrorBanner message={errorText} />
-    </>
+    <MenuGroup title={t('navigation.groups.administration')}>
+      {offersRetirement && (
+        <MenuRow
+          icon="archive-outline"
+          tone="neutral"
+          label={t('plants.retirement.label')}
+          description={t(
+            isRetirable
+              ? 'plants.retirement.description'
+              : 'plants.retirement.blocked',
+          )}
+          isDisabled={!isRetirable}
+          {...retirement}
+        />
+      )}
+      {offersDeletion && (
+        <DeleteRecordRow
+          collection="plants"
+          docId={plant.id}
+          name={plant.code}
+          description={t('plants.deletion.description')}
+        />
+      )}
+    </MenuGroup>
   );
 }

@@ -1,29 +1,25 @@
 import {useTranslation} from 'react-i18next';
 import type {Plant} from '@frondlet/core/documents';
 import {
-  useAsyncAction,
-  type AsyncAction,
-} from '../../../shared/hooks/useAsyncAction';
-import {useConfirm} from '../../../shared/hooks/useConfirm';
+  useConfirmedRequest,
+  type ConfirmedRequest,
+} from '../../../shared/hooks/useConfirmedRequest';
 import {useSaveOrThrow} from '../../../shared/hooks/useSaveOrThrow';
-import {useToast} from '../../../shared/hooks/useToast';
 
-export function useRetirePlant({id, code}: Plant): AsyncAction {
+export function useRetirePlant({id, code}: Plant): ConfirmedRequest {
   const {t} = useTranslation();
-  const requestConfirmation = useConfirm();
   const saveOrThrow = useSaveOrThrow();
-  const showToast = useToast();
 
-  return useAsyncAction(async () => {
-    const isConfirmed = await requestConfirmation({
+  return useConfirmedRequest({
+    confirmation: {
       title: t('plants.retirement.title', {code}),
       message: t('plants.retirement.message'),
       confirmLabel: t('plants.retirement.label'),
       icon: 'archive-outline',
       isDestructive: true,
-    });
-    if (isConfirmed) {
-      await saveOrThrow({
+    },
+    sendRequest: () =>
+      saveOrThrow({
         kind: 'retirePlant',
         changes: [
           {
@@ -33,8 +29,7 @@ export function useRetirePlant({id, code}: Plant): AsyncAction {
             fields: {status: 'retired'},
           },
         ],
-      });
-      showToast(t('plants.retirement.done', {code}));
-    }
+      }),
+    successText: t('plants.retirement.done', {code}),
   });
 }

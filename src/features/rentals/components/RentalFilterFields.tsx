@@ -1,15 +1,9 @@
-import {useMemo, type ReactNode} from 'react';
+import {type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {
-  Columns,
-  DateField,
-  PickerField,
-  SortField,
-} from '../../../shared/components';
-import {useCollection} from '../../../shared/hooks/data';
-import {sortByName} from '../../../shared/utils/textIndex.utils';
+import {Columns, DateField, SortField} from '../../../shared/components';
 import {CustomerPickerField} from '../../customers/components/CustomerPickerField';
 import {SpeciesPickerField} from '../../species/components/SpeciesPickerField';
+import {UserPickerField} from '../../users/components/UserPickerField';
 import type {RentalList} from '../hooks/useRentalList';
 import {RENTAL_SORT_KEYS} from '../utils/rentalSort.utils';
 
@@ -22,15 +16,6 @@ const DATE_FILTER_NAMES = [
 
 export function RentalFilterFields({list}: {list: RentalList}): ReactNode {
   const {t} = useTranslation();
-  const users = useCollection('users');
-  const lenderOptions = useMemo(
-    () =>
-      sortByName(users, user => user.displayName).map(user => ({
-        value: user.id,
-        label: user.displayName,
-      })),
-    [users],
-  );
   const {filters, changeFilters} = list;
   const pickerProps = {isClearable: true, placeholder: t('common.all')};
 
@@ -44,10 +29,10 @@ export function RentalFilterFields({list}: {list: RentalList}): ReactNode {
         value={list.sort}
         onChange={list.changeSort}
       />
-      <PickerField
+      <UserPickerField
         {...pickerProps}
         label={t('rentals.list.sort.lenderName')}
-        options={lenderOptions}
+
         value={filters.lenderUserId}
         onChange={lenderUserId => changeFilters({lenderUserId})}
       />

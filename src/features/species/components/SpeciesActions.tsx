@@ -2,7 +2,8 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Species} from '@frondlet/core/documents';
 import {
-  Banner,
+  DeleteRecordRow,
+  ErrorBanner,
   MenuGroup,
   MenuRow,
   ModalPanel,
@@ -10,7 +11,6 @@ import {
 } from '../../../shared/components';
 import {useIsOnline, usePermission} from '../../../shared/hooks/data';
 import {useDisclosure} from '../../../shared/hooks/useDisclosure';
-import {useRecordDeletion} from '../../../shared/hooks/useRecordDeletion';
 import {usePlantIndex} from '../../plants/hooks/usePlantIndex';
 import {useSpeciesMerge} from '../hooks/useSpeciesMerge';
 import {useSpeciesOptions} from '../hooks/useSpeciesOptions';
@@ -20,13 +20,11 @@ export function SpeciesActions({species}: {species: Species}): ReactNode {
   const speciesId = species.id;
   const plantCount = usePlantIndex({speciesId}).length;
   const canDelete = usePermission('species.delete');
-  const deletion = useRecordDeletion('species', speciesId, species.commonName);
   const targetOptions = useSpeciesOptions(speciesId);
   const canMerge = usePermission('species.merge') && targetOptions.length > 0;
   const merge = useSpeciesMerge(species);
   const targetPicker = useDisclosure();
   const isOnline = useIsOnline();
-  const errorText = merge.errorText ?? deletion.errorText;
   const isInUse = plantCount > 0;
   if (!isInUse && !canDelete && !canMerge) {
     return null;
@@ -55,17 +53,15 @@ export function SpeciesActions({species}: {species: Species}): ReactNode {
           />
         )}
         {canDelete && (
-          <MenuRow
-            icon="trash-can-outline"
-            tone={isInUse ? 'neutral' : 'danger'}
-            label={t('species.deletion.label')}
-            description={isInUse ? t('species.deletion.blocked') : undefined}
-            isDisabled={isInUse}
-            onPress={deletion.runAction}
+          <DeleteRecordRow
+            collection="species"
+            docId={speciesId}
+            name={species.commonName}
+            refusalText={isInUse && t('species.deletion.blocked')}
           />
         )}
       </MenuGroup>
-      {errorText ? <Banner tone="danger" message={errorText} /> : null}
+      <ErrorBanner message={merge.errorText} />
       <ModalPanel
         title={t('species.merge.pickerTitle')}
         isOpen={targetPicker.isOpen}

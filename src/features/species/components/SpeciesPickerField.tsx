@@ -25,7 +25,7 @@ function InlineSpeciesForm({
 
 export function SpeciesPickerField({
   isClearable,
-  canCreate = !isClearable,
+
   ...pickerProps
 }: RecordPickerFieldProps): ReactNode {
   const {t} = useTranslation();
@@ -36,13 +36,13 @@ export function SpeciesPickerField({
       options={options}
       isClearable={isClearable}
       inlineCreation={
-        canCreate
-          ? {
+        isClearable
+          ? undefined
+          : {
               getLabel: name =>
                 name ? t('species.picker.addNamed', {name}) : t('species.add'),
               renderForm: formProps => <InlineSpeciesForm {...formProps} />,
             }
-          : undefined
       }
       {...pickerProps}
     />

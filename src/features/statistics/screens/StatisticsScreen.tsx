@@ -7,10 +7,10 @@ import {
   Row,
   Screen,
   SkeletonList,
+  ViewSwitch,
 } from '../../../shared/components';
 import {useIsDesktop} from '../../../shared/hooks/useIsDesktop';
 import {colors, radii, spacing} from '../../../theme';
-import {ViewSwitch} from '../../care/components/ViewSwitch';
 import {FirstSyncProgress} from '../../sync/components/FirstSyncProgress';
 import {FrequencyList} from '../components/FrequencyList';
 import {MonthlySection} from '../components/MonthlySection';

@@ -1,11 +1,9 @@
 import type {PickerFieldProps} from './PickerField';
 
-/** The props of a PickerField over one collection. */
+/** The props of a PickerField over one collection. It offers inline creation unless it is clearable, as a filter is. */
 export interface RecordPickerFieldProps extends Omit<
   PickerFieldProps,
   'label' | 'options' | 'inlineCreation'
 > {
   label?: string;
-  /** Offers inline creation. Defaults to true, except in a clearable field such as a filter. */
-  canCreate?: boolean;
 }

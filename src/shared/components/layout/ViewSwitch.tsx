@@ -1,12 +1,10 @@
 import {useContext, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {
-  AppText,
-  ContentStyleContext,
-  Icon,
-  Touchable,
-  type ChoiceOption,
-} from '../../../shared/components';
+import type {ChoiceOption} from '../forms/ChoiceField';
+import {AppText} from '../ui/AppText';
+import {Icon} from '../ui/Icon';
+import {Touchable} from '../ui/Touchable';
+import {ContentStyleContext} from './screenContexts';
 import {colors, MIN_TARGET_SIZE, radii, spacing} from '../../../theme';
 
 interface ViewSwitchProps<Value extends string> {
