@@ -11,7 +11,12 @@ const SHORT_SEARCH_KEY = sql`ADD short_search_key text COLLATE "C" GENERATED ALW
   CASE WHEN octet_length(search_key) <= 1000 THEN search_key END
 ) STORED`;
 
-/** One covering index per large table holds every column that a report filters or sorts by. */
+const EXCEPTIONAL_ENTRY_INDEX = sql`(org_id) WHERE deleted OR short_search_key IS NULL`;
+
+/**
+ * One covering index per large table holds every column that a report filters or sorts by.
+ * A scan rejects a row by a key column in half the time that an included column takes.
+ */
 export async function up(database: Kysely<unknown>): Promise<void> {
   await sql`
     ALTER TABLE rentals ${FREQUENT_VACUUM};
@@ -19,18 +24,20 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       INCLUDE (id, customer_id, plant_id, lender_user_id, planned_return_date, return_date,
         daily_rate, amount_due, returned_at, created_at, updated_at)
       WHERE NOT deleted;
+    CREATE STATISTICS rentals_return_date_stats
+      ON (coalesce(return_date, planned_return_date)) FROM rentals;
 
     ALTER TABLE care_entries ${SHORT_SEARCH_KEY}, ${FREQUENT_VACUUM};
-    CREATE INDEX care_entries_report_idx ON care_entries (org_id, captured_at, id)
-      INCLUDE (plant_id, user_id, rental_id, type, short_search_key)
-      WHERE NOT deleted;
-    CREATE INDEX ON care_entries (org_id) WHERE short_search_key IS NULL;
+    CREATE INDEX care_entries_report_idx ON care_entries
+      (org_id, captured_at, id, user_id, type, short_search_key)
+      INCLUDE (plant_id, rental_id) WHERE NOT deleted;
+    CREATE INDEX ON care_entries ${EXCEPTIONAL_ENTRY_INDEX};
 
     ALTER TABLE condition_entries ${SHORT_SEARCH_KEY}, ${FREQUENT_VACUUM};
-    CREATE INDEX condition_entries_report_idx ON condition_entries (org_id, captured_at, id)
-      INCLUDE (plant_id, user_id, rental_id, plant_rating, pot_rating, short_search_key)
-      WHERE NOT deleted;
-    CREATE INDEX ON condition_entries (org_id) WHERE short_search_key IS NULL;
+    CREATE INDEX condition_entries_report_idx ON condition_entries
+      (org_id, captured_at, id, user_id, plant_rating, pot_rating, short_search_key)
+      INCLUDE (plant_id, rental_id) WHERE NOT deleted;
+    CREATE INDEX ON condition_entries ${EXCEPTIONAL_ENTRY_INDEX};
 
     DROP INDEX condition_entries_plant_id_captured_at_idx;
     CREATE INDEX condition_entries_latest_idx ON condition_entries (plant_id, captured_at, id)
