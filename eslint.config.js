@@ -51,6 +51,17 @@ module.exports = [
   {ignores: ['android/', 'ios/', '**/dist/', '.dev/', 'test-results/']},
   ...reactNativeConfig,
   {
+    // Component detection is slow, and a .ts file has no JSX.
+    files: ['**/*.ts'],
+    rules: {
+      'react/no-did-mount-set-state': 'off',
+      'react/no-did-update-set-state': 'off',
+      'react/no-string-refs': 'off',
+      'react/no-unstable-nested-components': 'off',
+      'react-native/no-inline-styles': 'off',
+    },
+  },
+  {
     files: ['**/*.ts', '**/*.tsx'],
     rules: {
       '@typescript-eslint/no-explicit-any': 'error',

@@ -23,6 +23,7 @@ function createProject(platform) {
     transform: {
       [`/node_modules/(${ESBUILD_PACKAGES.join('|')})/.+\\.[jt]sx?$`]:
         '<rootDir>/test/support/jest/esbuildTransformer.js',
+      '^.+\\.(js|ts|tsx)$': '<rootDir>/test/support/jest/babelTransformer.js',
     },
     transformIgnorePatterns: [
       `/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')})/)`,

@@ -13,7 +13,7 @@ export default defineConfig({
   forbidOnly: Boolean(process.env.CI),
   timeout: 180_000,
   expect: {timeout: 20_000},
-  reporter: 'list',
+  reporter: 'dot',
   use: {
     ...PHONE,
     locale: 'en-GB',

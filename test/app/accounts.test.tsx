@@ -1,19 +1,16 @@
 import {expect, test} from '@jest/globals';
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 import axios from 'axios';
 import {FakeApiError} from '../fakes/FakeRouter';
-import {renderApp, TEST_SERVER_URL, type RenderedApp} from '../support/app';
+import {
+  fillField,
+  pressControl,
+  renderApp,
+  TEST_SERVER_URL,
+  type RenderedApp,
+} from '../support/app';
 
 const VALID_CODE = 'ABCDE-FGHJK';
-
-async function fillField(label: string, text: string) {
-  await fireEvent.changeText(await screen.findByLabelText(label), text);
-}
-
-/** Presses the last match, which is the one in the topmost dialog. */
-async function pressControl(name: string, role = 'button') {
-  await fireEvent.press((await screen.findAllByRole(role, {name})).at(-1)!);
-}
 
 function listRequestBodies({server}: RenderedApp, path: string) {
   return server.requests
@@ -42,16 +39,16 @@ test('a new installation accepts an invitation by server address and typed code'
       ).data;
     },
   );
-  await pressControl('I have an invitation code', 'link');
+  await pressControl('link', 'I have an invitation code');
   await fillField('Invitation code', 'WRONG');
   await fillField('Server address', TEST_SERVER_URL);
   await fillField('Your name', 'New Colleague');
   await fillField('New password', password);
-  await pressControl('Create account');
+  await pressControl('button', 'Create account');
   await screen.findByText(/This code is wrong, used or expired/);
 
   await fillField('Invitation code', VALID_CODE);
-  await pressControl('Create account');
+  await pressControl('button', 'Create account');
   await screen.findByText(/No plants yet/);
   expect(services.session.state.getState().status).toBe('signedIn');
 });
@@ -59,15 +56,15 @@ test('a new installation accepts an invitation by server address and typed code'
 test('a forgotten password is reset with a typed code', async () => {
   const app = await renderApp({isSignedIn: false});
   app.server.registerPublicRoute('POST', '/auth/:action', () => undefined);
-  await pressControl('Forgot your password?', 'link');
+  await pressControl('link', 'Forgot your password?');
   await screen.findByText('Reset your password');
   await fillField('Server address', TEST_SERVER_URL);
   await fillField('E-mail address', app.user.email);
-  await pressControl('Send e-mail');
-  await pressControl('Enter the code');
+  await pressControl('button', 'Send e-mail');
+  await pressControl('button', 'Enter the code');
   await fillField('Reset code', VALID_CODE);
   await fillField('New password', app.password);
-  await pressControl('Save password');
+  await pressControl('button', 'Save password');
   await screen.findByRole('button', {name: 'Sign in'});
   expect(listRequestBodies(app, '/auth/reset-password')).toEqual([
     {resetCode: VALID_CODE, password: app.password},
@@ -91,19 +88,19 @@ test('an admin invites, deactivates, edits the settings and changes the password
   }));
   server.registerRoute('PATCH', '/users/:id', () => staff);
   server.registerRoute('POST', '/users/invitations', () => ({}));
-  await pressControl('Retry');
-  await pressControl('Deactivate');
+  await pressControl('button', 'Retry');
+  await pressControl('button', 'Deactivate');
   await screen.findByText(/Last sync: never\. Any later work/);
-  await pressControl('Deactivate');
+  await pressControl('button', 'Deactivate');
   await screen.findByText('Colin has been deactivated');
   expect(listRequestBodies(app, `/users/${staff.id}`)).toEqual([
     {active: false},
   ]);
 
-  await pressControl('Invite');
+  await pressControl('button', 'Invite');
   await fillField('E-mail address', 'New@Example.test');
-  await pressControl('Admin', 'radio');
-  await pressControl('Send invitation');
+  await pressControl('radio', 'Admin');
+  await pressControl('button', 'Send invitation');
   await screen.findByText('Sending the invitation to new@example.test');
   expect(listRequestBodies(app, '/users/invitations')).toEqual([
     {email: 'new@example.test', role: 'admin'},
@@ -112,7 +109,7 @@ test('an admin invites, deactivates, edits the settings and changes the password
   server.registerRoute('PATCH', '/organisation', () => organisation);
   await navigateTo({name: 'OrganisationSettings'});
   await fillField('Days between care visits', '7');
-  await pressControl('Save');
+  await pressControl('button', 'Save');
   await screen.findByText('Settings saved');
   expect(listRequestBodies(app, '/organisation')).toEqual([
     {careIntervalDays: 7},
@@ -122,7 +119,7 @@ test('an admin invites, deactivates, edits the settings and changes the password
   await navigateTo({name: 'ChangePassword'});
   await fillField('Current password', app.password);
   await fillField('New password', `${app.password}2`);
-  await pressControl('Change password');
+  await pressControl('button', 'Change password');
   await screen.findByText('Password changed');
 });
 
@@ -134,7 +131,7 @@ test('a deletion request filed offline can be reviewed after it has synced', asy
   }));
   await act(async () => device.controls.setConnected(false));
   await fillField('Note', 'I am leaving.');
-  await pressControl('Send request');
+  await pressControl('button', 'Send request');
   await screen.findByText(/The request is saved on this device/);
 
   await act(async () => device.controls.setConnected(true));

@@ -4,12 +4,13 @@ import {requestPosition} from '../../src/services/device/common/position.utils';
 import type {PositionResult} from '../../src/services/device/device.types';
 import {DEFAULT_FAKE_POSITION} from '../fakes/fakeDeviceServices';
 import {FakeApiError} from '../fakes/FakeRouter';
-import {renderApp, type RenderedApp} from '../support/app';
 import {
   listSyncedEntries,
   pressAndConfirm,
   pressControl,
-} from '../support/app/care.utils';
+  renderApp,
+  type RenderedApp,
+} from '../support/app';
 import {buildMasterData, createUpsertItem} from '../support/documents';
 import {buildSite} from '../support/documents/siteBuilder';
 

@@ -2,12 +2,13 @@ import {encodeLabelPayload} from '@frondlet/core/labels';
 import {describe, expect, test} from '@jest/globals';
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {createId} from '../../src/services/id.utils';
-import {renderApp, type RenderAppOptions} from '../support/app';
 import {
   listSyncedEntries,
   pressAndConfirm,
   pressControl,
-} from '../support/app/care.utils';
+  renderApp,
+  type RenderAppOptions,
+} from '../support/app';
 import {
   buildCareEntry,
   buildMasterData,

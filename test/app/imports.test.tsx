@@ -10,7 +10,7 @@ import {
 } from '@testing-library/react-native';
 import {createFakePickedFile} from '../fakes/fakeDeviceServices';
 import {FakeApiError, RawBody} from '../fakes/FakeRouter';
-import {getUserServices, renderApp} from '../support/app';
+import {getUserServices, pressControl, renderApp} from '../support/app';
 
 const IMPORT_RESULT: ImportResult = {
   createdCount: 1,
@@ -46,10 +46,6 @@ const IMPORT_RESULT: ImportResult = {
   ],
 };
 
-async function pressButton(name: string): Promise<void> {
-  await fireEvent.press(await screen.findByRole('button', {name}));
-}
-
 test('Import asks for the date order, shows progress, and can be retried', async () => {
   const {server, device} = await renderApp({route: {name: 'Import'}});
   let failImport: (() => void) | undefined;
@@ -67,10 +63,10 @@ test('Import asks for the date order, shows progress, and can be retried', async
     return IMPORT_RESULT;
   });
   device.controls.pickedFile = createFakePickedFile('stock.csv', 'Code');
-  await pressButton('Choose file');
+  await pressControl('button', 'Choose file');
   expect(await screen.findByRole('button', {name: 'Next'})).toBeDisabled();
   await fireEvent.press(screen.getByRole('radio', {name: 'Month first'}));
-  await pressButton('Next');
+  await pressControl('button', 'Next');
   expect(await screen.findByText('Code is missing.')).toBeOnTheScreen();
 
   await userEvent.press(
@@ -82,7 +78,7 @@ test('Import asks for the date order, shows progress, and can be retried', async
   expect(await screen.findByText('Saving 1 of 1…')).toBeOnTheScreen();
   await act(async () => failImport?.());
   expect(await screen.findByText(/Importing again is safe/)).toBeOnTheScreen();
-  await pressButton('Import 1 plant');
+  await pressControl('button', 'Import 1 plant');
   expect(await screen.findByText('1 plant imported')).toBeOnTheScreen();
 });
 
@@ -92,7 +88,7 @@ test('Import refuses a file past the size limit without sending it', async () =>
     ...createFakePickedFile('stock.csv', ''),
     byteCount: LIMITS.importByteCount + 1,
   };
-  await pressButton('Choose file');
+  await pressControl('button', 'Choose file');
   expect(await screen.findByText(/larger than 20 MB/)).toBeOnTheScreen();
 });
 
@@ -118,7 +114,7 @@ test('Export syncs, then opens the share sheet, and is disabled offline', async 
       ],
     });
   });
-  await pressButton('Export CSV file');
+  await pressControl('button', 'Export CSV file');
   await waitFor(() =>
     expect(
       device.controls.sharedFiles.map(file => String(Buffer.from(file.bytes))),

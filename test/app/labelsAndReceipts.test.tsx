@@ -1,8 +1,7 @@
 import {expect, test} from '@jest/globals';
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {RawBody} from '../fakes/FakeRouter';
-import {renderApp} from '../support/app';
-import {pressControl} from '../support/app/care.utils';
+import {pressControl, renderApp} from '../support/app';
 import {buildSite} from '../support/documents/siteBuilder';
 
 const PDF_BYTES = new ArrayBuffer(8);

@@ -1,7 +1,12 @@
 import type {Plant} from '@frondlet/core/documents';
 import {describe, expect, test} from '@jest/globals';
-import {fireEvent, screen, userEvent} from '@testing-library/react-native';
-import {renderApp, type RenderAppOptions} from '../support/app';
+import {screen} from '@testing-library/react-native';
+import {
+  fillField,
+  renderApp,
+  tapControl,
+  type RenderAppOptions,
+} from '../support/app';
 import {
   buildCareEntry,
   buildHandover,
@@ -71,17 +76,6 @@ function createDetailRoute({id}: Plant) {
   return {name: 'PlantDetail', params: {plantId: id}} as const;
 }
 
-/** Presses the last match, which is the topmost one while a dialog is open. */
-async function pressControl(role: string, name: string | RegExp) {
-  const controls = await screen.findAllByRole(role, {name});
-  // fireEvent would await the handler, which is pending while a confirmation is open.
-  await userEvent.press(controls.at(-1)!);
-}
-
-function fillField(label: string, text: string) {
-  return fireEvent.changeText(screen.getByLabelText(label), text);
-}
-
 function listTexts(pattern: RegExp): string[] {
   return screen.queryAllByText(pattern).map(text => text.children.join(''));
 }
@@ -95,14 +89,14 @@ describe('Plants list', () => {
 
     await fillField('Search plants', 'harbour fic');
     expect(listCodes()).toEqual(['P-2']);
-    await pressControl('checkbox', 'Available: 1');
+    await tapControl('checkbox', 'Available: 1');
     expect(listCodes()).toEqual([]);
-    await pressControl('button', 'Clear search and filters');
+    await tapControl('button', 'Clear search and filters');
     expect(listCodes()).toEqual(['P-2', 'P-10']);
 
-    await pressControl('button', 'Filter and sort');
-    await pressControl('button', 'Rental count');
-    await pressControl('button', 'Done');
+    await tapControl('button', 'Filter and sort');
+    await tapControl('button', 'Rental count');
+    await tapControl('button', 'Done');
     expect(listTexts(/^(P-\d+|\d rentals)$/)).toEqual([
       'P-10',
       '0 rentals',
@@ -117,19 +111,19 @@ describe('Plant form', () => {
     const route = {name: 'PlantCreate'} as const;
     const firstApp = await renderSeededApp({role: 'staff', route});
     await fillField('Code', 'p-2');
-    await pressControl('button', /^Species:/);
-    await pressControl('radio', 'Ficus');
-    await pressControl('button', 'Take photo');
-    await pressControl('button', 'Shutter');
+    await tapControl('button', /^Species:/);
+    await tapControl('radio', 'Ficus');
+    await tapControl('button', 'Take photo');
+    await tapControl('button', 'Shutter');
     await screen.findAllByText('1 of 10 photos');
-    await pressControl('button', 'Done');
+    await tapControl('button', 'Done');
 
     const app = await firstApp.restartApp();
     await app.navigateTo(route);
-    await pressControl('button', 'Save');
+    await tapControl('button', 'Save');
     await screen.findByText('Another plant already has this code.');
     await fillField('Code', 'P-3');
-    await pressControl('button', 'Save');
+    await tapControl('button', 'Save');
     await screen.findByRole('link', {name: 'Rent out'});
 
     await app.syncNow();
@@ -155,7 +149,7 @@ describe('Plant form', () => {
       }),
     ]);
     await app.syncNow();
-    await pressControl('button', 'Save');
+    await tapControl('button', 'Save');
     await screen.findByText('Terracotta');
 
     const storedPlant = (await app.listStored('plants')).find(
@@ -170,15 +164,15 @@ describe('Plant form', () => {
   test('offers the settings and the library for a denied camera, and asks before discarding', async () => {
     const {device} = await renderSeededApp({route: {name: 'PlantCreate'}});
     device.controls.cameraPermission = 'denied';
-    await pressControl('button', 'Take photo');
-    await pressControl('button', 'Open settings');
+    await tapControl('button', 'Take photo');
+    await tapControl('button', 'Open settings');
     expect(device.controls.openSettingsCallCount).toBe(1);
-    await pressControl('button', 'From library');
+    await tapControl('button', 'From library');
     await screen.findByLabelText('Remove photo 1');
 
-    await pressControl('button', 'Cancel');
-    await pressControl('button', 'Discard');
-    await pressControl('link', 'Add plant');
+    await tapControl('button', 'Cancel');
+    await tapControl('button', 'Discard');
+    await tapControl('link', 'Add plant');
     await screen.findByLabelText('Code');
     expect(screen.queryByLabelText('Remove photo 1')).toBeNull();
   });
@@ -210,23 +204,23 @@ describe('Plant detail', () => {
       'Collected from Harbour Hotel',
       'Rented to Harbour Hotel',
     ]);
-    await pressControl('radio', 'Care');
+    await tapControl('radio', 'Care');
     expect(listEvents()).toEqual(['Watering']);
   });
 
   test('lets an admin retire and delete an unused plant, but not a rented one', async () => {
     const app = await renderSeededApp({route: createDetailRoute(unusedPlant)});
-    await pressControl('button', /Retire/);
+    await tapControl('button', /Retire/);
     await screen.findByText('Retire P-10?');
-    await pressControl('button', 'Retire');
+    await tapControl('button', 'Retire');
     await screen.findByText('P-10 was retired');
     expect(listActions()).toEqual([
       'Log condition',
       'Delete plant',
       'Record care',
     ]);
-    await pressControl('button', /Delete plant/);
-    await pressControl('button', 'Delete');
+    await tapControl('button', /Delete plant/);
+    await tapControl('button', 'Delete');
     await screen.findByText('1 plant');
     expect(await app.listStored('plants')).toMatchObject([{code: 'P-2'}]);
 
@@ -245,9 +239,9 @@ describe('Plant detail', () => {
     await app.navigateTo(createDetailRoute(duplicate));
     await screen.findByText(/this one was saved as P-2~2/);
 
-    await pressControl('link', 'Change code');
+    await tapControl('link', 'Change code');
     await fillField('Code', 'P-3');
-    await pressControl('button', 'Save');
+    await tapControl('button', 'Save');
     await screen.findByRole('heading', {name: 'P-3'});
     expect(screen.queryByText('This plant needs a new code')).toBeNull();
   });
@@ -256,12 +250,12 @@ describe('Plant detail', () => {
 describe('Customers', () => {
   test('a customer’s page lists their plants and sorts their rentals', async () => {
     await renderSeededApp({route: {name: 'CustomerList'}});
-    await pressControl('link', /Harbour Hotel.*1 active/);
+    await tapControl('link', /Harbour Hotel.*1 active/);
     await screen.findByText('Rentals · 2');
     expect(listTexts(/^P-\d+$/)).toContain('P-2');
     const listStates = () => listTexts(/^(Active|Returned)$/);
     expect(listStates()).toEqual(['Active', 'Returned']);
-    await pressControl('button', 'Return date');
+    await tapControl('button', 'Return date');
     expect(listStates()).toEqual(['Returned', 'Active']);
     expect(
       screen.getByRole('button', {name: /Delete customer/, disabled: true}),
@@ -271,20 +265,20 @@ describe('Customers', () => {
   test('the form validates, and a customer without rentals can be deleted', async () => {
     const app = await renderSeededApp({route: {name: 'CustomerCreate'}});
     await fillField('E-mail address', 'reception');
-    await pressControl('button', 'Save');
+    await tapControl('button', 'Save');
     await screen.findByText('This is required.');
     await screen.findByText(/Enter an e-mail address/);
 
     await fillField('Name', 'harbour hotel');
     await fillField('E-mail address', '');
-    await pressControl('button', 'Save');
+    await tapControl('button', 'Save');
     await screen.findByText(/Another customer already has this name/);
     await fillField('Name', 'Café Süd');
-    await pressControl('button', 'Save');
+    await tapControl('button', 'Save');
     await screen.findByText('Rentals · 0');
     expect(await app.listStored('customers')).toHaveLength(2);
-    await pressControl('button', /Delete customer/);
-    await pressControl('button', 'Delete');
+    await tapControl('button', /Delete customer/);
+    await tapControl('button', 'Delete');
     await screen.findByText('1 customer');
     expect(await app.listStored('customers')).toHaveLength(1);
   });
@@ -293,14 +287,14 @@ describe('Customers', () => {
 describe('Species', () => {
   test('the form stores a rate and interval, and only an unused species can be deleted', async () => {
     const app = await renderSeededApp({route: {name: 'SpeciesList'}});
-    await pressControl('link', 'Add species');
+    await tapControl('link', 'Add species');
     await fillField('Common name', ' areca  PALM');
     await fillField('Default daily rate', '2,5');
     await fillField('Care interval', '7');
-    await pressControl('button', 'Save');
+    await tapControl('button', 'Save');
     await screen.findByText('Another species already has this name.');
     await fillField('Common name', 'Monstera');
-    await pressControl('button', 'Save');
+    await tapControl('button', 'Save');
     await screen.findByText('3 species');
     expect(await app.listStored('species')).toContainEqual(
       expect.objectContaining({
@@ -310,13 +304,13 @@ describe('Species', () => {
       }),
     );
 
-    await pressControl('link', /Monstera/);
-    await pressControl('button', /Delete species/);
-    await pressControl('button', 'Delete');
+    await tapControl('link', /Monstera/);
+    await tapControl('button', /Delete species/);
+    await tapControl('button', 'Delete');
     await screen.findByText('2 species');
     await fillField('Search species', 'fic');
     await screen.findByText('1 species');
-    await pressControl('link', /Ficus/);
+    await tapControl('link', /Ficus/);
     await screen.findByRole('button', {
       name: /Delete species/,
       disabled: true,

@@ -4,8 +4,12 @@ import type {RouteTarget} from '../../src/app/navigation/route.types';
 import {getPeriodEndDate} from '../../src/features/rentals/utils/rentalDates.utils';
 import type {PositionResult} from '../../src/services/device/device.types';
 import {DEFAULT_FAKE_POSITION} from '../fakes/fakeDeviceServices';
-import {renderApp, type RenderedApp} from '../support/app';
-import {pressAndConfirm} from '../support/app/care.utils';
+import {
+  fillField,
+  pressAndConfirm,
+  renderApp,
+  type RenderedApp,
+} from '../support/app';
 import {buildStock} from '../support/documents/stock';
 
 const PAD_WIDTH = 300;
@@ -39,17 +43,13 @@ async function pressText(text: string | RegExp) {
   await fireEvent.press(await screen.findByText(text));
 }
 
-async function typeText(label: string, text: string) {
-  await fireEvent.changeText(await screen.findByLabelText(label), text);
-}
-
 async function addEvidence(plantRating = 'Good') {
   await pressControls('From library', plantRating, 'Intact');
   await screen.findByLabelText('Remove photo 1');
 }
 
 async function drawSignature() {
-  await typeText('Printed name', 'Robin Signer');
+  await fillField('Printed name', 'Robin Signer');
   const pad = screen.getByLabelText('Signature pad');
   await fireEvent(pad, 'layout', {nativeEvent: {layout: {width: PAD_WIDTH}}});
   for (const [eventName, x, y] of [
@@ -86,12 +86,12 @@ test('Rent out names what is missing, survives a restart and activates the renta
   await screen.findByText('Still needed: customer');
   await pressControls(/^Customer:/, 'Harbour Hotel', 'Next');
 
-  await typeText('Planned return date', '2026-03-09');
-  await typeText('Daily rate', '2,505');
+  await fillField('Planned return date', '2026-03-09');
+  await fillField('Daily rate', '2,505');
   screen.getByText('The return date can’t be before the start date.');
   screen.getByText('Enter an amount such as 2.50.');
   screen.getByText('Still needed: planned return date, daily rate');
-  await typeText('Daily rate', '2,5');
+  await fillField('Daily rate', '2,5');
   await pressControls('1 week', 'Next');
 
   screen.getByText(
@@ -144,9 +144,9 @@ test('Collect keeps the signature when the position arrives late, and Rent out t
   expect(screen.queryByLabelText('Correct')).toBeNull();
   await pressControls('Collect');
 
-  await typeText('Return date', '2026-03-11');
+  await fillField('Return date', '2026-03-11');
   screen.getByText('The return date can’t be in the future.');
-  await typeText('Return date', '2026-02-28');
+  await fillField('Return date', '2026-02-28');
   screen.getByText('The return date can’t be before the start date.');
   await pressControls('Today');
   await addEvidence('Poor');
@@ -317,7 +317,7 @@ test('Extend moves several planned return dates and shortens none', async () => 
     params: {customerId: stock.customer.id},
   });
   await pressControls('Select all 3');
-  await typeText('New planned return date', '2026-06-30');
+  await fillField('New planned return date', '2026-06-30');
   screen.getByText('1 rental already runs that long and stays as it is.');
   await pressControls('Save');
   await screen.findByText('2 rentals are extended.');
@@ -351,11 +351,11 @@ test('Rentals filters and sorts, links a conflict, and removes unfinished work a
   await pressControls('Overdue');
   expect(listCodes()).toEqual(['P-001']);
   await pressControls('All');
-  await typeText('Search rentals', 'harbour 002');
+  await fillField('Search rentals', 'harbour 002');
   expect(listCodes()).toEqual(['P-002', 'P-002']);
-  await typeText('Search rentals', '');
+  await fillField('Search rentals', '');
   await pressControls('Filter and sort', 'Return date');
-  await typeText('Lent until', '2026-03-01');
+  await fillField('Lent until', '2026-03-01');
   await pressControls('Done');
   expect(listCodes()).toEqual(['P-001', 'P-002']);
   await pressControls(/^Filter and sort/, 'Reset', 'Done');

@@ -1,12 +1,12 @@
 import {listMonthRanges} from '@frondlet/core/statistics';
 import {expect, test} from '@jest/globals';
-import {act, fireEvent, screen, userEvent} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 import {
   createFigureLink,
   createFigureQueries,
 } from '../../src/features/overview/overview.utils';
 import {FakeApiError} from '../fakes/FakeRouter';
-import {renderApp, type RenderAppOptions} from '../support/app';
+import {renderApp, tapControl, type RenderAppOptions} from '../support/app';
 import {
   buildConditionEntry,
   buildSpecies,
@@ -47,10 +47,6 @@ function listFrequencyLabels(): string[] {
     .map(row => row.props.accessibilityLabel ?? row.props['aria-label']);
 }
 
-async function pressControl(role: string, name: string | RegExp) {
-  await userEvent.press(await screen.findByRole(role, {name}));
-}
-
 function refuseRequest(): never {
   throw new FakeApiError('service_unavailable');
 }
@@ -69,19 +65,19 @@ test('Statistics counts and sorts offline, and the monthly charts offer Retry', 
     'P-003, Ficus: 1 rental',
     'P-001, Ficus: 0 rentals',
   ]);
-  await pressControl('button', 'Times rented, descending');
+  await tapControl('button', 'Times rented, descending');
   expect(listFrequencyLabels()[2]).toMatch('P-002');
-  await pressControl('button', 'Code');
+  await tapControl('button', 'Code');
   expect(listFrequencyLabels()[2]).toMatch('P-003');
-  await pressControl('button', 'Times rented');
-  await pressControl('tab', 'Species');
+  await tapControl('button', 'Times rented');
+  await tapControl('tab', 'Species');
   expect(listFrequencyLabels()).toEqual([
     'Ficus, 3 plants: 3 rentals',
     'Palm, 0 plants: 0 rentals',
   ]);
 
   await act(async () => device.controls.setConnected(true));
-  await pressControl('tab', 'Months');
+  await tapControl('tab', 'Months');
   const retryButton = await screen.findByRole('button', {name: 'Retry'});
   expect(screen.queryByText('Rental income')).toBeNull();
   server.registerRoute('GET', '/statistics/months', () => ({
@@ -149,11 +145,11 @@ test('Merging a species states the plant count, and shows a failure', async () =
     route: {name: 'SpeciesEdit', params: {speciesId: stock.species.id}},
   });
   async function mergeIntoPalm() {
-    await pressControl('button', /Merge into another species/);
+    await tapControl('button', /Merge into another species/);
     expect(screen.queryByRole('radio', {name: 'Ficus'})).toBeNull();
-    await pressControl('radio', 'Palm');
+    await tapControl('radio', 'Palm');
     expect(await screen.findByText(/^3 plants move to Palm/)).toBeOnTheScreen();
-    await pressControl('button', 'Merge');
+    await tapControl('button', 'Merge');
   }
   const path = `/species/${stock.species.id}/merge`;
   server.registerRoute('POST', path, refuseRequest);

@@ -1,7 +1,7 @@
 import {expect, test} from '@jest/globals';
-import {act, fireEvent, screen, userEvent} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 import {FakeApiError} from '../fakes/FakeApiServer';
-import {getUserServices, renderApp} from '../support/app';
+import {getUserServices, renderApp, tapControl} from '../support/app';
 import {
   buildHandover,
   buildMasterData,
@@ -31,10 +31,6 @@ async function renderOfflineApp() {
   };
 }
 
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole('button', {name}));
-}
-
 test('Sync status lists a pending entry, explains its failure and discards it after a confirmation', async () => {
   const {server, services, plant, setConnected} = await renderOfflineApp();
   await act(() => saveOrThrow(services, createCareAction(plant.id)));
@@ -46,9 +42,9 @@ test('Sync status lists a pending entry, explains its failure and discards it af
   });
   await setConnected(true);
   await screen.findByText(/The server refused this change. This is too large/);
-  await pressButton('Discard');
+  await tapControl('button', 'Discard');
   expect(services.state.getState().actions).toHaveLength(1);
-  await pressButton('Discard for good');
+  await tapControl('button', 'Discard for good');
   await screen.findByText('Nothing is waiting');
 });
 
@@ -64,7 +60,7 @@ test('a rejected activation is announced, and can be cancelled offline', async (
 
   await setConnected(true);
   await screen.findByText('Plant already rented by another user');
-  await pressButton('Review');
+  await tapControl('button', 'Review');
   await screen.findByText('The rental that came first');
 
   await setConnected(false);
@@ -72,8 +68,8 @@ test('a rejected activation is announced, and can be cancelled offline', async (
     screen.getByRole('button', {name: 'Assign plant', disabled: true}),
   ).toBeTruthy();
   await fireEvent.press(screen.getByRole('radio', {name: 'Cancel it'}));
-  await pressButton('Cancel rental');
-  await pressButton('Yes, cancel it');
+  await tapControl('button', 'Cancel rental');
+  await tapControl('button', 'Yes, cancel it');
   await screen.findByText('The rental is cancelled.');
 
   await setConnected(true);

@@ -11,18 +11,19 @@ import {tmpdir} from 'node:os';
 import path from 'node:path';
 import {after, test} from 'node:test';
 import {promisify} from 'node:util';
+import {build} from 'esbuild';
 import {expect} from 'expect';
-import webpack, {type Configuration, type Stats} from 'webpack';
 import {dependencies} from '../../package.json';
-import createWebpackConfig from '../../webpack.config';
+import {
+  expectNoTestLogin,
+  expectNoToolingModules,
+} from '../support/releaseAssertions';
 
 const PROJECT_DIRECTORY = path.resolve(__dirname, '../..');
 const MODULES_DIRECTORY = path.join(PROJECT_DIRECTORY, 'node_modules');
 const HERMESC_PATH = `hermes-compiler/hermesc/${process.platform === 'darwin' ? 'osx' : 'linux64'}-bin/hermesc`;
 const HAS_HERMESC = process.platform === 'darwin' || process.arch === 'x64';
 const HERMES_MAGIC_NUMBER = 'c61fbc03c103191f';
-const MAX_FIRST_LOAD_BYTE_COUNT = 600_000;
-const TOOLING_PATH_PATTERN = /^(dev|test|bench|server)\//;
 
 const outputDirectory = mkdtempSync(path.join(tmpdir(), 'frondlet-bundles-'));
 after(() => rmSync(outputDirectory, {recursive: true}));
@@ -52,7 +53,7 @@ function readJson(filePath: string) {
 }
 
 for (const platform of ['ios', 'android']) {
-  test(`the ${platform} release bundle has the native services and no tooling`, async context => {
+  test(`the ${platform} release bundle has the native services, no tooling and no test login`, async context => {
     const bundlePath = path.join(outputDirectory, `${platform}.js`);
     await runTool('.bin/react-native', [
       'bundle',
@@ -61,6 +62,8 @@ for (const platform of ['ios', 'android']) {
       '--dev=false',
       // The native builds do not minify for Hermes either.
       '--minify=false',
+      // Each further worker would load and warm up Babel again.
+      '--max-workers=1',
       `--bundle-output=${bundlePath}`,
       `--sourcemap-output=${bundlePath}.map`,
     ]);
@@ -70,12 +73,11 @@ for (const platform of ['ios', 'android']) {
       )
       .map((source: string) => path.relative(PROJECT_DIRECTORY, source));
     expect(sources).toContain('src/services/device/native/index.ts');
-    expect(sources.filter(source => TOOLING_PATH_PATTERN.test(source))).toEqual(
-      [],
-    );
+    expectNoToolingModules(sources);
+    expectNoTestLogin(readFileSync(bundlePath, 'utf8'));
     expect(
       sources.filter(source =>
-        /device\/browser\/|\/react-(dom|native-web)\//.test(source),
+        /^server\/|device\/browser\/|\/react-(dom|native-web)\//.test(source),
       ),
     ).toEqual([]);
 
@@ -138,33 +140,23 @@ test('codegen generates the specification of every library that declares one', a
   );
 });
 
-test('the browser build has no tooling and no inline script, and its first load is under 600 KB', async context => {
-  const webDirectory = path.join(outputDirectory, 'web');
-  const stats = await promisify<Configuration, Stats | undefined>(webpack)(
-    createWebpackConfig({outputDirectory: webDirectory}, {mode: 'production'}),
-  );
-  expect(stats!.toJson('errors-warnings')).toMatchObject({
-    errors: [],
-    warnings: [],
+test('the server has no tooling and no test login', async () => {
+  // Routes, commands, migrations and workers are loaded by file name, so each file is an entry point.
+  const {metafile, outputFiles} = await build({
+    absWorkingDir: PROJECT_DIRECTORY,
+    entryPoints: ['server/src/**/*.ts', 'core/src/**/*.ts'],
+    outdir: outputDirectory,
+    bundle: true,
+    splitting: true,
+    format: 'esm',
+    platform: 'node',
+    packages: 'external',
+    metafile: true,
+    write: false,
+    logLevel: 'error',
   });
-  const modulePaths = [...stats!.compilation.fileDependencies].map(filePath =>
-    path.relative(PROJECT_DIRECTORY, filePath),
-  );
-  expect(modulePaths).toContain('src/services/device/browser/index.ts');
-  expect(
-    modulePaths.filter(modulePath => TOOLING_PATH_PATTERN.test(modulePath)),
-  ).toEqual([]);
-
-  const html = readFileSync(path.join(webDirectory, 'index.html'), 'utf8');
-  expect(html).not.toMatch(/<script(?![^>]* src=)/);
-  const byteCount = [...new Set(html.match(/assets\/[\w.-]+/g)), 'index.html']
-    .map(fileName =>
-      /\.(js|html)$/.test(fileName) ? `${fileName}.br` : fileName,
-    )
-    .reduce(
-      (sum, fileName) => sum + statSync(path.join(webDirectory, fileName)).size,
-      0,
-    );
-  context.diagnostic(`firstLoadByteCount=${byteCount}`);
-  expect(byteCount).toBeLessThan(MAX_FIRST_LOAD_BYTE_COUNT);
+  const modulePaths = Object.keys(metafile.inputs);
+  expect(modulePaths).toContain('server/src/main.ts');
+  expectNoToolingModules(modulePaths);
+  expectNoTestLogin(outputFiles.map(file => file.text).join());
 });

@@ -11,7 +11,8 @@ import {
 import {
   DESKTOP,
   expect,
-  expectAccessible,
+  getButton,
+  inspectScreen,
   saveScreenshot,
   signIn,
   test,
@@ -26,17 +27,10 @@ import {
 
 const CODE_PATTERN = /^[\w-]{20,}$/m;
 
-const getButton = (page: Pick<Page, 'getByRole'>, name: string) =>
-  page.getByRole('button', {name, exact: true});
 const getField = (page: Page, label: string) =>
   page.getByLabel(label, {exact: true}).filter({visible: true});
 const confirmDialog = (page: Page, label: string) =>
   getButton(page.locator('[aria-modal=true]'), label).click();
-
-async function inspectScreen(page: Page, name: string) {
-  await expectAccessible(page);
-  await saveScreenshot(page, name);
-}
 
 async function createAccount(
   page: Page,

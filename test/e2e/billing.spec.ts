@@ -4,24 +4,16 @@ import {createBillingFixture} from '../server/billing/billingFixture';
 import {
   DESKTOP,
   expect,
-  expectAccessible,
+  getButton,
+  inspectScreen,
   saveScreenshot,
   signIn,
   test,
 } from '../support/e2e';
 import {generateEmail} from '../support/server';
 
-function getButton(page: Page, name: string): Locator {
-  return page.getByRole('button', {name, exact: true});
-}
-
 function getVisibleText(page: Page, text: string): Locator {
   return page.getByText(text).filter({visible: true}).first();
-}
-
-async function checkScreen(page: Page, name: string): Promise<void> {
-  await expectAccessible(page);
-  await saveScreenshot(page, name);
 }
 
 async function previewRun(page: Page, periodEndDate: string): Promise<void> {
@@ -48,12 +40,12 @@ test.describe('on desktop', () => {
       .filter({hasText: 'Harbour Hotel'});
     await signIn(page, organisation.admin, '/app/billing');
     await expect(page.getByText('No statements yet')).toBeVisible();
-    await checkScreen(page, 'billing-empty');
+    await inspectScreen(page, 'billing-empty');
 
     await previewRun(page, '2026-02-28');
     await expect(customerRow).toContainText('€22.50');
     await expect(page.getByText('Sam Staff (never synced)')).toBeVisible();
-    await checkScreen(page, 'billing-first-run');
+    await inspectScreen(page, 'billing-first-run');
     await issueRun(page);
     await expect(customerRow).toContainText(/^1.*Issued.*€22\.50/);
 
@@ -69,7 +61,7 @@ test.describe('on desktop', () => {
     await expect(customerRow).toContainText(/^3.*Issued.*-€7\.50/);
     await page.getByRole('button', {name: 'Clear'}).click();
     await expect(getVisibleText(page, '€92.50 billed')).toBeVisible();
-    await checkScreen(page, 'billing-statements');
+    await inspectScreen(page, 'billing-statements');
 
     await getButton(page, 'Export').click();
     const downloadEvent = page.waitForEvent('download');
@@ -85,7 +77,7 @@ test.describe('on desktop', () => {
     await expect(page.getByRole('row').last()).toContainText(
       /Credit.*29 Mar 2026 – 31 Mar 2026.*-€7\.50/,
     );
-    await checkScreen(page, 'statement-credit');
+    await inspectScreen(page, 'statement-credit');
   });
 
   test('an outdated preview is not issued, and failures can be retried', async ({
@@ -103,7 +95,7 @@ test.describe('on desktop', () => {
     );
     await getButton(page, 'Issue 1 statement').click();
     await expect(page.getByRole('dialog')).toContainText('€22.50');
-    await checkScreen(page, 'billing-confirmation');
+    await inspectScreen(page, 'billing-confirmation');
     await fixture.returnRental(rental, '2026-02-25');
     monitor.allowHttpStatus(409);
     await getButton(page, 'Issue').click();
@@ -119,7 +111,7 @@ test.describe('on desktop', () => {
     await getButton(page, 'Status: All').click();
     await page.getByRole('radio', {name: 'Voided'}).click();
     await expect(page.getByText('This couldn’t be loaded')).toBeVisible();
-    await checkScreen(page, 'billing-failed');
+    await inspectScreen(page, 'billing-failed');
     await context.setOffline(false);
     await page.reload();
     await expect(getButton(page, 'Status: Voided')).toBeVisible();
@@ -149,18 +141,18 @@ test('on a phone, a correction is billed, mailed and voided', async ({
   await expect(page.getByText('The return can’t be before')).toBeVisible();
   await page.getByLabel('Start date').fill('2026-02-22');
   await expect(page.getByText('€16.00 instead of €25.00')).toBeVisible();
-  await checkScreen(page, 'rental-correction');
+  await inspectScreen(page, 'rental-correction');
   await getButton(page, 'Save correction').click();
 
   await page.getByRole('link', {name: customer.name}).click();
   await expect(page.getByRole('link', {name: 'Statement 1'})).toBeVisible();
-  await checkScreen(page, 'customer-billing');
+  await inspectScreen(page, 'customer-billing');
   await page.getByRole('link', {name: '-€9.00 Unbilled through today'}).click();
   await expect(page.getByRole('listitem')).toContainText([
     /Credit.*-€5\.00/,
     /Adjustment.*-€4\.00/,
   ]);
-  await checkScreen(page, 'billing-customer-run');
+  await inspectScreen(page, 'billing-customer-run');
   await issueRun(page);
 
   await getButton(page, 'E-mail statement').click();
@@ -169,7 +161,7 @@ test('on a phone, a correction is billed, mailed and voided', async ({
     'Statement 2 from Test Plant Hire',
   );
   await expect(page.getByText(`Sent to ${customer.email}`)).toBeVisible();
-  await checkScreen(page, 'statement-mailed');
+  await inspectScreen(page, 'statement-mailed');
   const downloadEvent = page.waitForEvent('download');
   await getButton(page, 'Download PDF').click();
   expect((await downloadEvent).suggestedFilename()).toBe(
@@ -179,11 +171,11 @@ test('on a phone, a correction is billed, mailed and voided', async ({
   await getButton(page, 'Void').click();
   await getButton(page, 'Void statement').click();
   await expect(page.getByText('This is required.')).toBeVisible();
-  await checkScreen(page, 'statement-void');
+  await inspectScreen(page, 'statement-void');
   await page.getByLabel('Reason').fill('Discount not approved');
   await getButton(page, 'Void statement').click();
   await expect(page.getByText('Voided by Ada Admin')).toBeVisible();
-  await checkScreen(page, 'statement-voided');
+  await inspectScreen(page, 'statement-voided');
   await page.goBack();
   await expect(page.getByRole('link', {name: 'Statement 2'})).toContainText(
     'Voided',

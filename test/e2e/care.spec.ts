@@ -1,11 +1,11 @@
 import {encodeLabelPayload} from '@frondlet/core/labels';
-import type {Locator, Page} from '@playwright/test';
 import {buildMasterData, pushItems} from '../support/documents';
 import {buildSite} from '../support/documents/siteBuilder';
 import {
   DESKTOP,
   expect,
-  expectAccessible,
+  getSyncBadge,
+  inspectScreen,
   saveScreenshot,
   signIn,
   test,
@@ -24,15 +24,6 @@ async function readDocuments(
     .where('deleted', '=', false)
     .execute();
   return rows.map(row => row.document);
-}
-
-async function inspectScreen(page: Page, name: string): Promise<void> {
-  await expectAccessible(page);
-  await saveScreenshot(page, name);
-}
-
-function getSyncBadge(page: Page): Locator {
-  return page.getByRole('link', {name: /^Sync status/});
 }
 
 test('acceptance check 7: Offline care entry', async ({

@@ -6,15 +6,24 @@ import {
   pushItems,
 } from '../support/documents';
 import {buildStock} from '../support/documents/stock';
-import {expect, expectAccessible, signIn, test} from '../support/e2e';
+import {
+  expect,
+  expectAccessible,
+  getButton,
+  getSyncBadge,
+  signIn,
+  test,
+} from '../support/e2e';
 import {
   addPhoto,
   chooseCustomer,
-  getButton,
   goToNextStep,
   rateCondition,
   signAndComplete,
 } from '../support/e2e/rentalFlows';
+import {STABLE_DATE_TIME_ZONE} from '../support/timeZones';
+
+test.use({timezoneId: STABLE_DATE_TIME_ZONE});
 
 async function openCreateAction(page: Page, name: RegExp) {
   await getButton(page, 'New').click();
@@ -31,9 +40,7 @@ async function enterSpeciesQuantity(page: Page, quantity: number) {
 
 async function expectPendingCount(page: Page, pendingCount: number) {
   await getButton(page, 'Go back').click();
-  await expect(
-    page.getByRole('link', {name: `Sync status: ${pendingCount} pending`}),
-  ).toBeVisible();
+  await expect(getSyncBadge(page, `${pendingCount} pending`)).toBeVisible();
 }
 
 test('offline: 120 plants are delivered, 117 collected and 1 replaced, one pending action each', async ({
@@ -52,7 +59,7 @@ test('offline: 120 plants are delivered, 117 collected and 1 replaced, one pendi
   const stock = buildStock(121, {defaultDailyRate: '2.50'});
   await pushItems(organisation.admin.client, stock.items);
   await signIn(page, organisation.staff, '/app/rentals');
-  const syncedBadge = page.getByRole('link', {name: 'Sync status: Synced'});
+  const syncedBadge = getSyncBadge(page, 'Synced');
   await expect(syncedBadge).toBeVisible();
   monitor.allowNetworkFailures();
   await context.setOffline(true);
@@ -182,9 +189,7 @@ test('a delivery takes 200 plants but not 201, and one conflict leaves 199 activ
   const stock = buildStock(201, {defaultDailyRate: '1.00'});
   await pushItems(organisation.admin.client, stock.items);
   await signIn(page, organisation.staff, '/app/rentals');
-  await expect(
-    page.getByRole('link', {name: 'Sync status: Synced'}),
-  ).toBeVisible();
+  await expect(getSyncBadge(page, 'Synced')).toBeVisible();
   monitor.allowNetworkFailures();
   await context.setOffline(true);
   const limitMessage = page.getByText(

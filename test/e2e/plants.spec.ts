@@ -16,24 +16,16 @@ import {
 import {
   DESKTOP,
   expect,
-  expectAccessible,
+  getButton,
+  inspectScreen,
   saveScreenshot,
   signIn,
   test,
 } from '../support/e2e';
 import {createTestImage} from '../support/server';
 
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', {name, exact: true});
-}
-
 function getPastInstant(dayCount: number) {
   return subDays(new Date(), dayCount).toISOString();
-}
-
-async function checkPage(page: Page, screenshotName: string) {
-  await saveScreenshot(page, screenshotName);
-  await expectAccessible(page);
 }
 
 async function pickFromLibrary(page: Page, images: Buffer[]) {
@@ -56,7 +48,7 @@ test('acceptance check 1: Empty start', async ({page, organisation}) => {
     page.getByText('No plants yet – add your first plant'),
   ).toBeVisible();
   await expect(page.getByRole('link', {name: 'Add plant'})).toBeVisible();
-  await checkPage(page, 'plants-empty');
+  await inspectScreen(page, 'plants-empty');
 });
 
 test('acceptance check 2: Add a plant', async ({
@@ -71,7 +63,7 @@ test('acceptance check 2: Add a plant', async ({
   await getButton(page, /^Species:/).click();
   await getButton(page, 'Add species').click();
   await page.getByRole('textbox', {name: 'Common name'}).fill('Ficus');
-  await checkPage(page, 'species-inline');
+  await inspectScreen(page, 'species-inline');
   await page.getByRole('dialog').getByRole('button', {name: 'Save'}).click();
   await expect(getButton(page, 'Species: Ficus')).toBeVisible();
   await getButton(page, 'Save').click();
@@ -93,7 +85,7 @@ test('acceptance check 2: Add a plant', async ({
       'Another plant already has this code.',
     );
     await expect(codeInput).toBeFocused();
-    await checkPage(page, 'plant-duplicate');
+    await inspectScreen(page, 'plant-duplicate');
   });
 
   await expect(async () => {
@@ -132,13 +124,13 @@ test('P-2 sorts before P-10, filters survive a reload, and Enter opens a code', 
   await getButton(page, 'Code, ascending').click();
   await getButton(page, /^Species:/).click();
   await page.getByRole('radio', {name: 'Ficus'}).click();
-  await checkPage(page, 'plants-filter-sheet');
+  await inspectScreen(page, 'plants-filter-sheet');
   await getButton(page, 'Done').click();
   await page.getByRole('checkbox', {name: 'Available: 3'}).click();
   await expect(page).toHaveURL(/status=available/);
   await page.reload();
   await expect(codes).toHaveText(['P-2', 'P-1']);
-  await checkPage(page, 'plants-filtered');
+  await inspectScreen(page, 'plants-filtered');
 
   await page.getByRole('searchbox').pressSequentially('p-10\n');
   await expect(page.getByRole('heading', {name: 'P-10'})).toBeVisible();
@@ -166,7 +158,7 @@ test('photos are resized to 1600 px and open in a second browser’s gallery', a
   await expect(
     page.getByRole('heading', {name: '3 of 10 photos'}),
   ).toBeVisible();
-  await checkPage(page, 'camera');
+  await inspectScreen(page, 'camera');
   await getButton(page, 'Done').click();
   await getButton(page, 'Save').click();
 
@@ -222,7 +214,7 @@ test('photos are resized to 1600 px and open in a second browser’s gallery', a
       ratio: 0.9,
     });
   }
-  await checkPage(officePage, 'gallery');
+  await inspectScreen(officePage, 'gallery');
   await officePage.keyboard.press('Escape');
   await expect(gallery).toBeHidden();
   await saveScreenshot(officePage, 'plant-photos');
@@ -250,7 +242,7 @@ test.describe('without camera permission', () => {
     await expect(page.getByText('so 1 photo was left out')).toBeVisible();
     await getButton(page, 'From library').click();
     await expect(page.getByText('Remove one to add another')).toBeVisible();
-    await checkPage(page, 'photos-limit');
+    await inspectScreen(page, 'photos-limit');
     await getButton(page, 'Remove photo 10').click();
     await expect(photos).toHaveCount(9);
   });
@@ -320,7 +312,7 @@ test('record pages with the longest names fit 360 px and are accessible', async 
           .map(control => control.textContent),
       );
     expect(overflowingNames).toEqual([]);
-    await checkPage(page, screenshotName);
+    await inspectScreen(page, screenshotName);
   }
 
   await page.setViewportSize({width: 360, height: 1900});

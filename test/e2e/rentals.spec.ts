@@ -8,6 +8,7 @@ import {
   DESKTOP,
   expect,
   expectAccessible,
+  getButton,
   PHONE,
   signIn,
   test,
@@ -16,15 +17,17 @@ import {
   addPhoto,
   chooseCustomer,
   drawStroke,
-  getButton,
   getSignaturePad,
   goToNextStep,
   rateCondition,
   signAndComplete,
 } from '../support/e2e/rentalFlows';
 import type {TestOrganisation} from '../support/server';
+import {STABLE_DATE_TIME_ZONE} from '../support/timeZones';
 
 const LAST_YEAR = new Date().getFullYear() - 1;
+
+test.use({timezoneId: STABLE_DATE_TIME_ZONE});
 
 async function pullDocuments({admin}: TestOrganisation) {
   return (await pullAllPages(admin.client)).changes;

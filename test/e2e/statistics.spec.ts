@@ -2,15 +2,8 @@ import type {Page} from '@playwright/test';
 import {pushItems} from '../support/documents';
 import {addRentalPeriod} from '../support/documents/rentalHistory';
 import {buildStock} from '../support/documents/stock';
-import {
-  DESKTOP,
-  expect,
-  expectAccessible,
-  PHONE,
-  saveScreenshot,
-  signIn,
-  test,
-} from '../support/e2e';
+import {DESKTOP, expect, expectAccessible, inspectScreen, PHONE, saveScreenshot, signIn, test} from '../support/e2e';
+import {STABLE_DATE_TIME_ZONE} from '../support/timeZones';
 
 const VIEWPORTS = [
   PHONE.viewport,
@@ -31,13 +24,10 @@ const FIGURE_LABELS = [
   'Care given',
 ];
 
+test.use({timezoneId: STABLE_DATE_TIME_ZONE});
+
 function getFrequencyRows(page: Page) {
   return page.getByRole('link', {name: /: \d+ rentals?$/});
-}
-
-async function checkPage(page: Page, screenshotName: string) {
-  await saveScreenshot(page, screenshotName);
-  await expectAccessible(page);
 }
 
 async function checkAllWidths(page: Page, screenshotName: string) {
@@ -89,7 +79,7 @@ test('acceptance check 12: Statistics', async ({
   await expect(page.getByRole('group', {name: 'Rental income'})).toContainText(
     '€77.50',
   );
-  await checkPage(page, 'months');
+  await inspectScreen(page, 'months');
 });
 
 test.describe('at desktop width', () => {
@@ -157,7 +147,7 @@ test.describe('at desktop width', () => {
     const [target, source] = report.rows;
     await page.goto(`/app/species/${source.id}`);
     await page.getByRole('button', {name: /Merge into another/}).click();
-    await checkPage(page, 'merge-picker');
+    await inspectScreen(page, 'merge-picker');
     await page
       .getByRole('dialog')
       .getByLabel('Search', {exact: true})
@@ -170,7 +160,7 @@ test.describe('at desktop width', () => {
         `${source.plantCount} plants move to ${target.commonName}`,
       ),
     ).toBeVisible();
-    await checkPage(page, 'merge-confirmation');
+    await inspectScreen(page, 'merge-confirmation');
     await page.getByRole('button', {name: 'Merge', exact: true}).click();
     await expect(page).toHaveURL(/\/app\/species$/);
 

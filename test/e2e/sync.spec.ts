@@ -14,15 +14,12 @@ import {
   DESKTOP,
   expect,
   expectAccessible,
+  getSyncBadge,
   saveScreenshot,
   signIn,
   test,
 } from '../support/e2e';
 import {createTestImage, uploadImage} from '../support/server';
-
-function getBadge(page: Page, status: string) {
-  return page.getByRole('link', {name: `Sync status: ${status}`});
-}
 
 async function saveSpecies(page: Page, commonName: string) {
   await page.getByLabel('Common name').fill(commonName);
@@ -67,7 +64,7 @@ test('a user sees that a plant was already rented and assigns another one', asyn
   );
   await saveScreenshot(page, 'sync-alert');
   await page.getByRole('button', {name: 'Later'}).click();
-  await getBadge(page, '2 to review').click();
+  await getSyncBadge(page, '2 to review').click();
   await expect(page.getByText('Rename P-002~2')).toBeVisible();
   await expectAccessible(page);
   await saveScreenshot(page, 'sync-status');
@@ -111,7 +108,7 @@ test.describe('on desktop', () => {
     const species = buildSpecies();
     await pushItems(staff.client, [createUpsertItem('species', species)]);
     await signIn(page, staff, '/app/species/new');
-    await expect(getBadge(page, 'Synced')).toBeVisible();
+    await expect(getSyncBadge(page, 'Synced')).toBeVisible();
     const secondPage = await context.newPage();
     await secondPage.goto(`/app/species/${species.id}`);
     await expect(secondPage.getByLabel('Common name')).toHaveValue('Ficus');
@@ -120,8 +117,8 @@ test.describe('on desktop', () => {
     await context.setOffline(true);
     await saveSpecies(page, 'Kentia palm');
     await saveSpecies(secondPage, 'Weeping fig');
-    await expect(getBadge(secondPage, '2 pending')).toBeVisible();
-    await getBadge(page, '2 pending').click();
+    await expect(getSyncBadge(secondPage, '2 pending')).toBeVisible();
+    await getSyncBadge(page, '2 pending').click();
     await expect(page.getByText('Species · Weeping fig')).toBeVisible();
     await saveScreenshot(page, 'sync-pending-desktop');
 
@@ -130,11 +127,11 @@ test.describe('on desktop', () => {
       createUpsertItem('species', {...species, commonName: 'Fig', updatedAt}),
     ]);
     await context.setOffline(false);
-    await expect(getBadge(secondPage, '1 to review')).toBeVisible();
+    await expect(getSyncBadge(secondPage, '1 to review')).toBeVisible();
     await expect(page.getByText(/Someone else changed this/)).toBeVisible();
     await saveScreenshot(page, 'sync-problem-desktop');
     await page.getByRole('button', {name: 'Got it'}).click();
-    await expect(getBadge(secondPage, 'Synced')).toBeVisible();
+    await expect(getSyncBadge(secondPage, 'Synced')).toBeVisible();
     const {changes} = await pullAllPages(staff.client);
     expect(changes.species.map(({commonName}) => commonName).sort()).toEqual([
       'Fig',
@@ -154,7 +151,7 @@ test.describe('on desktop', () => {
   });
 });
 
-test('check 11: an inactive plan blocks a session and a sign-in', async ({
+test('acceptance check 11: Inactive plan', async ({
   page,
   organisation: {orgId, staff},
   server,

@@ -1,4 +1,4 @@
-import {spawn, spawnSync} from 'node:child_process';
+import {spawn} from 'node:child_process';
 import {randomUUID} from 'node:crypto';
 import {once} from 'node:events';
 import {mkdtemp, rm} from 'node:fs/promises';
@@ -25,8 +25,7 @@ import {
   type TestServer,
   type TestUser,
 } from '../support/server';
-
-const isMinioMissing = Boolean(spawnSync('minio', ['--version']).error);
+import {getSkipReason} from '../support/optionalPrograms';
 
 let server: TestServer;
 let user: TestUser;
@@ -222,7 +221,7 @@ test('an upload that the store fails to write is not acknowledged, and its retry
 
 test(
   'an S3-compatible store holds, serves and erases images',
-  {skip: isMinioMissing && !process.env.CI && 'minio is not on PATH'},
+  {skip: getSkipReason('minio')},
   async context => {
     const {environment, listBucket} = await startMinio(context);
     await expect(

@@ -138,7 +138,7 @@ describe('start-up', () => {
     ).toBe('postgres://bo@/test?host=/run');
   });
 
-  test('two processes that start together migrate once and share sessions', async context => {
+  test('two processes that start together migrate once, create no login and share sessions', async context => {
     const {environment, certificate, close} = await createTestEnvironment();
     const [first, second] = await Promise.all([
       startServer(parseSettings(environment)),
@@ -147,6 +147,7 @@ describe('start-up', () => {
     context.after(() =>
       Promise.all([first.close(), second.close()]).then(close),
     );
+    expect((await first.pool.query('SELECT id FROM users')).rows).toEqual([]);
     const {admin} = await createTestOrganisation({...first, certificate});
     const response = await createHttpClient(
       {...second, certificate},

@@ -59,10 +59,11 @@ import {
 } from '../../src/features/reports/utils/localRows.utils';
 import {sortByName} from '../../src/shared/utils/textIndex.utils';
 import {expectError, startTestServer, type TestServer} from '../support/server';
+import {STABLE_DATE_TIME_ZONE} from '../support/timeZones';
 import {createReportFixture, type ReportFixture} from './reports/reportFixture';
 
 // The phone's date range is in the device's time zone.
-process.env.TZ = 'Europe/Berlin';
+process.env.TZ = STABLE_DATE_TIME_ZONE;
 
 const SEARCH_TEXTS = [
   'ficus',

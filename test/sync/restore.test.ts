@@ -1,4 +1,4 @@
-import {execFile, spawnSync} from 'node:child_process';
+import {execFile} from 'node:child_process';
 import {rm} from 'node:fs/promises';
 import {join} from 'node:path';
 import {test} from 'node:test';
@@ -24,16 +24,13 @@ import {
   signRental,
   startDevice,
 } from '../support/sync';
+import {getSkipReason} from '../support/optionalPrograms';
 
 const runProgram = promisify(execFile);
-const skip =
-  !process.env.CI &&
-  spawnSync('pg_dump', ['--version']).status !== 0 &&
-  'pg_dump is not installed';
 
 test(
   'devices restore their later work after pg_restore',
-  {skip},
+  {skip: getSkipReason('pg_dump')},
   async context => {
     const {environment, databaseUrl, certificate, temporaryDirectory, close} =
       await createTestEnvironment();

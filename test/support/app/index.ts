@@ -1,2 +1,3 @@
 export * from './createTestApp';
 export * from './renderApp';
+export * from './screenActions';

@@ -12,6 +12,7 @@ import {
   MISSING_CHROMIUM_MESSAGE,
 } from '../../../dev/chromium';
 import {loadDataset, type LoadOptions} from '../../../dev/dataset';
+import {updateOrganisation} from '../../../server/src/organisations/organisations.service';
 import {
   createTestOrganisation,
   generatePassword,
@@ -23,7 +24,28 @@ import {
 import {BrowserMonitor} from './BrowserMonitor';
 import {WEB_DIRECTORY} from './buildWebApp';
 
+const DISABLED_CHROMIUM_FEATURES = [
+  // These start renderers for the browser's own interface in every context.
+  'InitialWebUI',
+  'PreloadTopChromeWebUI',
+  'SpareRendererForSitePerProcess',
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxPopup',
+  // Playwright disables these, but Chromium reads only the last --disable-features.
+  'AimEnabled',
+  'AvoidCorsURLLoaderRestartOnRedirect',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+];
+
 const TEST_CHROMIUM_ARGUMENTS = [
+  `--disable-features=${DISABLED_CHROMIUM_FEATURES.join()}`,
   '--use-fake-device-for-media-stream',
   '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
 ];
@@ -31,7 +53,7 @@ const TEST_CHROMIUM_ARGUMENTS = [
 interface TestFixtures {
   /** A new, empty organisation in the browser's time zone. */
   organisation: TestOrganisation;
-  /** A new organisation with the `small` data set. */
+  /** A new organisation with the `small` data set, in the browser's time zone. */
   demoOrganisation: TestOrganisation;
   monitor: BrowserMonitor;
   /** Opens a page in a new browser context, which shares no cookies or storage. */
@@ -92,8 +114,12 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
     await provide(await createTestOrganisation(server, {timeZone: timezoneId}));
   },
 
-  async demoOrganisation({server}, provide) {
-    await provide(await createDatasetOrganisation(server, {size: 'small'}));
+  async demoOrganisation({server, timezoneId}, provide) {
+    const accounts = await createDatasetOrganisation(server, {size: 'small'});
+    const organisation = await updateOrganisation(server.database, accounts, {
+      timeZone: timezoneId,
+    });
+    await provide({...accounts, organisation});
   },
 
   async monitor({server}, provide) {

@@ -1,6 +1,29 @@
 import {join} from 'node:path';
 import {AxeBuilder} from '@axe-core/playwright';
-import {expect, type Page} from '@playwright/test';
+import {expect, type Locator, type Page} from '@playwright/test';
+
+// The slowest of the rules whose impact is minor or moderate.
+const NON_SERIOUS_AXE_RULES = [
+  'aria-allowed-role',
+  'aria-deprecated-role',
+  'heading-order',
+  'landmark-one-main',
+  'landmark-unique',
+  'page-has-heading-one',
+  'region',
+];
+
+export function getButton(
+  scope: Page | Locator,
+  name: string | RegExp,
+): Locator {
+  return scope.getByRole('button', {name, exact: true});
+}
+
+/** Without `status`, it matches the badge in every status. */
+export function getSyncBadge(page: Page, status = ''): Locator {
+  return page.getByRole('link', {name: `Sync status: ${status}`});
+}
 
 /** Opens `path`, signs in on the screen that appears there, and waits until that screen has closed. */
 export async function signIn(
@@ -19,8 +42,12 @@ export async function signIn(
 
 /** Fails on axe violations whose impact is serious or critical. */
 export async function expectAccessible(page: Page): Promise<void> {
-  const {violations} = await new AxeBuilder({page})
+  const isAxeLoaded = await page.evaluate(() => 'axe' in window);
+  // AxeBuilder evaluates axeSource on every call.
+  const axeSource = isAxeLoaded ? 'void 0' : undefined;
+  const {violations} = await new AxeBuilder({page, axeSource})
     .options({resultTypes: ['violations']})
+    .disableRules(NON_SERIOUS_AXE_RULES)
     // Avoids a second page, which only cross-origin frames need.
     .setLegacyMode()
     .analyze();
@@ -41,4 +68,9 @@ export async function saveScreenshot(page: Page, name: string): Promise<void> {
       animations: 'disabled',
     });
   }
+}
+
+export async function inspectScreen(page: Page, name: string): Promise<void> {
+  await saveScreenshot(page, name);
+  await expectAccessible(page);
 }

@@ -1,9 +1,6 @@
 import {expect, type Locator, type Page} from '@playwright/test';
 import {createTestImage} from '../server';
-
-export function getButton(page: Page | Locator, name: string): Locator {
-  return page.getByRole('button', {name, exact: true});
-}
+import {getButton} from './page.utils';
 
 export function getSignaturePad(page: Page): Locator {
   return page.getByRole('img', {name: 'Signature pad'});

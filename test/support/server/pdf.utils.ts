@@ -1,14 +1,9 @@
-import {execFileSync, spawnSync} from 'node:child_process';
+import {execFileSync} from 'node:child_process';
 import {writeFileSync} from 'node:fs';
 import {join} from 'node:path';
+import {getSkipReason} from '../optionalPrograms';
 
-/** The node:test options of a suite that needs poppler-utils. In CI, it fails without them. */
-export const POPPLER_TEST_OPTIONS = {
-  skip:
-    !process.env.CI &&
-    spawnSync('pdftotext', ['-v']).error !== undefined &&
-    'pdftotext is not on PATH',
-};
+export const POPPLER_TEST_OPTIONS = {skip: getSkipReason('pdftotext')};
 
 /** Returns each page's text in visual order, with every run of whitespace as one space. */
 export function extractPdfPages(pdf: Buffer): string[] {
