@@ -19,7 +19,7 @@ const EMPTY_ADMIN_EMAIL = 'empty@example.com';
 const DEMO_DATASET = {
   size: 'small',
   seed: DEFAULT_SEED,
-  sharesImages: false,
+  sharesImages: Boolean(process.env.DEMO_SHARES_IMAGES),
 } as const;
 
 export const DEMO_PASSWORD = 'frondlet-demo';

@@ -332,7 +332,7 @@ test('Extend moves several planned return dates and shortens none', async () => 
   ]);
 });
 
-test('Rentals filters and sorts, links a conflict, and removes unfinished work after a question', async () => {
+test('Rentals filters and sorts, links a conflict, and removes unfinished work after a confirmation', async () => {
   const stock = buildStock(3);
   stock.addRental('P-001', {plannedReturnDate: '2026-03-09'});
   stock.addRental('P-002', {startDate: '2026-02-10'});

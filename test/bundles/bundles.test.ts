@@ -5,7 +5,6 @@ import {
   readdirSync,
   readFileSync,
   rmSync,
-  statSync,
 } from 'node:fs';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
@@ -43,7 +42,7 @@ async function runTool(
   const {stdout} = await promisify(execFile)(
     path.join(MODULES_DIRECTORY, modulePath),
     toolArguments,
-    {cwd: PROJECT_DIRECTORY, maxBuffer: Infinity},
+    {cwd: PROJECT_DIRECTORY, env: {...process.env, SHARED_TRANSFORM_DIRECTORY: outputDirectory}, maxBuffer: Infinity},
   );
   return stdout;
 }
@@ -62,8 +61,7 @@ for (const platform of ['ios', 'android']) {
       '--dev=false',
       // The native builds do not minify for Hermes either.
       '--minify=false',
-      // Each further worker would load and warm up Babel again.
-      '--max-workers=1',
+      `--config=${path.join(__dirname, 'metro.config.js')}`,
       `--bundle-output=${bundlePath}`,
       `--sourcemap-output=${bundlePath}.map`,
     ]);

@@ -35,6 +35,7 @@ function spawnDevelopmentServer(
         ...process.env,
         DATABASE_URL: databaseUrl,
         PORT: port,
+        DEMO_SHARES_IMAGES: 'true',
         // The `true` command stands in for Chromium, so that no window opens.
         CHROMIUM_PATH: 'true',
       },

@@ -47,7 +47,7 @@ async function readDeviceStorage(page: Page): Promise<string> {
   return JSON.stringify(await page.context().storageState({indexedDB: true}));
 }
 
-test('a firm goes from an empty server to a team, and a deactivated colleague is signed out', async ({
+test('an organisation is created, its admin invites a user, and deactivation signs that user out', async ({
   page,
   server,
   openPage,

@@ -219,11 +219,11 @@ test('a delivery takes 200 plants but not 201, and one conflict leaves 199 activ
   await rateCondition(page);
   await signAndComplete(page);
 
-  const rivalHandover = buildHandover({
+  const conflictingHandover = buildHandover({
     plantId: stock.getPlantId('P-050'),
     customerId: stock.customer.id,
   });
-  await pushItems(organisation.admin.client, createRentalItems(rivalHandover));
+  await pushItems(organisation.admin.client, createRentalItems(conflictingHandover));
   await context.setOffline(false);
   await expect(
     page.getByText('Plant already rented by another user'),

@@ -48,7 +48,7 @@ async function seedOffice({admin, staff}: TestOrganisation) {
     }),
   );
   const getPlantId = (number: number) => plants[number - 1]!.id;
-  const rentOut = (
+  const buildPlantHandover = (
     number: number,
     customerId: string,
     startDate: string,
@@ -60,7 +60,7 @@ async function seedOffice({admin, staff}: TestOrganisation) {
       startDate,
       plannedReturnDate,
     });
-  const returned = rentOut(1, hotel.id, '2026-03-01');
+  const returned = buildPlantHandover(1, hotel.id, '2026-03-01');
   returned.condition = {
     ...returned.condition,
     potRating: 'damaged',
@@ -73,8 +73,8 @@ async function seedOffice({admin, staff}: TestOrganisation) {
     ...[
       returned,
       buildReturn(returned.rental),
-      rentOut(2, hotel.id, '2026-03-31', '2026-04-30'),
-      rentOut(3, centre.id, '2026-04-01'),
+      buildPlantHandover(2, hotel.id, '2026-03-31', '2026-04-30'),
+      buildPlantHandover(3, centre.id, '2026-04-01'),
     ].flatMap(createRentalItems),
     createUpsertItem(
       'rentals',
@@ -95,7 +95,7 @@ async function seedOffice({admin, staff}: TestOrganisation) {
   ]);
   await pushItems(
     admin.client,
-    createRentalItems(rentOut(4, hotel.id, '2026-03-15')),
+    createRentalItems(buildPlantHandover(4, hotel.id, '2026-03-15')),
   );
 }
 

@@ -124,7 +124,7 @@ test.describe('at desktop width', () => {
     await saveScreenshot(page, 'overview-activity');
   });
 
-  test('the charts answer to the keyboard, and a merge adds up two species', async ({
+  test('the charts respond to keyboard focus, and a merge adds up two species', async ({
     page,
     demoOrganisation: {admin},
   }) => {

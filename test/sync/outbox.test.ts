@@ -194,8 +194,8 @@ test('a rejected activation stays on the device as a signed draft that needs att
   const {device, server, colleague, parties, plant} =
     await setUpFakeServer(context);
   const rentalId = await signRental(device.services, 'out', parties);
-  const winner = buildHandover(parties);
-  server.pushItems(colleague.user, createRentalItems(winner));
+  const firstHandover = buildHandover(parties);
+  server.pushItems(colleague.user, createRentalItems(firstHandover));
 
   await device.syncNow();
   expect(
@@ -208,7 +208,7 @@ test('a rejected activation stays on the device as a signed draft that needs att
     },
   ]);
   expect(device.state.collections.plants.get(plant.id)).toMatchObject({
-    currentRentalId: winner.rental.id,
+    currentRentalId: firstHandover.rental.id,
     rentalCount: 1,
   });
   expect(device.status).toMatchObject({pendingCount: 0, attentionCount: 1});

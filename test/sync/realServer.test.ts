@@ -98,7 +98,7 @@ test('a note with a NUL character fails alone, and the rest of its batch is stor
   expect(await listNotes()).toEqual(['first', 'second', 'third']);
 });
 
-test('an erased customer leaves no trace in any store of the device', async context => {
+test('an erased customer’s data is absent from every store of the device', async context => {
   const {
     device,
     adminCredentials,
@@ -149,7 +149,7 @@ test('an erased customer leaves no trace in any store of the device', async cont
   await expectConvergence(services, await readDocuments());
 });
 
-test('an erased user’s own device forgets the name and the e-mail address', async context => {
+test('an erased user’s own device deletes the name and the e-mail address', async context => {
   const {device, staff, eraseSubject} = await setUpOrganisation(context);
   await eraseSubject('user', staff.id);
   await device.syncNow();

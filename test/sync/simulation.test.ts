@@ -29,6 +29,8 @@ const SEED_COUNT = Number(process.env.SIMULATION_SEED_COUNT ?? 5);
 const DEVICE_COUNT = 4;
 const STEP_COUNT = 25;
 
+const startTimer = setTimeout;
+
 let server: TestServer;
 let httpsAdapter: AxiosAdapter;
 
@@ -36,7 +38,6 @@ before(async () => {
   server = await startTestServer();
   httpsAdapter = createHttpsAdapter(server.certificate);
   // After a restart, only its timeout releases an action that awaits its location.
-  const startTimer = setTimeout;
   globalThis.setTimeout = ((
     callback: () => void,
     delayMs: number,
@@ -48,7 +49,10 @@ before(async () => {
       ...args,
     )) as typeof setTimeout;
 });
-after(() => server.close());
+after(() => {
+  globalThis.setTimeout = startTimer;
+  return server.close();
+});
 
 // A seed fixes each device's random draws. The devices run concurrently, so their interleaving varies.
 for (let seed = FIRST_SEED; seed < FIRST_SEED + SEED_COUNT; seed++) {

@@ -1,20 +1,20 @@
 import {expect, jest, test} from '@jest/globals';
-import {createFakeDeviceServices} from '../fakes/fakeDeviceServices';
-import {FakeDeviceStorage} from '../fakes/FakeDeviceStorage';
-import {createFakeNativeModules} from '../fakes/fakeNativeModules';
+import {createFakeDeviceServices} from '../../fakes/fakeDeviceServices';
+import {FakeDeviceStorage} from '../../fakes/FakeDeviceStorage';
+import {createFakeNativeModules} from '../../fakes/fakeNativeModules';
 import {
   createTestAccount,
   createTestServices,
   getUserServices,
   TEST_SERVER_URL,
-} from '../support/app/createTestApp';
-import {buildMasterData} from '../support/documents';
+} from '../../support/app/createTestApp';
+import {buildMasterData} from '../../support/documents';
 import {
   CAPTURED_IMAGE_PATH,
   captureImage,
   createCareAction,
   saveOrThrow,
-} from '../support/sync/userActions';
+} from '../../support/sync/userActions';
 
 jest.mock('react-native-vision-camera', () => ({}));
 
@@ -30,7 +30,7 @@ test('2 pending photos upload after the base directory changes and the cache is 
     jest.resetModules();
     Object.assign(require('react-native').NativeModules, nativeModules);
     const {openMediaDirectory} =
-      require('../../src/services/device/native').createNativeDeviceServices();
+      require('../../../src/services/device/native').createNativeDeviceServices();
     const app = createTestServices(
       createFakeDeviceServices({
         storage,

@@ -1,0 +1,4 @@
+import {describe} from 'node:test';
+import {defineSuites} from '../support/defineSuites';
+
+defineSuites(describe, 'sync');
