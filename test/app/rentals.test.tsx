@@ -380,7 +380,7 @@ test('Rentals filters and sorts, links a conflict, and removes unfinished work a
   // A second screen continues the flow, and the first must not keep its older values.
   await app.navigateTo({name: 'PlantDetail', params});
   await pressControls('Rent out', 'Next');
-  await typeText('Daily rate', '4.75');
+  await fillField('Daily rate', '4.75');
   await pressControls('Go back', 'Go back');
   await screen.findByDisplayValue('4.75');
   await pressControls('Go back');
