@@ -14,7 +14,10 @@ function createProject(platform) {
     preset: '@react-native/jest-preset',
     haste: {defaultPlatform: platform, platforms: [platform, 'native']},
     roots: ['<rootDir>/src', '<rootDir>/test'],
-    testMatch: ['<rootDir>/test/app/**/*.test.{ts,tsx}', '<rootDir>/test/suites/app.test.tsx'],
+    testMatch: [
+      '<rootDir>/test/app/**/*.test.{ts,tsx}',
+      '<rootDir>/test/suites/app.test.tsx',
+    ],
     resolver: '<rootDir>/test/support/jest/resolver.js',
     setupFiles: [
       'react-native-gesture-handler/jestSetup',

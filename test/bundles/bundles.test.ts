@@ -42,7 +42,11 @@ async function runTool(
   const {stdout} = await promisify(execFile)(
     path.join(MODULES_DIRECTORY, modulePath),
     toolArguments,
-    {cwd: PROJECT_DIRECTORY, env: {...process.env, SHARED_TRANSFORM_DIRECTORY: outputDirectory}, maxBuffer: Infinity},
+    {
+      cwd: PROJECT_DIRECTORY,
+      env: {...process.env, SHARED_TRANSFORM_DIRECTORY: outputDirectory},
+      maxBuffer: Infinity,
+    },
   );
   return stdout;
 }

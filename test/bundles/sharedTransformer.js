@@ -14,7 +14,10 @@ async function transform(...parameters) {
     hash('sha1', fileName),
   );
   if (!existsSync(resultPath)) {
-    writeFileSync(resultPath, JSON.stringify(await worker.transform(...parameters)));
+    writeFileSync(
+      resultPath,
+      JSON.stringify(await worker.transform(...parameters)),
+    );
   }
   return JSON.parse(readFileSync(resultPath, 'utf8'));
 }

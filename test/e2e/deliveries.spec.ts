@@ -223,7 +223,10 @@ test('a delivery takes 200 plants but not 201, and one conflict leaves 199 activ
     plantId: stock.getPlantId('P-050'),
     customerId: stock.customer.id,
   });
-  await pushItems(organisation.admin.client, createRentalItems(conflictingHandover));
+  await pushItems(
+    organisation.admin.client,
+    createRentalItems(conflictingHandover),
+  );
   await context.setOffline(false);
   await expect(
     page.getByText('Plant already rented by another user'),

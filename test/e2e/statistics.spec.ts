@@ -2,7 +2,16 @@ import type {Page} from '@playwright/test';
 import {pushItems} from '../support/documents';
 import {addRentalPeriod} from '../support/documents/rentalHistory';
 import {buildStock} from '../support/documents/stock';
-import {DESKTOP, expect, expectAccessible, inspectScreen, PHONE, saveScreenshot, signIn, test} from '../support/e2e';
+import {
+  DESKTOP,
+  expect,
+  expectAccessible,
+  inspectScreen,
+  PHONE,
+  saveScreenshot,
+  signIn,
+  test,
+} from '../support/e2e';
 import {STABLE_DATE_TIME_ZONE} from '../support/timeZones';
 
 const VIEWPORTS = [
