@@ -9,7 +9,7 @@ import {
   Stack,
   StatTile,
 } from '../../../shared/components';
-import {usePermission, useToday} from '../../../shared/hooks/data';
+import {useDocument, usePermission, useToday} from '../../../shared/hooks/data';
 import {useErrorText} from '../../../shared/hooks/useErrorText';
 import {useFormatters} from '../../../shared/hooks/useFormatters';
 import {
@@ -94,11 +94,14 @@ function CustomerStatements({customerId}: CustomerBillingProps): ReactNode {
   );
 }
 
-/** A customer's unbilled amount and recent statements. Renders nothing for staff. */
+/** A customer's unbilled amount and recent statements. Renders nothing for staff, or before the customer syncs. */
 export function CustomerBilling(props: CustomerBillingProps): ReactNode {
   const {t} = useTranslation();
+  const customer = useDocument('customers', props.customerId);
+  const isSynced = Boolean(customer?.serverUpdatedAt);
   return (
-    usePermission('billing.manage') && (
+    usePermission('billing.manage') &&
+    isSynced && (
       <Stack gap="sm">
         <AppText variant="sectionLabel" headingLevel={2}>
           {t('billing.title')}
