@@ -2,6 +2,8 @@ import {LANGUAGES, type Language} from '@frondlet/core/documents';
 import type {DeviceServices} from '../services/device/device.types';
 
 const DATABASE_NAME = 'frondlet-preferences';
+// Excludes a suffix as in "en-US@posix", for which Intl throws.
+const REGIONAL_LOCALE_PATTERN = /^[a-z]+-([A-Z]{2}|\d{3})\b/i;
 
 export const LANGUAGE_NAMES: Record<Language, string> = {
   en: 'English',
@@ -30,20 +32,24 @@ export async function loadLanguage(device: DeviceServices): Promise<Language> {
   );
 }
 
-export function storeLanguage(
+/** When the storage is full, the choice lasts only until the app restarts. */
+export async function storeLanguage(
   device: DeviceServices,
   language: Language,
 ): Promise<void> {
-  return device.openDatabase(DATABASE_NAME).setMany({language});
+  await device
+    .openDatabase(DATABASE_NAME)
+    .setMany({language})
+    .catch(() => undefined);
 }
 
 /** Returns the device's regional variant of `language` when it has one. */
 export function resolveLocale(
-  device: DeviceServices,
   language: Language,
+  deviceLocales: readonly string[],
 ): string {
-  return (
-    device.getLocales().find(locale => parseLanguage(locale) === language) ??
-    language
+  const deviceLocale = deviceLocales.find(
+    locale => parseLanguage(locale) === language,
   );
+  return deviceLocale?.match(REGIONAL_LOCALE_PATTERN)?.[0] ?? language;
 }

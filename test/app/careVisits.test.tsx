@@ -197,7 +197,7 @@ describe('entries', () => {
     }
 
     await fireEvent.changeText(screen.getByLabelText('From'), '2026-03-11');
-    await fireEvent.changeText(screen.getByLabelText('To'), '2026-03-11');
+    await fireEvent.changeText(screen.getByLabelText('Until'), '2026-03-11');
     expect(listCodes()).toEqual(['P-1']);
     for (const [picker, option, expectedCode] of [
       ['Species: All', 'Palm 10', 'P-0'],

@@ -90,12 +90,12 @@ test('Rent out names what is missing, survives a restart and activates the renta
   await fillField('Daily rate', '2,505');
   screen.getByText('The return date can’t be before the start date.');
   screen.getByText('Enter an amount such as 2.50.');
-  screen.getByText('Still needed: planned return date, daily rate');
+  screen.getByText('Still needed: planned return date and daily rate');
   await fillField('Daily rate', '2,5');
   await pressControls('1 week', 'Next');
 
   screen.getByText(
-    'Still needed: photo, condition check, printed name, signature',
+    'Still needed: photo, condition check, printed name and signature',
   );
   await addEvidence();
   expect(screen.getByLabelText('Complete')).toBeDisabled();

@@ -75,6 +75,8 @@ for (const platform of ['ios', 'android']) {
       )
       .map((source: string) => path.relative(PROJECT_DIRECTORY, source));
     expect(sources).toContain('src/services/device/native/index.ts');
+    expect(sources).toContain('src/i18n/locales/de/index.ts');
+    expect(sources).toContain('node_modules/intl-pluralrules/polyfill.js');
     expectNoToolingModules(sources);
     expectNoTestLogin(readFileSync(bundlePath, 'utf8'));
     expect(

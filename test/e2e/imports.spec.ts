@@ -89,7 +89,7 @@ test.describe('office', () => {
       .getByText('Drop your spreadsheet here')
       .dispatchEvent('drop', {dataTransfer});
     await expect(
-      page.getByText('Still needed: Code, Date order'),
+      page.getByText('Still needed: Code and Date order'),
     ).toBeVisible();
     await expectAccessible(page);
     await page.getByRole('radio', {name: 'Day first'}).click();

@@ -1,12 +1,14 @@
 import type {Language} from '@frondlet/core/documents';
-import {en} from './locales/en';
+import {de} from './locales/de';
+import {en, type ServerTexts} from './locales/en';
+import {es} from './locales/es';
+import {fr} from './locales/fr';
 
-/** The shape of every locale. A text with variable parts is a function. */
-export type ServerTexts = typeof en;
+export type {ServerTexts};
 
-const TEXTS_BY_LANGUAGE: Partial<Record<Language, ServerTexts>> = {en};
+const TEXTS_BY_LANGUAGE: Record<Language, ServerTexts> = {en, es, fr, de};
 
 /** Returns the texts of mails, PDFs and spreadsheets for an organisation's `language`. */
 export function getServerTexts(language: Language = 'en'): ServerTexts {
-  return TEXTS_BY_LANGUAGE[language] ?? en;
+  return TEXTS_BY_LANGUAGE[language];
 }

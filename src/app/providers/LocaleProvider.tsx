@@ -1,25 +1,49 @@
-import type {i18n as I18n} from 'i18next';
-import {useEffect, useMemo, useState, type ReactNode} from 'react';
+import {useEffect, useMemo, useRef, useState, type ReactNode} from 'react';
 import {I18nextProvider} from 'react-i18next';
 import {Platform} from 'react-native';
-import {createI18n} from '../../i18n/createI18n';
-import {loadLanguage, resolveLocale} from '../../i18n/language.service';
+import type {Language} from '@frondlet/core/documents';
+import {loadLanguage, storeLanguage} from '../../i18n/language.service';
 import {useDeviceServices} from '../../shared/hooks/useDeviceServices';
 import {FormattersContext} from '../../shared/hooks/useFormatters';
-import {useLanguage} from '../../shared/hooks/useLanguage';
-import {createFormatters} from '../../shared/utils/format.utils';
+import {
+  LanguageContext,
+  type LanguageState,
+} from '../../shared/hooks/useLanguage';
+import {loadLocale, type LoadedLocale} from './loadLocale';
 
-interface LocaleProviderProps {
-  children: ReactNode;
-}
-
-function FormattersProvider({children}: LocaleProviderProps): ReactNode {
+export function LocaleProvider({children}: {children: ReactNode}): ReactNode {
   const device = useDeviceServices();
-  const {language} = useLanguage();
-  const formatters = useMemo(
-    () => createFormatters(language, resolveLocale(device, language)),
+  const [locale, setLocale] = useState<LoadedLocale>();
+  const requestedLanguageRef = useRef<Language>(undefined);
+  const language = locale?.language ?? 'en';
+
+  const languageState = useMemo<LanguageState>(
+    () => ({
+      language,
+      changeLanguage: async requestedLanguage => {
+        requestedLanguageRef.current = requestedLanguage;
+        const nextLocale = await loadLocale(
+          requestedLanguage,
+          device.getLocales(),
+        );
+        // The chunk of an earlier choice can arrive after that of a later one.
+        if (requestedLanguageRef.current === requestedLanguage) {
+          await storeLanguage(device, requestedLanguage);
+          setLocale(nextLocale);
+        }
+      },
+    }),
     [device, language],
   );
+
+  useEffect(() => {
+    void loadLanguage(device)
+      .then(preferredLanguage =>
+        loadLocale(preferredLanguage, device.getLocales()),
+      )
+      .catch(() => loadLocale('en', device.getLocales()))
+      .then(setLocale);
+  }, [device]);
 
   useEffect(() => {
     if (Platform.OS === 'web') {
@@ -27,22 +51,15 @@ function FormattersProvider({children}: LocaleProviderProps): ReactNode {
     }
   }, [language]);
 
-  return <FormattersContext value={formatters}>{children}</FormattersContext>;
-}
-
-export function LocaleProvider({children}: LocaleProviderProps): ReactNode {
-  const device = useDeviceServices();
-  const [i18n, setI18n] = useState<I18n>();
-
-  useEffect(() => {
-    void loadLanguage(device).then(createI18n).then(setI18n);
-  }, [device]);
-
   return (
-    i18n && (
-      <I18nextProvider i18n={i18n}>
-        <FormattersProvider>{children}</FormattersProvider>
-      </I18nextProvider>
+    locale && (
+      <LanguageContext value={languageState}>
+        <I18nextProvider i18n={locale.i18n}>
+          <FormattersContext value={locale.formatters}>
+            {children}
+          </FormattersContext>
+        </I18nextProvider>
+      </LanguageContext>
     )
   );
 }

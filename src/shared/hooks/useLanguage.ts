@@ -1,21 +1,15 @@
-import {useTranslation} from 'react-i18next';
+import {createContext} from 'react';
 import type {Language} from '@frondlet/core/documents';
-import {storeLanguage} from '../../i18n/language.service';
-import {useDeviceServices} from './useDeviceServices';
+import {useRequiredContext} from './useRequiredContext';
 
-interface LanguageState {
+export interface LanguageState {
   language: Language;
+  /** Rejects and changes nothing when the texts of `language` cannot be loaded. */
   changeLanguage: (language: Language) => Promise<void>;
 }
 
+export const LanguageContext = createContext<LanguageState | null>(null);
+
 export function useLanguage(): LanguageState {
-  const {i18n} = useTranslation();
-  const deviceServices = useDeviceServices();
-  return {
-    language: i18n.language as Language,
-    changeLanguage: async language => {
-      await i18n.changeLanguage(language);
-      await storeLanguage(deviceServices, language);
-    },
-  };
+  return useRequiredContext(LanguageContext, 'LanguageContext');
 }

@@ -1,19 +1,12 @@
 import {format} from 'date-fns/format';
 import {formatDistance} from 'date-fns/formatDistance';
-import {de} from 'date-fns/locale/de';
-import {enGB} from 'date-fns/locale/en-GB';
-import {enUS} from 'date-fns/locale/en-US';
-import {es} from 'date-fns/locale/es';
-import {fr} from 'date-fns/locale/fr';
 import {
   convertToLocalDate,
   type CalendarDate,
   type Instant,
 } from '@frondlet/core/dates';
-import type {Language} from '@frondlet/core/documents';
 import type {Money} from '@frondlet/core/money';
-
-const DATE_LOCALES = {en: enGB, es, fr, de};
+import type {FormatConventions} from '../../i18n/languageResources';
 
 /** Instants are shown in the device's time zone; calendar dates have no zone. */
 export interface Formatters {
@@ -31,18 +24,17 @@ export interface Formatters {
   formatNumber(value: number): string;
   formatPercentage(fraction: number): string;
   formatMoney(amount: Money, currency: string): string;
+  /** Joins `items` for a sentence: "a, b and c". */
+  formatList(items: readonly string[]): string;
+  getDecimalSeparator(): string;
 }
 
-/** `locale` is a BCP 47 tag of `language`, with the device's region when it has one. */
+/** `locale` is a BCP 47 tag. */
 export function createFormatters(
-  language: Language,
   locale: string,
+  {dateLocale, shortDatePattern, conjunction}: FormatConventions,
 ): Formatters {
-  const dateOptions = {
-    locale: locale === 'en-US' ? enUS : DATE_LOCALES[language],
-  };
-  const shortDatePattern =
-    locale === 'en-US' ? 'MMM d' : language === 'de' ? 'd. MMM' : 'd MMM';
+  const dateOptions = {locale: dateLocale};
   const numberFormats = new Map<string, Intl.NumberFormat>();
 
   function getNumberFormat(
@@ -89,5 +81,12 @@ export function createFormatters(
         minimumFractionDigits: 2,
         maximumFractionDigits: 2,
       }).format(Number(amount)),
+    // Hermes lacks Intl.ListFormat.
+    formatList: items =>
+      items.length > 1
+        ? `${items.slice(0, -1).join(', ')} ${conjunction} ${items.at(-1)}`
+        : items.join(''),
+    // Hermes on iOS lacks NumberFormat.formatToParts.
+    getDecimalSeparator: () => getNumberFormat('decimal').format(1.5).charAt(1),
   };
 }

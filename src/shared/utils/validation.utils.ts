@@ -25,14 +25,14 @@ export function describeValidationIssue(
         issue.origin === 'string'
           ? 'validation.tooShort'
           : 'validation.tooSmall',
-        {limit: String(issue.minimum)},
+        {limit: Number(issue.minimum)},
       );
     case 'too_big':
       return t(
         issue.origin === 'string'
           ? 'validation.tooLong'
           : 'validation.tooLarge',
-        {limit: String(issue.maximum)},
+        {limit: Number(issue.maximum)},
       );
     case 'invalid_format':
       return t(

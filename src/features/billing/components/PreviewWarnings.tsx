@@ -10,7 +10,7 @@ const MAX_LISTED_DEVICE_COUNT = 8;
 
 export function PreviewWarnings({preview}: {preview: RunPreview}): ReactNode {
   const {t} = useTranslation();
-  const {formatDate, formatDateTime} = useFormatters();
+  const {formatDate, formatDateTime, formatList} = useFormatters();
   const {billingStartDate} = useSession().organisation;
   const isFirstRun = useRuns().data?.every(run => run.statementCount === 0);
   const deviceCount = preview.unsyncedDevices.length;
@@ -37,7 +37,7 @@ export function PreviewWarnings({preview}: {preview: RunPreview}): ReactNode {
             date: formatDate(preview.periodEndDate),
           })}
           message={t('billing.run.unsyncedMessage', {
-            devices: deviceTexts.join(', '),
+            devices: formatList(deviceTexts),
           })}
         />
       )}

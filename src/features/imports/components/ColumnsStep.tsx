@@ -15,6 +15,7 @@ import {
   PickerField,
   Stack,
 } from '../../../shared/components';
+import {useFormatters} from '../../../shared/hooks/useFormatters';
 import {joinMetadata} from '../../../shared/utils/metadata.utils';
 import type {ImportDraft, ImportFlow} from '../hooks/useImportFlow';
 import {formatColumnName} from '../imports.utils';
@@ -26,6 +27,7 @@ interface ColumnsStepProps {
 
 export function ColumnsStep({flow, draft}: ColumnsStepProps): ReactNode {
   const {t} = useTranslation();
+  const {formatList} = useFormatters();
   const {layout, upload} = draft;
   const {columnMapping, sheetIndex, sheetNames, ambiguousDate} = layout;
   const missingFields = listMissingFields(flow.collection, columnMapping);
@@ -122,7 +124,7 @@ export function ColumnsStep({flow, draft}: ColumnsStepProps): ReactNode {
               tone="neutral"
               message={t('imports.columns.unused', {
                 count: unusedNames.length,
-                names: unusedNames.join(', '),
+                names: formatList(unusedNames),
               })}
             />
           )}

@@ -8,6 +8,7 @@ import {
   Stack,
 } from '../../../shared/components';
 import {useAppNavigation} from '../../../shared/hooks/useAppNavigation';
+import {useFormatters} from '../../../shared/hooks/useFormatters';
 import {tones} from '../../../theme';
 import type {ImportFlow} from '../hooks/useImportFlow';
 import {useImportProgress} from '../hooks/useImportProgress';
@@ -40,6 +41,7 @@ function ImportProgress({totalCount}: {totalCount: number}): ReactNode {
 
 export function ImportFooter({flow}: {flow: ImportFlow}): ReactNode {
   const {t} = useTranslation();
+  const {formatList} = useFormatters();
   const {replaceWith} = useAppNavigation();
   const {state, collection, isRunning} = flow;
   // The import button replaces Next, so a double click would skip the preview.
@@ -79,7 +81,7 @@ export function ImportFooter({flow}: {flow: ImportFlow}): ReactNode {
             variant="label"
             color={tones.warning.text}
             aria-live="polite">
-            {t('common.missingItems', {items: missingItems.join(', ')})}
+            {t('common.missingItems', {items: formatList(missingItems)})}
           </AppText>
         )}
         <ButtonBar

@@ -15,8 +15,8 @@ export const auth = {
     invalid: 'Enter an address such as https://plants.example.com.',
   },
   unsent: {
-    title_one: '{{count}} saved change hasn’t been sent',
-    title_other: '{{count}} saved changes haven’t been sent',
+    title_one: '{{count, number}} saved change hasn’t been sent',
+    title_other: '{{count, number}} saved changes haven’t been sent',
     message:
       'The work is safe on this device, and is sent when {{email}} signs in.',
     otherServer:

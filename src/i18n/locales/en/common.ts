@@ -21,6 +21,8 @@ export const common = {
   showPassword: 'Show password',
   hidePassword: 'Hide password',
   language: 'Language',
+  languageFailed:
+    'The language couldn’t be changed. Check your connection and try again.',
   loading: 'Loading',
   loadFailed: 'This couldn’t be loaded',
   notOnDevice:
@@ -31,8 +33,8 @@ export const common = {
   stepProgress: 'Step {{number}} of {{total}}: {{title}}',
   missingItems: 'Still needed: {{items}}',
   noOptions: 'Nothing to choose from yet',
-  showMore_one: 'Show {{count}} more',
-  showMore_other: 'Show {{count}} more',
+  showMore_one: 'Show {{count, number}} more',
+  showMore_other: 'Show {{count, number}} more',
   historyIncomplete: 'Older history appears once the server can be reached.',
   inputRestored: 'What you entered last time wasn’t saved, so it’s still here.',
   startOver: 'Start over',

@@ -1,7 +1,7 @@
 export const labels = {
   print_one: 'Print label',
   print_other: 'Print labels',
-  title_one: 'Print {{count}} QR label',
+  title_one: 'Print {{count, number}} QR label',
   title_other: 'Print {{count, number}} QR labels',
   paper: 'Paper',
   paperSize: {a4: 'A4', letter: 'US Letter'},

@@ -1,7 +1,7 @@
 export const photos = {
   label: 'Photos',
-  count_one: '{{count}} photo',
-  count_other: '{{count}} photos',
+  count_one: '{{count, number}} photo',
+  count_other: '{{count, number}} photos',
   takePhoto: 'Take photo',
   fromLibrary: 'From library',
   position: 'Photo {{number}} of {{total}}',
@@ -23,9 +23,9 @@ export const photos = {
     limitReached:
       'You can add up to {{limit}} photos. Remove one to add another.',
     limitExceeded_one:
-      'You can add up to {{limit}} photos, so {{count}} photo was left out.',
+      'You can add up to {{limit}} photos, so {{count, number}} photo was left out.',
     limitExceeded_other:
-      'You can add up to {{limit}} photos, so {{count}} photos were left out.',
+      'You can add up to {{limit}} photos, so {{count, number}} photos were left out.',
     failed:
       'A photo couldn’t be added. Check that it’s a picture and that this device has free space, then try again.',
   },

@@ -46,15 +46,17 @@ export const privacy = {
       records: 'Password and sign-in times. The account is closed for good.',
       kept: 'Rentals, care and condition entries, without the name of who recorded them',
     },
-    rentalCount_one: 'Addresses and positions of {{count}} rental',
-    rentalCount_other: 'Addresses and positions of {{count}} rentals',
-    entryCount_one: 'Note and location of {{count}} care or condition entry',
+    rentalCount_one: 'Addresses and positions of {{count, number}} rental',
+    rentalCount_other: 'Addresses and positions of {{count, number}} rentals',
+    entryCount_one:
+      'Note and location of {{count, number}} care or condition entry',
     entryCount_other:
-      'Notes and locations of {{count}} care and condition entries',
-    signatureCount_one: '{{count}} signature, with the signer’s name',
-    signatureCount_other: '{{count}} signatures, with the signers’ names',
-    photoCount_one: '{{count}} photo',
-    photoCount_other: '{{count}} photos',
+      'Notes and locations of {{count, number}} care and condition entries',
+    signatureCount_one: '{{count, number}} signature, with the signer’s name',
+    signatureCount_other:
+      '{{count, number}} signatures, with the signers’ names',
+    photoCount_one: '{{count, number}} photo',
+    photoCount_other: '{{count, number}} photos',
     copies: 'Copies in the audit log, in unsent e-mails and on synced devices',
     otherNotes:
       'Anything typed into other records, such as a plant’s own notes',
@@ -62,9 +64,9 @@ export const privacy = {
   blocked: {
     title: 'This data can’t be erased yet',
     activeRentals_one:
-      'The customer still has {{count}} plant. Collect it first.',
+      'The customer still has {{count, number}} plant. Collect it first.',
     activeRentals_other:
-      'The customer still has {{count}} plants. Collect them first.',
+      'The customer still has {{count, number}} plants. Collect them first.',
     openCustomer: 'Open the customer',
     lastAdmin:
       'This is your only active administrator. Make someone else an admin first.',

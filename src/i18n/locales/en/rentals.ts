@@ -33,7 +33,7 @@ export const rentals = {
     title: 'Rent out',
     termsStep: 'Dates and rate',
     completed_one: '{{code}} is rented out.',
-    completed_other: '{{count}} plants are rented out.',
+    completed_other: '{{count, number}} plants are rented out.',
   },
   returnRental: {
     title: 'Collect',
@@ -41,7 +41,8 @@ export const rentals = {
     today: 'Today',
     amountHint: '{{amount}} is owed up to this day.',
     completed_one: '{{code}} is back. Amount due: {{amount}}',
-    completed_other: '{{count}} plants are back. Amount due: {{amount}}',
+    completed_other:
+      '{{count, number}} plants are back. Amount due: {{amount}}',
   },
   replacePlant: {
     title: 'Replace plant',
@@ -63,11 +64,11 @@ export const rentals = {
     plants: 'Plants staying longer',
     date: 'New planned return date',
     unchanged_one:
-      '{{count}} rental already runs that long and stays as it is.',
+      '{{count, number}} rental already runs that long and stays as it is.',
     unchanged_other:
-      '{{count}} rentals already run that long and stay as they are.',
+      '{{count, number}} rentals already run that long and stay as they are.',
     saved_one: 'The rental is updated.',
-    saved_other: '{{count}} rentals are extended.',
+    saved_other: '{{count, number}} rentals are extended.',
   },
   selection: {
     choose: 'Choose plants',
@@ -79,10 +80,10 @@ export const rentals = {
     onlySelected: 'Selected only',
     selectAll: 'Select all {{total, number}}',
     deselectAll: 'Clear all {{total, number}}',
-    count_one: '{{count}} plant selected',
-    count_other: '{{count}} plants selected',
-    omitted_one: 'and {{count}} more plant',
-    omitted_other: 'and {{count}} more plants',
+    count_one: '{{count, number}} plant selected',
+    count_other: '{{count, number}} plants selected',
+    omitted_one: 'and {{count, number}} more plant',
+    omitted_other: 'and {{count, number}} more plants',
     remove: 'Remove {{name}}',
     until: 'Until {{date}}',
     customerFirst: 'Choose the customer, or scan one of their plants.',
@@ -104,8 +105,8 @@ export const rentals = {
     hint: 'The lowest codes are taken. Plants rated poor or planned for another delivery come last.',
     available_one: '{{count, number}} available',
     available_other: '{{count, number}} available',
-    tooFew_one: 'Only {{count}} plant is available.',
-    tooFew_other: 'Only {{count}} plants are available.',
+    tooFew_one: 'Only {{count, number}} plant is available.',
+    tooFew_other: 'Only {{count, number}} plants are available.',
   },
   warnings: {
     unavailable_one: '{{codes}} isn’t available.',
@@ -133,7 +134,7 @@ export const rentals = {
   photos: {out: 'Handover photos', return: 'Return photos'},
   condition: {
     title_one: 'Condition check',
-    title_other: 'Condition of all {{count}} plants',
+    title_other: 'Condition of all {{count, number}} plants',
   },
   exceptions: {
     label: 'Exceptions',
@@ -145,7 +146,7 @@ export const rentals = {
   },
   care: {
     offer_one: 'Put {{codes}} in care',
-    offer_other: 'Put {{count}} plants in care',
+    offer_other: 'Put {{count, number}} plants in care',
     hint_one: 'It’s in poor condition. Otherwise it becomes available to rent.',
     hint_other:
       '{{codes}} are in poor condition. Otherwise they become available to rent.',
@@ -196,7 +197,7 @@ export const rentals = {
     cancelTitle: 'Cancel this draft?',
     cancelMessage_one: 'The draft for this plant is cancelled for everyone.',
     cancelMessage_other:
-      'The draft for these {{count}} plants is cancelled for everyone.',
+      'The draft for these {{count, number}} plants is cancelled for everyone.',
     cancelled: 'The draft is cancelled.',
   },
   conflict: {

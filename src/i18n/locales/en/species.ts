@@ -42,7 +42,8 @@ export const species = {
     careNotesHint: 'Staff see these when they record care.',
     defaultDailyRateHint: 'Filled in when a plant is rented out.',
     careIntervalHint_one: 'If empty, care is due every day.',
-    careIntervalHint_other: 'If empty, care is due every {{count}} days.',
+    careIntervalHint_other:
+      'If empty, care is due every {{count, number}} days.',
     days: 'days',
   },
 };

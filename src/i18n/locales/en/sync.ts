@@ -26,18 +26,18 @@ export const sync = {
     saved: 'Saved on this device',
     location: 'Waiting for the GPS position',
     attempts_one: 'Tried once, will try again',
-    attempts_other: 'Tried {{count}} times, will try again',
-    images_one: 'Record sent, {{count}} image to upload',
-    images_other: 'Record sent, {{count}} images to upload',
+    attempts_other: 'Tried {{count, number}} times, will try again',
+    images_one: 'Record sent, {{count, number}} image to upload',
+    images_other: 'Record sent, {{count, number}} images to upload',
   },
   problem: {
     failed: 'The server refused this change. {{reason}}',
     waiting:
       'This depends on a record that the server doesn’t have yet. It’s sent as soon as that record arrives.',
     uploadFailed_one:
-      'The record is on the server, but {{count}} image couldn’t be uploaded. {{reason}}',
+      'The record is on the server, but {{count, number}} image couldn’t be uploaded. {{reason}}',
     uploadFailed_other:
-      'The record is on the server, but {{count}} images couldn’t be uploaded. {{reason}}',
+      'The record is on the server, but {{count, number}} images couldn’t be uploaded. {{reason}}',
     missingFile: 'The file is no longer on this device.',
     plant_already_rented:
       'Plant already rented by another user. Their handover counts. Yours is kept in the audit log with its signature.',
@@ -125,10 +125,10 @@ export const sync = {
   },
   badge: {
     label: 'Sync status: {{status}}',
-    pending_one: '{{count}} pending',
-    pending_other: '{{count}} pending',
-    attention_one: '{{count}} to review',
-    attention_other: '{{count}} to review',
+    pending_one: '{{count, number}} pending',
+    pending_other: '{{count, number}} pending',
+    attention_one: '{{count, number}} to review',
+    attention_other: '{{count, number}} to review',
     offline: 'Offline',
     failed: 'Not synced',
     loading: 'Syncing',
@@ -145,7 +145,7 @@ export const sync = {
     rejectedRentals_one:
       'Your rental of {{code}} is kept as a draft, with its photos and signature.',
     rejectedRentals_other:
-      '{{count}} of your rentals are kept as drafts, with their photos and signatures.',
+      '{{count, number}} of your rentals are kept as drafts, with their photos and signatures.',
     notApplied: 'Not applied: {{action}}',
     failed: 'The server refused it. It’s still on this device.',
     review: 'Review',
@@ -156,7 +156,7 @@ export const sync = {
     message_one:
       'Frondlet needs a connection within a day to check your organisation’s plan.',
     message_other:
-      'Frondlet needs a connection within {{count}} days to check your organisation’s plan.',
+      'Frondlet needs a connection within {{count, number}} days to check your organisation’s plan.',
   },
   kind: {
     savePlant: 'Plant',

@@ -1,8 +1,8 @@
 export const users = {
-  userCount_one: '{{count}} user',
-  userCount_other: '{{count}} users',
-  invitationCount_one: '{{count}} open invitation',
-  invitationCount_other: '{{count}} open invitations',
+  userCount_one: '{{count, number}} user',
+  userCount_other: '{{count, number}} users',
+  invitationCount_one: '{{count, number}} open invitation',
+  invitationCount_other: '{{count, number}} open invitations',
   ownName: '{{name}} (you)',
   deactivated: 'Deactivated',
   lastSignIn: 'Last sign-in: {{time}}',
@@ -63,7 +63,7 @@ export const users = {
   expiresAt: 'Valid until {{time}}',
   expiredAt: 'Expired on {{time}}',
   mailProblem: {
-    retrying: 'The e-mail hasn’t gone out yet. We keep trying.',
+    retrying: 'The e-mail hasn’t gone out yet. Frondlet keeps trying.',
     failed: 'The e-mail couldn’t be sent. Check the address.',
     reason: 'The mail server reported: {{reason}}',
   },

@@ -3,10 +3,10 @@ export const validation = {
   invalid: 'Check this entry.',
   invalidEmail: 'Enter an e-mail address such as name@example.com.',
   invalidInteger: 'Enter a whole number.',
-  tooShort: 'Use at least {{limit}} characters.',
-  tooLong: 'Use at most {{limit}} characters.',
-  tooSmall: 'Enter {{limit}} or more.',
-  tooLarge: 'Enter {{limit}} or less.',
+  tooShort: 'Use at least {{limit, number}} characters.',
+  tooLong: 'Use at most {{limit, number}} characters.',
+  tooSmall: 'Enter {{limit, number}} or more.',
+  tooLarge: 'Enter {{limit, number}} or less.',
   reasons: {
     unstorableCharacter:
       'This text contains a hidden character that can’t be saved. Type it again.',

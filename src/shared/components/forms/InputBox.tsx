@@ -7,6 +7,7 @@ import {
   type TextInputProps,
 } from 'react-native';
 import {colors, MIN_TARGET_SIZE, spacing, typography} from '../../../theme';
+import {useFormatters} from '../../hooks/useFormatters';
 import {AppText} from '../ui/AppText';
 import {Icon, type IconName} from '../ui/Icon';
 import {controlStyles} from './control.styles';
@@ -22,6 +23,17 @@ export interface InputBoxProps extends Omit<TextInputProps, 'style'> {
   isCompact?: boolean;
 }
 
+/** Shows `separator` in the input, while the caller's text keeps its decimal point. */
+function localizeDecimalInput(
+  {value, onChangeText}: TextInputProps,
+  separator: string,
+): TextInputProps {
+  return {
+    value: value?.replaceAll('.', separator),
+    onChangeText: text => onChangeText?.(text.replaceAll(separator, '.')),
+  };
+}
+
 /** A bordered text input without a visible label; it needs `aria-label`. */
 export function InputBox({
   icon,
@@ -33,6 +45,7 @@ export function InputBox({
   onBlur,
   ...inputProps
 }: InputBoxProps): ReactNode {
+  const {getDecimalSeparator} = useFormatters();
   const [isFocused, setIsFocused] = useState(false);
   return (
     <View
@@ -52,6 +65,8 @@ export function InputBox({
         placeholderTextColor={colors.textSecondary}
         aria-invalid={isInvalid}
         {...inputProps}
+        {...(inputProps.inputMode === 'decimal' &&
+          localizeDecimalInput(inputProps, getDecimalSeparator()))}
         onFocus={event => {
           setIsFocused(true);
           onFocus?.(event);

@@ -2,6 +2,7 @@ import {useCallback, useEffect, useRef, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {ScrollViewInstance} from 'react-native';
 import {tones} from '../../../theme';
+import {useFormatters} from '../../hooks/useFormatters';
 import {useHardwareBack} from '../../hooks/useHardwareBack';
 import {useIsDesktop} from '../../hooks/useIsDesktop';
 import {ButtonBar} from '../layout/ButtonBar';
@@ -50,6 +51,7 @@ export function StepForm({
   ...screenProps
 }: StepFormProps): ReactNode {
   const {t} = useTranslation();
+  const {formatList} = useFormatters();
   const isDesktop = useIsDesktop();
   const scrollRef = useRef<ScrollViewInstance>(null);
   const isFinalStep = isDesktop || stepIndex === steps.length - 1;
@@ -81,7 +83,7 @@ export function StepForm({
               color={tones.warning.text}
               aria-live="polite">
               {isIncomplete &&
-                t('common.missingItems', {items: missingItems.join(', ')})}
+                t('common.missingItems', {items: formatList(missingItems)})}
             </AppText>
           </Stack>
         )}

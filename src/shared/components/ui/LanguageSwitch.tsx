@@ -4,6 +4,7 @@ import {LANGUAGES} from '@frondlet/core/documents';
 import {LANGUAGE_NAMES} from '../../../i18n/language.service';
 import {useDisclosure} from '../../hooks/useDisclosure';
 import {useLanguage} from '../../hooks/useLanguage';
+import {useToast} from '../../hooks/useToast';
 import {OptionRow} from '../lists/OptionRow';
 import {Sheet} from '../overlays/Sheet';
 import {Stack} from '../layout/Flex';
@@ -19,6 +20,7 @@ export function LanguageSwitch({
 }: LanguageSwitchProps): ReactNode {
   const {t} = useTranslation();
   const {language, changeLanguage} = useLanguage();
+  const showToast = useToast();
   const sheet = useDisclosure();
   const title = t('common.language');
   const languageName = LANGUAGE_NAMES[language];
@@ -50,7 +52,9 @@ export function LanguageSwitch({
               isSelected={option === language}
               onPress={() => {
                 sheet.onClose();
-                void changeLanguage(option);
+                changeLanguage(option).catch(() =>
+                  showToast(t('common.languageFailed'), 'danger'),
+                );
               }}
             />
           ))}

@@ -45,7 +45,7 @@ export const receipts = {
   terms: 'Terms',
   signature: 'Signature',
   signatureHint:
-    'By signing, the customer confirmed that the details above are accurate. This receipt is not an invoice.',
+    'By signing, the customer confirmed that the details above are correct. This receipt is not an invoice.',
   mail: {
     subject: (title: string, organisationName: string): string =>
       `${title} from ${organisationName}`,

@@ -1,0 +1,67 @@
+import type {Translation} from '../en';
+
+export const common: Translation['common'] = {
+  add: 'Hinzufügen',
+  all: 'Alle',
+  back: 'Zurück',
+  cancel: 'Abbrechen',
+  close: 'Schließen',
+  delete: 'Löschen',
+  done: 'Fertig',
+  edit: 'Bearbeiten',
+  goBack: 'Zurückgehen',
+  next: 'Weiter',
+  reset: 'Zurücksetzen',
+  retry: 'Wiederholen',
+  save: 'Speichern',
+  search: 'Suchen',
+  choose: 'Auswählen…',
+  chooseDate: 'Datum wählen',
+  clearField: '{{label}} leeren',
+  clearSearch: 'Suche leeren',
+  optional: 'optional',
+  showPassword: 'Passwort anzeigen',
+  hidePassword: 'Passwort verbergen',
+  language: 'Sprache',
+  languageFailed:
+    'Die Sprache konnte nicht geändert werden. Prüfen Sie die Verbindung und versuchen Sie es erneut.',
+  loading: 'Wird geladen',
+  loadFailed: 'Laden fehlgeschlagen',
+  notOnDevice:
+    'Dieser Datensatz ist nicht auf diesem Gerät, und der Server ist nicht erreichbar.',
+  filterAndSort: 'Filtern und sortieren',
+  sortBy: 'Sortieren nach',
+  sortOrder: {asc: 'aufsteigend', desc: 'absteigend'},
+  stepProgress: 'Schritt {{number}} von {{total}}: {{title}}',
+  missingItems: 'Es fehlt noch: {{items}}',
+  noOptions: 'Noch nichts zur Auswahl',
+  showMore_one: '{{count, number}} mehr anzeigen',
+  showMore_other: '{{count, number}} mehr anzeigen',
+  historyIncomplete:
+    'Der ältere Verlauf erscheint, sobald der Server erreichbar ist.',
+  inputRestored:
+    'Ihre letzte Eingabe wurde nicht gespeichert und steht deshalb noch hier.',
+  startOver: 'Neu beginnen',
+  noMatch: {
+    title: 'Keine Treffer',
+    hint: 'Versuchen Sie eine andere Suche oder weniger Filter.',
+    action: 'Suche und Filter leeren',
+  },
+  notFound: {
+    title: 'Nicht gefunden',
+    heading: 'Hier ist nichts',
+    hint: 'Der Datensatz wurde vielleicht gelöscht oder ist noch nicht auf diesem Gerät.',
+    action: 'Zu den Pflanzen',
+  },
+  discard: {
+    title: 'Änderungen verwerfen?',
+    message: 'Ihre Eingaben wurden nicht gespeichert.',
+    confirm: 'Verwerfen',
+    cancel: 'Behalten',
+  },
+  crash: {
+    title: 'In Frondlet ist ein Problem aufgetreten',
+    hint: 'Ihre gespeicherte Arbeit ist auf diesem Gerät sicher und wird wie gewohnt gesendet.',
+    action: 'Neu starten',
+  },
+};

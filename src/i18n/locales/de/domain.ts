@@ -1,0 +1,46 @@
+import type {Translation} from '../en';
+
+export const domain: Translation['domain'] = {
+  plantStatus: {
+    available: 'Verfügbar',
+    rented: 'Vermietet',
+    inCare: 'In Pflege',
+    retired: 'Ausgemustert',
+  },
+  rentalState: {
+    draft: 'Entwurf',
+    active: 'Aktiv',
+    returned: 'Beendet',
+    cancelled: 'Storniert',
+    overdue: 'Überfällig',
+  },
+  rentalSide: {out: 'Übergabe', return: 'Rückgabe'},
+  careType: {
+    watering: 'Gießen',
+    fertilizing: 'Düngen',
+    trimming: 'Schneiden',
+    repotting: 'Umtopfen',
+    pestTreatment: 'Pflanzenschutz',
+    other: 'Sonstiges',
+  },
+  plantRating: {good: 'Gut', fair: 'Mittel', poor: 'Schlecht', dead: 'Tot'},
+  potRating: {intact: 'Intakt', damaged: 'Beschädigt', broken: 'Zerbrochen'},
+  role: {staff: 'Mitarbeiter', admin: 'Admin'},
+  collection: {
+    organisations: 'Organisation',
+    users: 'Benutzer',
+    species: 'Arten',
+    plants: 'Pflanzen',
+    customers: 'Kunden',
+    rentals: 'Vermietungen',
+    careEntries: 'Pflegeeinträge',
+    conditionEntries: 'Zustandseinträge',
+    deletionRequests: 'Löschanträge',
+  },
+  plantCount_one: '{{count, number}} Pflanze',
+  plantCount_other: '{{count, number}} Pflanzen',
+  rentalCount_one: '{{count, number}} Vermietung',
+  rentalCount_other: '{{count, number}} Vermietungen',
+  dayCount_one: '{{count, number}} Tag',
+  dayCount_other: '{{count, number}} Tage',
+};

@@ -1,0 +1,46 @@
+import type {Translation} from '../en';
+
+export const domain: Translation['domain'] = {
+  plantStatus: {
+    available: 'Disponible',
+    rented: 'Alquilada',
+    inCare: 'En cuidados',
+    retired: 'De baja',
+  },
+  rentalState: {
+    draft: 'Borrador',
+    active: 'Activo',
+    returned: 'Devuelto',
+    cancelled: 'Cancelado',
+    overdue: 'Vencido',
+  },
+  rentalSide: {out: 'Entrega', return: 'Devolución'},
+  careType: {
+    watering: 'Riego',
+    fertilizing: 'Abonado',
+    trimming: 'Poda',
+    repotting: 'Trasplante',
+    pestTreatment: 'Control de plagas',
+    other: 'Otro',
+  },
+  plantRating: {good: 'Bueno', fair: 'Regular', poor: 'Malo', dead: 'Muerta'},
+  potRating: {intact: 'Intacta', damaged: 'Dañada', broken: 'Rota'},
+  role: {staff: 'Personal', admin: 'Administrador'},
+  collection: {
+    organisations: 'Organización',
+    users: 'Usuarios',
+    species: 'Especies',
+    plants: 'Plantas',
+    customers: 'Clientes',
+    rentals: 'Alquileres',
+    careEntries: 'Cuidados',
+    conditionEntries: 'Revisiones de estado',
+    deletionRequests: 'Solicitudes de supresión',
+  },
+  plantCount_one: '{{count, number}} planta',
+  plantCount_other: '{{count, number}} plantas',
+  rentalCount_one: '{{count, number}} alquiler',
+  rentalCount_other: '{{count, number}} alquileres',
+  dayCount_one: '{{count, number}} día',
+  dayCount_other: '{{count, number}} días',
+};

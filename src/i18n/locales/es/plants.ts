@@ -1,0 +1,81 @@
+import type {Translation} from '../en';
+
+export const plants: Translation['plants'] = {
+  add: 'Añadir planta',
+  edit: 'Editar planta',
+  morePhotos: 'Más fotos',
+  details: 'Detalles',
+  fields: {
+    code: 'Código',
+    speciesName: 'Especie',
+    status: 'Situación',
+    potDescription: 'Descripción de la maceta',
+    purchaseDate: 'Fecha de compra',
+    notes: 'Notas',
+    customer: 'Cliente',
+    placement: 'Ubicación',
+    plannedReturnDate: 'Vence',
+    rentalCount: 'Alquileres',
+    condition: 'Último estado',
+  },
+  list: {
+    search: 'Buscar plantas',
+    removeFilter: 'Quitar filtro: {{label}}',
+    empty: 'Aún no hay plantas: añada la primera',
+    emptyHint: 'Basta con un código y una especie.',
+    import: 'Importar de una hoja de cálculo',
+  },
+  form: {
+    codePlaceholder: 'p. ej., P-001',
+    potPlaceholder: 'p. ej., cerámica blanca, 40 cm',
+  },
+  actions: {
+    rentOut: 'Alquilar',
+    collect: 'Recoger',
+    recordCare: 'Anotar cuidado',
+    logCondition: 'Anotar estado',
+    replace: 'Sustituir',
+  },
+  condition: {plant: 'Planta: {{rating}}', pot: 'Maceta: {{rating}}'},
+  history: {
+    title: 'Historial',
+    filters: {
+      all: 'Todo',
+      rentals: 'Alquileres',
+      careEntries: 'Cuidados',
+      conditionEntries: 'Estado',
+    },
+    empty: {
+      all: 'Aquí aparecerán los alquileres, cuidados y revisiones de estado de esta planta.',
+      rentals: 'Esta planta aún no se ha alquilado.',
+      careEntries: 'No hay cuidados registrados para esta planta.',
+      conditionEntries: 'Aún no se ha revisado el estado de esta planta.',
+    },
+    rental: 'Alquiler',
+    rentedTo: 'Alquilada a {{name}}',
+    collectedFrom: 'Recogida de {{name}}',
+    amountDue: 'Importe a pagar: {{amount}}',
+    conditionCheck: 'Revisión de estado',
+  },
+  rename: {
+    title: 'Esta planta necesita otro código',
+    message:
+      'Otra planta ya tenía el código {{requestedCode}}, así que esta se guardó como {{code}}.',
+    action: 'Cambiar código',
+  },
+  retirement: {
+    label: 'Dar de baja',
+    description: 'Sacarla del inventario de alquiler',
+    blocked: 'Recójala primero del cliente.',
+    title: '¿Dar de baja {{code}}?',
+    message: 'Ya no podrá alquilarse. Su historial se conserva.',
+    done: '{{code}} se ha dado de baja',
+  },
+  deletion: {
+    label: 'Eliminar planta',
+    description: 'Para una planta añadida por error',
+    title: '¿Eliminar {{name}}?',
+    message: 'La planta se elimina para toda su organización.',
+    done: 'Se ha eliminado {{name}}',
+  },
+};

@@ -1,0 +1,67 @@
+import type {Translation} from '../en';
+
+export const common: Translation['common'] = {
+  add: 'Ajouter',
+  all: 'Tout',
+  back: 'Retour',
+  cancel: 'Annuler',
+  close: 'Fermer',
+  delete: 'Supprimer',
+  done: 'Terminé',
+  edit: 'Modifier',
+  goBack: 'Revenir en arrière',
+  next: 'Suivant',
+  reset: 'Réinitialiser',
+  retry: 'Réessayer',
+  save: 'Enregistrer',
+  search: 'Rechercher',
+  choose: 'Choisir…',
+  chooseDate: 'Choisir une date',
+  clearField: 'Effacer {{label}}',
+  clearSearch: 'Effacer la recherche',
+  optional: 'facultatif',
+  showPassword: 'Afficher le mot de passe',
+  hidePassword: 'Masquer le mot de passe',
+  language: 'Langue',
+  languageFailed:
+    'Impossible de changer de langue. Vérifiez votre connexion et réessayez.',
+  loading: 'Chargement',
+  loadFailed: 'Chargement impossible',
+  notOnDevice:
+    'Cette fiche n’est pas sur cet appareil et le serveur est injoignable.',
+  filterAndSort: 'Filtrer et trier',
+  sortBy: 'Trier par',
+  sortOrder: {asc: 'croissant', desc: 'décroissant'},
+  stepProgress: 'Étape {{number}} sur {{total}}\u00a0: {{title}}',
+  missingItems: 'Il manque\u00a0: {{items}}',
+  noOptions: 'Aucun choix pour le moment',
+  showMore_one: 'En afficher {{count, number}} de plus',
+  showMore_other: 'En afficher {{count, number}} de plus',
+  historyIncomplete:
+    'L’historique plus ancien s’affichera dès que le serveur sera joignable.',
+  inputRestored:
+    'Votre dernière saisie n’a pas été enregistrée, elle est donc toujours là.',
+  startOver: 'Recommencer',
+  noMatch: {
+    title: 'Aucun résultat',
+    hint: 'Essayez une autre recherche ou moins de filtres.',
+    action: 'Effacer recherche et filtres',
+  },
+  notFound: {
+    title: 'Introuvable',
+    heading: 'Il n’y a rien ici',
+    hint: 'La fiche a peut-être été supprimée, ou elle n’est pas encore sur cet appareil.',
+    action: 'Voir les plantes',
+  },
+  discard: {
+    title: 'Abandonner les modifications\u00a0?',
+    message: 'Votre saisie n’a pas été enregistrée.',
+    confirm: 'Abandonner',
+    cancel: 'Continuer',
+  },
+  crash: {
+    title: 'Frondlet a rencontré un problème',
+    hint: 'Votre travail enregistré est en sécurité sur cet appareil et sera envoyé comme d’habitude.',
+    action: 'Redémarrer',
+  },
+};

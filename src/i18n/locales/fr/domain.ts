@@ -1,0 +1,46 @@
+import type {Translation} from '../en';
+
+export const domain: Translation['domain'] = {
+  plantStatus: {
+    available: 'Disponible',
+    rented: 'Louée',
+    inCare: 'En soins',
+    retired: 'Retirée',
+  },
+  rentalState: {
+    draft: 'Brouillon',
+    active: 'En cours',
+    returned: 'Terminée',
+    cancelled: 'Annulée',
+    overdue: 'En retard',
+  },
+  rentalSide: {out: 'Livraison', return: 'Retour'},
+  careType: {
+    watering: 'Arrosage',
+    fertilizing: 'Engrais',
+    trimming: 'Taille',
+    repotting: 'Rempotage',
+    pestTreatment: 'Antiparasitaire',
+    other: 'Autre',
+  },
+  plantRating: {good: 'Bon', fair: 'Moyen', poor: 'Mauvais', dead: 'Morte'},
+  potRating: {intact: 'Intact', damaged: 'Abîmé', broken: 'Cassé'},
+  role: {staff: 'Employé', admin: 'Admin'},
+  collection: {
+    organisations: 'Organisation',
+    users: 'Utilisateurs',
+    species: 'Espèces',
+    plants: 'Plantes',
+    customers: 'Clients',
+    rentals: 'Locations',
+    careEntries: 'Entretiens',
+    conditionEntries: 'Constats d’état',
+    deletionRequests: 'Demandes d’effacement',
+  },
+  plantCount_one: '{{count, number}} plante',
+  plantCount_other: '{{count, number}} plantes',
+  rentalCount_one: '{{count, number}} location',
+  rentalCount_other: '{{count, number}} locations',
+  dayCount_one: '{{count, number}} jour',
+  dayCount_other: '{{count, number}} jours',
+};

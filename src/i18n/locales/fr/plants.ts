@@ -1,0 +1,81 @@
+import type {Translation} from '../en';
+
+export const plants: Translation['plants'] = {
+  add: 'Ajouter une plante',
+  edit: 'Modifier la plante',
+  morePhotos: 'Autres photos',
+  details: 'Détails',
+  fields: {
+    code: 'Code',
+    speciesName: 'Espèce',
+    status: 'Statut',
+    potDescription: 'Description du pot',
+    purchaseDate: 'Date d’achat',
+    notes: 'Notes',
+    customer: 'Client',
+    placement: 'Emplacement',
+    plannedReturnDate: 'Retour prévu',
+    rentalCount: 'Locations',
+    condition: 'Dernier état',
+  },
+  list: {
+    search: 'Rechercher une plante',
+    removeFilter: 'Retirer le filtre\u00a0: {{label}}',
+    empty: 'Aucune plante – ajoutez la première',
+    emptyHint: 'Un code et une espèce suffisent.',
+    import: 'Importer depuis un tableau',
+  },
+  form: {
+    codePlaceholder: 'ex. P-001',
+    potPlaceholder: 'ex. céramique blanche, 40 cm',
+  },
+  actions: {
+    rentOut: 'Louer',
+    collect: 'Reprendre',
+    recordCare: 'Entretenir',
+    logCondition: 'Noter l’état',
+    replace: 'Remplacer',
+  },
+  condition: {plant: 'Plante\u00a0: {{rating}}', pot: 'Pot\u00a0: {{rating}}'},
+  history: {
+    title: 'Historique',
+    filters: {
+      all: 'Tout',
+      rentals: 'Locations',
+      careEntries: 'Entretien',
+      conditionEntries: 'État',
+    },
+    empty: {
+      all: 'Les locations, entretiens et constats d’état de cette plante apparaîtront ici.',
+      rentals: 'Cette plante n’a pas encore été louée.',
+      careEntries: 'Aucun entretien n’est enregistré pour cette plante.',
+      conditionEntries: 'L’état de cette plante n’a pas encore été constaté.',
+    },
+    rental: 'Location',
+    rentedTo: 'Louée à {{name}}',
+    collectedFrom: 'Reprise chez {{name}}',
+    amountDue: 'Montant dû\u00a0: {{amount}}',
+    conditionCheck: 'Constat d’état',
+  },
+  rename: {
+    title: 'Cette plante a besoin d’un nouveau code',
+    message:
+      'Une autre plante avait déjà le code {{requestedCode}}\u00a0: celle-ci a été enregistrée sous {{code}}.',
+    action: 'Changer le code',
+  },
+  retirement: {
+    label: 'Retirer',
+    description: 'La sortir du stock de location',
+    blocked: 'Reprenez-la d’abord chez le client.',
+    title: 'Retirer {{code}} du stock\u00a0?',
+    message: 'Elle ne pourra plus être louée. Son historique est conservé.',
+    done: '{{code}} a été retirée',
+  },
+  deletion: {
+    label: 'Supprimer la plante',
+    description: 'Pour une plante ajoutée par erreur',
+    title: 'Supprimer {{name}}\u00a0?',
+    message: 'La plante est supprimée pour toute votre organisation.',
+    done: '{{name}} a été supprimée',
+  },
+};
