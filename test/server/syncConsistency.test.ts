@@ -1,10 +1,13 @@
 import {randomUUID} from 'node:crypto';
+import type {Readable} from 'node:stream';
+import {text} from 'node:stream/consumers';
 import {after, before, test, type TestContext} from 'node:test';
 import {PUSH_COLLECTIONS} from '@frondlet/core/documents';
 import {anonymizeCustomer} from '@frondlet/core/erasure';
 import {parsePushItem} from '@frondlet/core/sync';
 import {expect} from 'expect';
 import {runDocumentTransaction} from '../../server/src/documents';
+import {createTextResponse} from '../../server/src/http/textResponse';
 import {InMemoryDocumentStore} from '../fakes/InMemoryDocumentStore';
 import {
   buildCareEntry,
@@ -227,6 +230,85 @@ test("writers that wait for one organisation's lock do not block another organis
   expect(listOutcomes((await Promise.all(waitingPushes)).flat())).toEqual(
     Array(30).fill('ok'),
   );
+});
+
+test('a page that is streamed in many chunks holds each document once, in clock order', async () => {
+  const {staff, species} = await createContext();
+  const {nextSince: since} = await pullPage(staff.client);
+  const expectedIds = {plants: [] as string[], careEntries: [] as string[]};
+  for (let batchIndex = 0; batchIndex < 6; batchIndex += 1) {
+    const plant = buildPlant({speciesId: species.id});
+    const entries = Array.from({length: 40}, () =>
+      buildCareEntry({plantId: plant.id, note: 'Café "🌿"\n\\'.repeat(40)}),
+    );
+    await pushItems(staff.client, [
+      createUpsertItem('plants', plant),
+      ...entries.map(entry => createUpsertItem('careEntries', entry)),
+    ]);
+    expectedIds.plants.push(plant.id);
+    expectedIds.careEntries.push(...entries.map(entry => entry.id));
+  }
+  const {headers} = await staff.client.get('/sync/pull');
+  expect(headers['transfer-encoding']).toBe('chunked');
+  const {changes} = await pullAllPages(staff.client, {since, limit: 200});
+  expect({
+    plants: changes.plants.map(plant => plant.id),
+    careEntries: changes.careEntries.map(entry => entry.id),
+  }).toEqual(expectedIds);
+});
+
+test('a query that fails after streaming began fails the stream instead of ending it', async () => {
+  const stream = await createTextResponse(async writeText => {
+    writeText('x'.repeat(100_000));
+    throw new Error('connection lost');
+  });
+  await expect(text(stream as Readable)).rejects.toThrow('connection lost');
+});
+
+test("the database refuses a care entry that references nothing or another organisation's row", async () => {
+  const [{orgId, staff, plant}, other] = await Promise.all([
+    createContext(),
+    createContext(),
+  ]);
+  const entry = buildCareEntry({orgId, plantId: plant.id, userId: staff.id});
+  const writeEntry = (fields: object) =>
+    runDocumentTransaction(server.database, orgId, transaction =>
+      transaction.writeDocument('careEntries', {...entry, ...fields}),
+    );
+  await writeEntry({});
+  for (const id of [entry.id, randomUUID()]) {
+    for (const reference of [
+      {plantId: other.plant.id},
+      {userId: other.staff.id},
+      {rentalId: randomUUID()},
+    ]) {
+      await expect(writeEntry({id, ...reference})).rejects.toMatchObject({
+        code: '23503',
+      });
+    }
+  }
+});
+
+test('concurrent requests that share a session query each get their own organisation', async () => {
+  const [first, second] = await Promise.all([createContext(), createContext()]);
+  await server.client.post('/auth/logout', {
+    refreshToken: first.admin.refreshToken,
+  });
+  const users = [first.staff, first.admin, second.staff, first.staff];
+  const responses = await Promise.all(
+    users.map(({accessToken}) =>
+      server.app.inject({
+        url: '/sync/pull',
+        headers: {authorization: `Bearer ${accessToken}`},
+      }),
+    ),
+  );
+  expect(
+    responses.map(
+      response =>
+        response.json().changes?.organisations[0].id ?? response.statusCode,
+    ),
+  ).toEqual([first.orgId, 401, second.orgId, first.orgId]);
 });
 
 test("a late entry for an erased customer erases its photos, but not another record's", async () => {

@@ -23,7 +23,6 @@ export const pushRequestSchema = z.object({
   ),
   lastServerUpdatedAt: makeOptional(clockValueSchema),
 });
-export type ParsedPushRequest = z.output<typeof pushRequestSchema>;
 
 function allowBlank<Schema extends z.ZodType>(
   schema: Schema,

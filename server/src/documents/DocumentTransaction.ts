@@ -1,13 +1,10 @@
 import type {AuditEvent} from '@frondlet/core/audit';
 import type {Instant} from '@frondlet/core/dates';
-import type {
-  Collection,
-  DocumentOf,
-  SyncedDocument,
-} from '@frondlet/core/documents';
+import type {Collection, DocumentOf} from '@frondlet/core/documents';
 import {
   formatClockValue,
   getNextClockValue,
+  parseClockValue,
   WRITE_ORDER,
 } from '@frondlet/core/sync';
 import {insertAuditEvents} from '../audit/audit.repository';
@@ -17,7 +14,6 @@ import {
   loadDocument,
   loadDocuments,
   storeDocuments,
-  type WriteMode,
 } from './documents.repository';
 import {enqueueWrite} from './writeQueue';
 
@@ -28,8 +24,27 @@ export type CollectionWrite = {
   [Name in Collection]: {collection: Name; document: DocumentOf<Name>};
 }[Collection];
 
-function isActiveRental(document: SyncedDocument): boolean {
+function isActiveRental({document}: CollectionWrite): boolean {
   return 'state' in document && document.state === 'active';
+}
+
+/** Orders `writes` and splits them into the parts that one statement stores. */
+function splitIntoChunks(
+  writes: readonly CollectionWrite[],
+): CollectionWrite[][] {
+  const chunks: CollectionWrite[][] = [];
+  for (const collection of WRITE_ORDER) {
+    const group = writes.filter(write => write.collection === collection);
+    // rentals_active_plant_key is checked row by row, so a return precedes the next activation.
+    const orderedWrites = [
+      ...group.filter(write => !isActiveRental(write)),
+      ...group.filter(isActiveRental),
+    ];
+    while (orderedWrites.length > 0) {
+      chunks.push(orderedWrites.splice(0, ROWS_PER_STATEMENT));
+    }
+  }
+  return chunks;
 }
 
 /** A database transaction that holds one organisation's clock lock. */
@@ -69,34 +84,11 @@ export class DocumentTransaction {
   async writeDocuments<Name extends Collection>(
     collection: Name,
     documents: readonly DocumentOf<Name>[],
-    writeMode: WriteMode = 'upsert',
   ): Promise<DocumentOf<Name>[]> {
-    // rentals_active_plant_key is checked row by row, so a return precedes the next activation.
-    const orderedDocuments = [
-      ...documents.filter(document => !isActiveRental(document)),
-      ...documents.filter(isActiveRental),
-    ];
-    const storedDocuments: DocumentOf<Name>[] = [];
-    while (orderedDocuments.length > 0) {
-      const firstValue = this.firstClockValue + this.writeCount;
-      const chunk = orderedDocuments
-        .splice(0, ROWS_PER_STATEMENT)
-        .map((document, index) => ({
-          ...document,
-          serverUpdatedAt: formatClockValue(firstValue + index),
-        }));
-      this.writeCount += chunk.length;
-      await storeDocuments(
-        this.database,
-        this.orgId,
-        collection,
-        chunk,
-        firstValue,
-        writeMode,
-      );
-      storedDocuments.push(...chunk);
-    }
-    return storedDocuments;
+    const storedWrites = await this.applyWrites(
+      documents.map(document => ({collection, document}) as CollectionWrite),
+    );
+    return storedWrites.map(write => write.document as DocumentOf<Name>);
   }
 
   async writeDocument<Name extends Collection>(
@@ -107,27 +99,40 @@ export class DocumentTransaction {
     return storedDocument as DocumentOf<Name>;
   }
 
-  /** writeDocuments for documents of several collections. `isNew` permits the faster insert. */
+  /** writeDocuments for documents of several collections. */
   async applyWrites(
     writes: readonly CollectionWrite[],
-    isNew: (write: CollectionWrite) => boolean = () => false,
   ): Promise<CollectionWrite[]> {
     const storedWrites: CollectionWrite[] = [];
-    for (const collection of WRITE_ORDER) {
-      const group = writes.filter(write => write.collection === collection);
-      if (group.length === 0) {
-        continue;
-      }
-      const storedDocuments = await this.writeDocuments(
-        collection,
-        group.map(write => write.document),
-        group.every(isNew) ? 'insert' : 'upsert',
-      );
-      for (const document of storedDocuments) {
-        storedWrites.push({collection, document} as CollectionWrite);
-      }
+    for (const chunk of splitIntoChunks(writes)) {
+      const stagedChunk = this.assignClockValues(chunk);
+      await this.storeChunks([stagedChunk], () => false);
+      storedWrites.push(...stagedChunk);
     }
     return storedWrites;
+  }
+
+  /** The first half of applyWrites: assigns serverUpdatedAt. The result must go to storeChunks. */
+  stageWrites(writes: readonly CollectionWrite[]): CollectionWrite[][] {
+    return splitIntoChunks(writes).map(chunk => this.assignClockValues(chunk));
+  }
+
+  /** `isNew` permits the faster insert. */
+  async storeChunks(
+    stagedChunks: readonly CollectionWrite[][],
+    isNew: (write: CollectionWrite) => boolean,
+  ): Promise<void> {
+    for (const chunk of stagedChunks) {
+      const {collection, document} = chunk[0]!;
+      await storeDocuments(
+        this.database,
+        this.orgId,
+        collection,
+        chunk.map(write => write.document),
+        parseClockValue(document.serverUpdatedAt!),
+        chunk.every(isNew) ? 'insert' : 'upsert',
+      );
+    }
   }
 
   async appendAuditEvents(events: readonly AuditEvent[]): Promise<void> {
@@ -139,6 +144,18 @@ export class DocumentTransaction {
         events,
       );
     }
+  }
+
+  private assignClockValues(chunk: CollectionWrite[]): CollectionWrite[] {
+    return chunk.map(({collection, document}) => {
+      const serverUpdatedAt = formatClockValue(
+        this.firstClockValue + this.writeCount++,
+      );
+      return {
+        collection,
+        document: {...document, serverUpdatedAt},
+      } as CollectionWrite;
+    });
   }
 }
 

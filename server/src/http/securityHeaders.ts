@@ -3,8 +3,12 @@ import helmet from 'helmet';
 import {isLoopbackUrl} from '../settings';
 
 export function registerSecurityHeaders(app: FastifyInstance): void {
+  // HSTS for localhost would force HTTPS on every other local port.
+  const strictTransportSecurity = !isLoopbackUrl(app.settings.publicUrl) && {
+    includeSubDomains: false,
+  };
   // Built once here; @fastify/helmet rebuilds the middleware for every request.
-  const setHeaders = helmet({
+  const setPageHeaders = helmet({
     contentSecurityPolicy: {
       useDefaults: false,
       directives: {
@@ -20,12 +24,28 @@ export function registerSecurityHeaders(app: FastifyInstance): void {
         frameAncestors: ["'self'"],
       },
     },
-    // HSTS for localhost would force HTTPS on every other local port.
-    strictTransportSecurity: !isLoopbackUrl(app.settings.publicUrl) && {
-      includeSubDomains: false,
+    strictTransportSecurity,
+  });
+  // An API response may load and run nothing, so it needs none of the headers that configure a page.
+  const setApiHeaders = helmet({
+    contentSecurityPolicy: {
+      useDefaults: false,
+      directives: {defaultSrc: ["'none'"], frameAncestors: ["'none'"]},
     },
+    strictTransportSecurity,
+    crossOriginOpenerPolicy: false,
+    originAgentCluster: false,
+    referrerPolicy: false,
+    xDnsPrefetchControl: false,
+    xDownloadOptions: false,
+    xFrameOptions: false,
+    xPermittedCrossDomainPolicies: false,
+    xPoweredBy: false,
+    xXssProtection: false,
   });
   app.addHook('onRequest', (request, reply, done) => {
+    const isApiRoute = request.routeOptions.config.permission !== undefined;
+    const setHeaders = isApiRoute ? setApiHeaders : setPageHeaders;
     setHeaders(request.raw, reply.raw, () => done());
   });
 }

@@ -1,3 +1,4 @@
+import {setImmediate} from 'node:timers/promises';
 import {
   applyParsedItems,
   fillMissingAddresses,
@@ -22,6 +23,17 @@ const COMPILED_SCHEMAS = Object.fromEntries(
   ]),
 ) as typeof PUSH_ITEM_SCHEMAS;
 
+/** Node prepares the statements of `runNext` while PostgreSQL still executes `statement`. */
+async function overlapStatements(
+  statement: Promise<void>,
+  runNext: () => Promise<void>,
+): Promise<void> {
+  const tasks = [statement, setImmediate().then(runNext)];
+  // Both must have ended before an error causes the rollback, or a write could follow it.
+  await Promise.allSettled(tasks);
+  await Promise.all(tasks);
+}
+
 /** Applies a batch in one transaction, and resolves after the commit. */
 export async function pushItems(
   database: Database,
@@ -43,21 +55,25 @@ export async function pushItems(
         currentTime: transaction.currentTime,
       }),
     );
-    reader.cacheDocuments(
-      await transaction.applyWrites(
-        output.writes,
-        ({collection, document}) =>
-          !reader.getDocument(collection, document.id),
+    const chunks = transaction.stageWrites(output.writes);
+    const writes = chunks.flat();
+    const updates = new Set(
+      writes.filter(({collection, document}) =>
+        reader.getDocument(collection, document.id),
       ),
     );
-    await transaction.appendAuditEvents(output.auditEvents);
-    await eraseUnreferencedMedia(transaction, output.erasedMediaIds);
+    reader.cacheDocuments(writes);
     const {results, newResultsByKey} = finalizePushResults(
       items,
       output.results,
       reader,
     );
-    await insertPushResults(transaction, newResultsByKey);
+    await overlapStatements(
+      insertPushResults(transaction, newResultsByKey),
+      () => transaction.storeChunks(chunks, write => !updates.has(write)),
+    );
+    await transaction.appendAuditEvents(output.auditEvents);
+    await eraseUnreferencedMedia(transaction, output.erasedMediaIds);
     return results;
   });
 }

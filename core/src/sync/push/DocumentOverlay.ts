@@ -33,6 +33,10 @@ export class DocumentOverlay {
     );
   }
 
+  has(collection: Collection, docId: string): boolean {
+    return this.get(collection, docId) !== undefined;
+  }
+
   set<Name extends PushCollection>(
     collection: Name,
     document: DocumentOf<Name>,

@@ -11,7 +11,7 @@ import {createInvalidOutcome} from './outcomes';
 
 const MAX_REPORTED_ISSUE_COUNT = 5;
 
-export const pushItemSchema = z.object({
+const pushItemSchema = z.object({
   id: idSchema,
   collection: z.enum(PUSH_COLLECTIONS),
   docId: idSchema,

@@ -11,13 +11,12 @@ export function checkReference(
   reference: DocumentReference<Collection>,
 ): PushOutcome | undefined {
   const {collection, docId} = reference;
-  const isPresent = (): boolean =>
-    context.documents.get(collection, docId) !== undefined;
-  if (isPresent()) {
+  const {documents, pendingItems} = context;
+  if (documents.has(collection, docId)) {
     return undefined;
   }
-  context.pendingItems.applyUpserts(reference, isPresent);
-  return isPresent()
+  pendingItems.applyUpserts(reference, () => documents.has(collection, docId));
+  return documents.has(collection, docId)
     ? undefined
     : createConflictOutcome(
         'missing_reference',
