@@ -313,6 +313,7 @@ test('create-organisation invites the first admin, and set-plan blocks the organ
       `--admin-email=${email}`,
       `--time-zone=${timeZone}`,
       '--currency=gbp',
+      '--language=de',
       '--json',
     );
   expect(await createOrganisation('London')).toEqual({
@@ -323,9 +324,9 @@ test('create-organisation invites the first admin, and set-plan blocks the organ
   const {orgId, invitationCode, invitationUrl} = JSON.parse(
     (await createOrganisation('Europe/London')).output,
   );
-  expect(extractLink(await server.inbox.waitForMail(email)).href).toBe(
-    invitationUrl,
-  );
+  const mail = await server.inbox.waitForMail(email);
+  expect(mail.subject).toBe('Fern Hire lädt Sie zu Frondlet ein');
+  expect(extractLink(mail).href).toBe(invitationUrl);
   const password = generatePassword();
   const {data} = await server.client.post('/auth/accept-invitation', {
     invitationCode,

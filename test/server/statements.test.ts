@@ -124,7 +124,7 @@ describe('statements', () => {
       startDate: '2026-02-22',
     });
     const {id} = (await fixture.runBilling('2026-03-31'))[0]!;
-    return {...fixture, customer, id, voidedId};
+    return {...fixture, customer, rental, id, voidedId};
   }
 
   test('export one row per line, in which quantity × unit price is the amount', async () => {
@@ -208,6 +208,42 @@ describe('statements', () => {
       });
     },
   );
+
+  for (const [language, title, totalText, receiptTitle] of [
+    ['es', 'Extracto 3', 'Total 66,04 €', 'Comprobante de devolución'],
+    ['fr', 'Relevé 3', 'Total 66,04 €', 'Bon de retour'],
+    ['de', 'Aufstellung 3', 'Summe 66,04 €', 'Rückgabebeleg'],
+  ] as const) {
+    test(
+      `and receipts are written in language=${language}`,
+      POPPLER_TEST_OPTIONS,
+      async () => {
+        const {client, customer, rental, id, ...fixture} =
+          await createCorrectedFixture('Café Müller');
+        await client.patch('/organisation', {language});
+        await client.post(`/billing/statements/${id}/mails`, {});
+        const {subject, text, attachments} = await server.inbox.waitForMail(
+          customer.email!,
+        );
+        expect(subject).toContain(title);
+        expect(text).toContain('66,04');
+        const {content} = attachments.find(({filename}) =>
+          filename?.endsWith('.pdf'),
+        )!;
+        savePdf(content, `statement-${language}`);
+        expect(extractPdfText(content)).toContain(title);
+        expect(extractPdfText(content)).toContain(totalText);
+
+        await fixture.returnRental(rental, '2026-09-28');
+        const receipt = await fixture.downloadFile(
+          `/rentals/${rental.id}/receipt`,
+          {receiptType: 'return'},
+        );
+        savePdf(receipt, `receipt-${language}`);
+        expect(extractPdfText(receipt)).toContain(receiptTitle);
+      },
+    );
+  }
 
   test('stay, anonymised, after an erasure that races a run', async () => {
     const {client, runBilling, ...fixture} = await createFixture();

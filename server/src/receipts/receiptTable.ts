@@ -45,7 +45,7 @@ function defineColumns({
 }: ReceiptContext): Record<ColumnName, Omit<PdfColumn<ReceiptLine>, 'title'>> {
   return {
     plant: {
-      weight: 24,
+      weight: 23,
       getLines: ({plantCode, speciesName, placement, address}) => [
         {
           text: [
@@ -59,7 +59,7 @@ function defineColumns({
       ],
     },
     condition: {
-      weight: 20,
+      weight: 19,
       getLines: ({plantRating, potRating, conditionNote}) => [
         [
           plantRating && texts.plantRating[plantRating],
@@ -71,17 +71,17 @@ function defineColumns({
       ],
     },
     startDate: {
-      weight: 15,
+      weight: 16,
       getLines: ({startDate}) => [startDate && formatDate(startDate)],
     },
     plannedReturnDate: {
-      weight: 15,
+      weight: 16,
       getLines: ({plannedReturnDate}) => [
         plannedReturnDate && formatDate(plannedReturnDate),
       ],
     },
     returnDate: {
-      weight: 15,
+      weight: 16,
       getLines: ({returnDate}) => [returnDate && formatDate(returnDate)],
     },
     dayCount: {

@@ -24,13 +24,13 @@ export function AuditLogScreen(): ReactNode {
     {
       key: 'action',
       title: t('audit.columns.action'),
-      width: 110,
+      width: 130,
       renderCell: ({action}) => t(`audit.actions.${action}`),
     },
     {
       key: 'changes',
       title: t('audit.columns.changes'),
-      width: 280,
+      width: 260,
       flexGrow: 8,
       renderCell: event =>
         joinMetadata([

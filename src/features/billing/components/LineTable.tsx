@@ -48,7 +48,7 @@ export function LineTable({lines, currency}: LineTableProps): ReactNode {
     },
     {
       key: 'dayCount',
-      width: 70,
+      width: 76,
       align: 'right',
       renderCell: line => formatNumber(line.dayCount),
     },

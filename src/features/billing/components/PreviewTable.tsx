@@ -33,7 +33,7 @@ export function PreviewTable({preview}: {preview: RunPreview}): ReactNode {
     },
     {
       key: 'rentalCount',
-      width: 90,
+      width: 115,
       align: 'right',
       renderCell: row => formatNumber(row.rentalCount),
     },

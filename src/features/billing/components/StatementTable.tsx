@@ -79,12 +79,12 @@ export function StatementTable(list: StatementList): ReactNode {
     },
     {
       key: 'status',
-      width: 100,
+      width: 105,
       renderCell: row => <StatementStatusChip status={row.status} />,
     },
     {
       key: 'mailState',
-      width: 100,
+      width: 105,
       renderCell: ({mailState}) =>
         mailState && (
           <StatusChip

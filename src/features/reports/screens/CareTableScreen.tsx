@@ -19,7 +19,7 @@ import type {ColumnLayout} from '../hooks/useReportColumns';
 import {useTableParams} from '../hooks/useTableParams';
 
 const COLUMNS: ColumnLayout<'careEntries'>[] = [
-  {key: 'plantCode', width: 76},
+  {key: 'plantCode', width: 82},
   {key: 'speciesName', width: 112, flexGrow: 3},
   {key: 'type', width: 128},
   {key: 'capturedAt', width: 134},

@@ -13,7 +13,7 @@ const CUSTOMER_COLUMNS: ColumnLayout<'customers'>[] = [
   {key: 'activeRentalCount', width: 145},
   {
     key: 'overdueRentalCount',
-    width: 100,
+    width: 115,
     renderCell: ({overdueRentalCount}) =>
       overdueRentalCount > 0 ? (
         <StatusChip tone="danger" label={String(overdueRentalCount)} />
@@ -60,8 +60,8 @@ export function SpeciesTableScreen(): ReactNode {
       renderCell: ({careIntervalDays: count}) =>
         count && t('domain.dayCount', {count}),
     },
-    {key: 'plantCount', width: 95},
-    {key: 'availablePlantCount', width: 115},
+    {key: 'plantCount', width: 100},
+    {key: 'availablePlantCount', width: 120},
   ];
   return (
     <ReportScreen

@@ -19,13 +19,13 @@ import type {ColumnLayout} from '../hooks/useReportColumns';
 import {useTableParams} from '../hooks/useTableParams';
 
 const COLUMNS: ColumnLayout<'rentals'>[] = [
-  {key: 'plantCode', width: 78},
-  {key: 'speciesName', width: 105, flexGrow: 3},
+  {key: 'plantCode', width: 82},
+  {key: 'speciesName', width: 100, flexGrow: 3},
   {key: 'customerName', width: 120, flexGrow: 5},
-  {key: 'lenderName', width: 100, flexGrow: 2},
+  {key: 'lenderName', width: 102, flexGrow: 2},
   {
     key: 'state',
-    width: 100,
+    width: 102,
     renderCell: rental => (
       <RentalChip rental={rental} isOverdue={rental.isOverdue} />
     ),
@@ -37,7 +37,7 @@ const COLUMNS: ColumnLayout<'rentals'>[] = [
     renderCell: rental =>
       rental.plannedReturnDate && <ReturnDateText rental={rental} />,
   },
-  {key: 'dayCount', width: 70},
+  {key: 'dayCount', width: 76},
   {key: 'dailyRate', width: 115, isOptional: true},
   {key: 'amount', width: 100},
 ];

@@ -39,7 +39,7 @@ export const audit: Translation['audit'] = {
     activate: 'Vermietet',
     return: 'Abgeholt',
     cancel: 'Storniert',
-    retire: 'Ausgemustert',
+    retire: 'Aussortiert',
     conflict: 'Abgleichkonflikt',
     assignPlant: 'Andere Pflanze zugeordnet',
     acceptDates: 'Neuer Zeitraum übernommen',

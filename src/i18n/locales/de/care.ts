@@ -27,7 +27,7 @@ export const care: Translation['care'] = {
     retired: {
       title: '{{code}} wieder in den Bestand nehmen?',
       message:
-        'Diese Pflanze ist ausgemustert. Sobald sie in Pflege ist, kann ein späterer Eintrag sie wieder freigeben.',
+        'Diese Pflanze ist aussortiert. Sobald sie in Pflege ist, kann ein späterer Eintrag sie wieder freigeben.',
     },
   },
   condition: {

@@ -5,7 +5,7 @@ export const domain: Translation['domain'] = {
     available: 'Verfügbar',
     rented: 'Vermietet',
     inCare: 'In Pflege',
-    retired: 'Ausgemustert',
+    retired: 'Aussortiert',
   },
   rentalState: {
     draft: 'Entwurf',

@@ -40,7 +40,7 @@ export const errors: Translation['errors'] = {
   invalid_transition:
     'Das ist nicht mehr möglich, weil sich der Status geändert hat.',
   plant_already_rented: 'Pflanze bereits von einem anderen Benutzer vermietet',
-  plant_not_available: 'Diese Pflanze ist in Pflege oder ausgemustert.',
+  plant_not_available: 'Diese Pflanze ist in Pflege oder aussortiert.',
   rental_already_returned: 'Diese Pflanze wurde schon abgeholt.',
   duplicate_plant_code: 'Eine andere Pflanze hat schon diesen Code.',
   in_use: 'Das wird noch verwendet und lässt sich nicht löschen.',

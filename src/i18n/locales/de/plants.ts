@@ -64,13 +64,13 @@ export const plants: Translation['plants'] = {
     action: 'Code ändern',
   },
   retirement: {
-    label: 'Ausmustern',
+    label: 'Aussortieren',
     description: 'Aus dem Mietbestand nehmen',
     blocked: 'Holen Sie sie zuerst beim Kunden ab.',
-    title: '{{code}} ausmustern?',
+    title: '{{code}} aussortieren?',
     message:
       'Sie kann dann nicht mehr vermietet werden. Der Verlauf bleibt erhalten.',
-    done: '{{code}} wurde ausgemustert',
+    done: '{{code}} wurde aussortiert',
   },
   deletion: {
     label: 'Pflanze löschen',

@@ -97,7 +97,7 @@ export const rentals: Translation['rentals'] = {
     refusals: {
       rented: '{{code}} ist schon vermietet.',
       inCare: '{{code}} ist in Pflege.',
-      retired: '{{code}} ist ausgemustert.',
+      retired: '{{code}} ist aussortiert.',
       notRented: '{{code}} ist nicht vermietet.',
       otherCustomer: '{{code}} steht bei einem anderen Kunden: {{name}}.',
     },
@@ -234,7 +234,7 @@ export const rentals: Translation['rentals'] = {
     sort: {
       startDate: 'Mietbeginn',
       returnDate: 'Rückgabe',
-      lenderName: 'Mitarbeiter',
+      lenderName: 'Betreuer',
       speciesName: 'Art',
       customerName: 'Kunde',
       plantCode: 'Pflanzencode',

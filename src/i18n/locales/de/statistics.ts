@@ -32,7 +32,7 @@ export const statistics: Translation['statistics'] = {
   utilisation: {
     title: 'Auslastung',
     definition:
-      'Der Anteil der Miettage an den Tagen, an denen Ihre Pflanzen im Bestand waren. Eine Pflanze zählt vom Kauf oder Anlegen bis zur Ausmusterung.',
+      'Der Anteil der Miettage an den Tagen, an denen Ihre Pflanzen im Bestand waren. Eine Pflanze zählt vom Kauf oder Anlegen bis zum Aussortieren.',
     noStock: 'Keine Pflanzen',
   },
   income: {

@@ -79,7 +79,7 @@ export const sync: Translation['sync'] = {
     openRental: 'Vermietung öffnen',
     customer: 'Kunde',
     dates: 'Zeitraum',
-    lender: 'Mitarbeiter',
+    lender: 'Betreuer',
     signed: 'Unterzeichner',
     resolutionHeading: 'Lösung',
     question: 'Was soll mit dem Entwurf geschehen?',
@@ -120,7 +120,7 @@ export const sync: Translation['sync'] = {
       stillRented:
         'Diese Pflanze ist seit dem {{startDate}} anderweitig vermietet.',
       invalidDates: 'Die Rückgabe darf nicht vor dem Mietbeginn liegen.',
-      unavailable: 'Diese Pflanze ist vermietet, in Pflege oder ausgemustert.',
+      unavailable: 'Diese Pflanze ist vermietet, in Pflege oder aussortiert.',
     },
     resolved: 'Konflikt gelöst',
     outcome: {
@@ -167,7 +167,7 @@ export const sync: Translation['sync'] = {
   },
   kind: {
     savePlant: 'Pflanze',
-    retirePlant: 'Ausgemusterte Pflanze',
+    retirePlant: 'Aussortierte Pflanze',
     deletePlant: 'Gelöschte Pflanze',
     saveSpecies: 'Art',
     deleteSpecies: 'Gelöschte Art',

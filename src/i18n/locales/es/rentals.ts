@@ -228,7 +228,7 @@ export const rentals: Translation['rentals'] = {
     sort: {
       startDate: 'Inicio',
       returnDate: 'Devolución',
-      lenderName: 'Responsable',
+      lenderName: 'Técnico',
       speciesName: 'Especie',
       customerName: 'Cliente',
       plantCode: 'Código de planta',

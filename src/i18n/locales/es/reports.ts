@@ -41,7 +41,7 @@ export const reports: Translation['reports'] = {
     status: 'Situación',
     state: 'Situación',
     customerName: 'Cliente',
-    lenderName: 'Responsable',
+    lenderName: 'Técnico',
     userName: 'Registrado por',
     rentalStartDate: 'Alquiler del',
     rentalCount: 'Alquileres',

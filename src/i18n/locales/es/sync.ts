@@ -77,7 +77,7 @@ export const sync: Translation['sync'] = {
     openRental: 'Abrir alquiler',
     customer: 'Cliente',
     dates: 'Fechas',
-    lender: 'Responsable',
+    lender: 'Técnico',
     signed: 'Firmado por',
     resolutionHeading: 'Solución',
     question: '¿Qué desea hacer con el borrador?',
