@@ -8,7 +8,7 @@ export const navigation: Translation['navigation'] = {
   items: {
     Overview: {label: 'Übersicht', description: 'Was heute ansteht'},
     PlantList: {label: 'Pflanzen', description: 'Ihr gesamter Bestand'},
-    RentalList: {label: 'Vermietungen', description: 'Übergaben und Rückgaben'},
+    RentalList: {label: 'Vermietung', description: 'Übergaben und Rückgaben'},
     CareList: {
       label: 'Pflege',
       description: 'Fällige Besuche und erledigte Pflege',

@@ -19,7 +19,7 @@ export const plants: Translation['plants'] = {
     condition: 'Letzter Zustand',
   },
   list: {
-    search: 'Pflanzen suchen',
+    search: 'Suchen',
     removeFilter: 'Filter entfernen: {{label}}',
     empty: 'Noch keine Pflanzen – legen Sie die erste an',
     emptyHint: 'Ein Code und eine Art genügen.',

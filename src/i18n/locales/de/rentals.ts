@@ -160,7 +160,7 @@ export const rentals: Translation['rentals'] = {
   },
   summary: {
     title: 'Was der Kunde bestätigt',
-    rate_one: '{{rate}} pro Tag',
+    rate_one: '{{rate}}/Tag',
     rate_other: 'je {{rate}} pro Tag',
     charge_one: '{{days}} × {{rate}} = {{amount}}',
     charge_other: '{{days}} × {{rate}} = je {{amount}}',
@@ -183,7 +183,7 @@ export const rentals: Translation['rentals'] = {
   },
   unfinished: {
     title: 'Noch abzuschließen',
-    kept: 'Auf diesem Gerät aufbewahrt. Sie können es unter „Vermietungen“ abschließen.',
+    kept: 'Auf diesem Gerät aufbewahrt. Sie können es unter „Vermietung“ abschließen.',
     notKept:
       'Das lässt sich nicht auf dem Gerät aufbewahren und geht beim Verlassen verloren. Falls der Speicher voll ist, schaffen Sie Platz.',
     resumed: 'Sie hatten schon begonnen, daher geht es hier weiter.',

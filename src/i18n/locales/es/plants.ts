@@ -19,7 +19,7 @@ export const plants: Translation['plants'] = {
     condition: 'Último estado',
   },
   list: {
-    search: 'Buscar plantas',
+    search: 'Buscar',
     removeFilter: 'Quitar filtro: {{label}}',
     empty: 'Aún no hay plantas: añada la primera',
     emptyHint: 'Basta con un código y una especie.',

@@ -19,7 +19,7 @@ export const plants: Translation['plants'] = {
     condition: 'Dernier état',
   },
   list: {
-    search: 'Rechercher une plante',
+    search: 'Rechercher',
     removeFilter: 'Retirer le filtre\u00a0: {{label}}',
     empty: 'Aucune plante – ajoutez la première',
     emptyHint: 'Un code et une espèce suffisent.',

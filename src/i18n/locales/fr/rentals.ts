@@ -157,7 +157,7 @@ export const rentals: Translation['rentals'] = {
   },
   summary: {
     title: 'Ce que le client confirme',
-    rate_one: '{{rate}} par jour',
+    rate_one: '{{rate}}/jour',
     rate_other: '{{rate}} par jour chacune',
     charge_one: '{{days}} × {{rate}} = {{amount}}',
     charge_other: '{{days}} × {{rate}} = {{amount}} chacune',
