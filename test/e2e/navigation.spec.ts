@@ -74,3 +74,31 @@ test.describe('desktop shell', () => {
     await expect(page.getByRole('button', {name: 'Account'})).toBeFocused();
   });
 });
+
+test('without its background chunks the app opens sheets, and an online screen recovers', async ({
+  page,
+  monitor,
+  organisation,
+}) => {
+  monitor.allowNetworkFailures();
+  let html = '';
+  page.once('response', async response => (html = await response.text()));
+  await page.goto('/app/more');
+  await expect.poll(() => html).toContain('<script');
+  await page.route(
+    ({pathname}) => pathname.endsWith('.js') && !html.includes(pathname),
+    route => route.abort('internetdisconnected'),
+  );
+  await signIn(page, organisation.admin, '/app/more');
+
+  await page.getByRole('button', {name: 'New'}).click();
+  const createSheet = page.getByRole('dialog', {name: 'New'});
+  await expect(createSheet.getByRole('link', {name: 'Rent out'})).toBeVisible();
+  await createSheet.getByRole('button', {name: 'Close'}).click();
+
+  await page.getByRole('link', {name: 'Users'}).click();
+  await expect(page.getByText('The server can’t be reached')).toBeVisible();
+  await page.unrouteAll();
+  await page.getByRole('button', {name: 'Retry'}).click();
+  await expect(getHeading(page, 'Users')).toBeVisible();
+});

@@ -5,6 +5,7 @@ import {
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {SyncAlerts} from '../../features/sync/components/SyncAlerts';
+import {useBottomSheetPreload} from '../../shared/components/overlays/Sheet';
 import {useSessionState} from '../../shared/hooks/data';
 import {useIsDesktop} from '../../shared/hooks/useIsDesktop';
 import {TAB_ROUTE_NAMES, TABS_ROUTE_NAME} from './route.utils';
@@ -26,6 +27,7 @@ function getFocusedRouteName(state: NavigationState): string | undefined {
 export function AppShell({state, children}: AppShellProps): ReactNode {
   const isSignedIn = useSessionState().status === 'signedIn';
   const isDesktop = useIsDesktop();
+  useBottomSheetPreload();
   return (
     <View style={styles.fill}>
       {isSignedIn && isDesktop && (

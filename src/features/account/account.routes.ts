@@ -1,4 +1,4 @@
-import {lazy} from 'react';
+import {createLazyScreen} from '../../app/navigation/createLazyScreen';
 import type {NoParams, RouteTable} from '../../app/navigation/route.types';
 
 export interface AccountRouteParams {
@@ -11,33 +11,34 @@ export interface AccountRouteParams {
 export const ACCOUNT_ROUTES: RouteTable<AccountRouteParams> = {
   AcceptInvitation: {
     path: 'accept-invitation',
-    component: lazy(async () => ({
-      default: (await import('./screens/AcceptInvitationScreen'))
-        .AcceptInvitationScreen,
-    })),
+    component: createLazyScreen(
+      async () =>
+        (await import('./screens/AcceptInvitationScreen'))
+          .AcceptInvitationScreen,
+    ),
     sessionStatus: 'any',
   },
   ForgotPassword: {
     path: 'forgot-password',
-    component: lazy(async () => ({
-      default: (await import('./screens/ForgotPasswordScreen'))
-        .ForgotPasswordScreen,
-    })),
+    component: createLazyScreen(
+      async () =>
+        (await import('./screens/ForgotPasswordScreen')).ForgotPasswordScreen,
+    ),
     sessionStatus: 'signedOut',
   },
   ResetPassword: {
     path: 'reset-password',
-    component: lazy(async () => ({
-      default: (await import('./screens/ResetPasswordScreen'))
-        .ResetPasswordScreen,
-    })),
+    component: createLazyScreen(
+      async () =>
+        (await import('./screens/ResetPasswordScreen')).ResetPasswordScreen,
+    ),
     sessionStatus: 'any',
   },
   ChangePassword: {
     path: 'settings/password',
-    component: lazy(async () => ({
-      default: (await import('./screens/ChangePasswordScreen'))
-        .ChangePasswordScreen,
-    })),
+    component: createLazyScreen(
+      async () =>
+        (await import('./screens/ChangePasswordScreen')).ChangePasswordScreen,
+    ),
   },
 };

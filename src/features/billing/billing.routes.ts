@@ -1,4 +1,4 @@
-import {lazy} from 'react';
+import {createLazyScreen} from '../../app/navigation/createLazyScreen';
 import type {ListParams, RouteTable} from '../../app/navigation/route.types';
 
 export interface BillingRouteParams {
@@ -11,32 +11,32 @@ export interface BillingRouteParams {
 export const BILLING_ROUTES: RouteTable<BillingRouteParams> = {
   Billing: {
     path: 'billing',
-    component: lazy(async () => ({
-      default: (await import('./screens/BillingScreen')).BillingScreen,
-    })),
+    component: createLazyScreen(
+      async () => (await import('./screens/BillingScreen')).BillingScreen,
+    ),
     permission: 'billing.manage',
   },
   BillingRun: {
     path: 'billing/run',
-    component: lazy(async () => ({
-      default: (await import('./screens/BillingRunScreen')).BillingRunScreen,
-    })),
+    component: createLazyScreen(
+      async () => (await import('./screens/BillingRunScreen')).BillingRunScreen,
+    ),
     permission: 'billing.manage',
   },
   StatementDetail: {
     path: 'billing/statements/:statementId',
-    component: lazy(async () => ({
-      default: (await import('./screens/StatementDetailScreen'))
-        .StatementDetailScreen,
-    })),
+    component: createLazyScreen(
+      async () =>
+        (await import('./screens/StatementDetailScreen')).StatementDetailScreen,
+    ),
     permission: 'billing.manage',
   },
   CorrectRental: {
     path: 'rentals/:rentalId/correct',
-    component: lazy(async () => ({
-      default: (await import('./screens/CorrectRentalScreen'))
-        .CorrectRentalScreen,
-    })),
+    component: createLazyScreen(
+      async () =>
+        (await import('./screens/CorrectRentalScreen')).CorrectRentalScreen,
+    ),
     permission: 'rentals.correct',
   },
 };

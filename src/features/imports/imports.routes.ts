@@ -1,4 +1,4 @@
-import {lazy} from 'react';
+import {createLazyScreen} from '../../app/navigation/createLazyScreen';
 import type {NoParams, RouteTable} from '../../app/navigation/route.types';
 
 export interface ImportRouteParams {
@@ -9,16 +9,17 @@ export interface ImportRouteParams {
 export const IMPORT_ROUTES: RouteTable<ImportRouteParams> = {
   Import: {
     path: 'import',
-    component: lazy(async () => ({
-      default: (await import('./screens/ImportScreen')).ImportScreen,
-    })),
+    component: createLazyScreen(
+      async () => (await import('./screens/ImportScreen')).ImportScreen,
+    ),
     permission: 'data.import',
   },
   Export: {
     path: 'export',
-    component: lazy(async () => ({
-      default: (await import('../exports/screens/ExportScreen')).ExportScreen,
-    })),
+    component: createLazyScreen(
+      async () =>
+        (await import('../exports/screens/ExportScreen')).ExportScreen,
+    ),
     permission: 'data.export',
   },
 };

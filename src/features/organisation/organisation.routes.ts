@@ -1,4 +1,4 @@
-import {lazy} from 'react';
+import {createLazyScreen} from '../../app/navigation/createLazyScreen';
 import type {NoParams, RouteTable} from '../../app/navigation/route.types';
 
 export interface OrganisationRouteParams {
@@ -8,10 +8,11 @@ export interface OrganisationRouteParams {
 export const ORGANISATION_ROUTES: RouteTable<OrganisationRouteParams> = {
   OrganisationSettings: {
     path: 'organisation',
-    component: lazy(async () => ({
-      default: (await import('./screens/OrganisationSettingsScreen'))
-        .OrganisationSettingsScreen,
-    })),
+    component: createLazyScreen(
+      async () =>
+        (await import('./screens/OrganisationSettingsScreen'))
+          .OrganisationSettingsScreen,
+    ),
     permission: 'organisation.manage',
   },
 };

@@ -1,4 +1,4 @@
-import {lazy} from 'react';
+import {createLazyScreen} from '../../app/navigation/createLazyScreen';
 import type {NoParams, RouteTable} from '../../app/navigation/route.types';
 
 export interface OverviewRouteParams {
@@ -8,8 +8,8 @@ export interface OverviewRouteParams {
 export const OVERVIEW_ROUTES: RouteTable<OverviewRouteParams> = {
   Overview: {
     path: 'overview',
-    component: lazy(async () => ({
-      default: (await import('./screens/OverviewScreen')).OverviewScreen,
-    })),
+    component: createLazyScreen(
+      async () => (await import('./screens/OverviewScreen')).OverviewScreen,
+    ),
   },
 };

@@ -1,4 +1,4 @@
-import {lazy} from 'react';
+import {createLazyScreen} from '../../app/navigation/createLazyScreen';
 import type {NoParams, RouteTable} from '../../app/navigation/route.types';
 import {RequestDeletionScreen} from './screens/RequestDeletionScreen';
 
@@ -13,18 +13,20 @@ export const PRIVACY_ROUTES: RouteTable<PrivacyRouteParams> = {
   RequestDeletion: {path: 'request-deletion', component: RequestDeletionScreen},
   DeletionRequestList: {
     path: 'deletion-requests',
-    component: lazy(async () => ({
-      default: (await import('./screens/DeletionRequestListScreen'))
-        .DeletionRequestListScreen,
-    })),
+    component: createLazyScreen(
+      async () =>
+        (await import('./screens/DeletionRequestListScreen'))
+          .DeletionRequestListScreen,
+    ),
     permission: 'deletionRequests.resolve',
   },
   DeletionRequestDetail: {
     path: 'deletion-requests/:requestId',
-    component: lazy(async () => ({
-      default: (await import('./screens/DeletionRequestDetailScreen'))
-        .DeletionRequestDetailScreen,
-    })),
+    component: createLazyScreen(
+      async () =>
+        (await import('./screens/DeletionRequestDetailScreen'))
+          .DeletionRequestDetailScreen,
+    ),
     permission: 'deletionRequests.resolve',
   },
 };

@@ -1,4 +1,5 @@
-import {lazy, type ComponentType} from 'react';
+import type {ComponentType} from 'react';
+import {createLazyScreen} from '../../app/navigation/createLazyScreen';
 import type {
   ListParams,
   OfficeScreens,
@@ -19,7 +20,7 @@ export interface ReportRouteParams {
 }
 
 function loadScreen(name: keyof typeof tableScreens): ComponentType {
-  return lazy(async () => ({default: (await import('./screens'))[name]}));
+  return createLazyScreen(async () => (await import('./screens'))[name]);
 }
 
 export const REPORT_ROUTES: RouteTable<ReportRouteParams> = {

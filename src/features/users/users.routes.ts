@@ -1,4 +1,4 @@
-import {lazy} from 'react';
+import {createLazyScreen} from '../../app/navigation/createLazyScreen';
 import type {NoParams, RouteTable} from '../../app/navigation/route.types';
 
 export interface UserRouteParams {
@@ -8,9 +8,9 @@ export interface UserRouteParams {
 export const USER_ROUTES: RouteTable<UserRouteParams> = {
   UserList: {
     path: 'users',
-    component: lazy(async () => ({
-      default: (await import('./screens/UserListScreen')).UserListScreen,
-    })),
+    component: createLazyScreen(
+      async () => (await import('./screens/UserListScreen')).UserListScreen,
+    ),
     permission: 'users.manage',
   },
 };
