@@ -1,9 +1,9 @@
 import {useIsFocused, useRoute} from '@react-navigation/native';
-import {Suspense, useContext, useMemo, type ReactNode} from 'react';
+import {useContext, useMemo, type ReactNode} from 'react';
 import {Platform, StyleSheet, View} from 'react-native';
 import {OFFICE_SCREENS} from '../../features/reports/reports.routes';
+import {BackgroundMount} from '../../shared/components/layout/BackgroundMount';
 import {useIsDesktop} from '../../shared/hooks/useIsDesktop';
-import {LoadingView} from '../LoadingView';
 import type {RouteName} from './route.types';
 import {ROUTES} from './routeTable';
 import {IsUnmountedContext} from './StackEntry';
@@ -23,7 +23,7 @@ export function RouteScreen(): ReactNode {
   // Browsers would otherwise keep the controls of an inactive tab in the keyboard order.
   return (
     <View style={[styles.screen, IS_BROWSER && !isFocused && styles.hidden]}>
-      <Suspense fallback={<LoadingView />}>{!isUnmounted && content}</Suspense>
+      {!isUnmounted && <BackgroundMount>{content}</BackgroundMount>}
     </View>
   );
 }

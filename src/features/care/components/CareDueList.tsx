@@ -1,5 +1,5 @@
 import type {TFunction} from 'i18next';
-import type {ReactNode} from 'react';
+import {memo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {countDaysBetween} from '@frondlet/core/dates';
 import {
@@ -34,44 +34,48 @@ function describeDueDate(dayCount: number, t: TFunction): StatusChipProps {
     : {tone: 'neutral', label: t('care.due.upcoming', {count: dayCount})};
 }
 
+const CareDueCard = memo(function CustomerCard({
+  row,
+  onSelectCustomer,
+}: CareDueListProps & {row: CareDueRow}): ReactNode {
+  const {t} = useTranslation();
+  const today = useToday();
+  const {customerId, plantCount: count, duePlantCount, addresses} = row;
+  return (
+    <ListCard
+      leading={<IconTile icon="office-building-outline" />}
+      title={row.customerName}
+      metadata={[
+        duePlantCount > 0
+          ? t('care.due.plants', {count, duePlantCount})
+          : t('domain.plantCount', {count}),
+      ]}
+      detail={
+        addresses.length > 1
+          ? [t('care.due.addresses', {count: addresses.length})]
+          : addresses
+      }
+      trailing={
+        <StatusChip
+          {...describeDueDate(countDaysBetween(today, row.dueDate), t)}
+        />
+      }
+      {...(onSelectCustomer
+        ? {onPress: () => onSelectCustomer(customerId)}
+        : {link: {name: 'RecordCare', params: {customerId}}})}
+    />
+  );
+});
+
 /** The customers with rented plants, earliest due first. Each row starts a care visit. */
 export function CareDueList({onSelectCustomer}: CareDueListProps): ReactNode {
   const {t} = useTranslation();
-  const today = useToday();
   const firstRentalAction = useFirstRentalAction();
   const {isLoading, isProvisional, rows, searchText, setSearchText} =
     useCareDueList();
   const dueCount = rows.filter(row => row.duePlantCount > 0).length;
   const countText =
     dueCount > 0 ? t('care.due.count', {count: dueCount}) : t('care.due.none');
-
-  function renderRow(row: CareDueRow): ReactNode {
-    const {customerId, plantCount: count, duePlantCount, addresses} = row;
-    return (
-      <ListCard
-        leading={<IconTile icon="office-building-outline" />}
-        title={row.customerName}
-        metadata={[
-          duePlantCount > 0
-            ? t('care.due.plants', {count, duePlantCount})
-            : t('domain.plantCount', {count}),
-        ]}
-        detail={
-          addresses.length > 1
-            ? [t('care.due.addresses', {count: addresses.length})]
-            : addresses
-        }
-        trailing={
-          <StatusChip
-            {...describeDueDate(countDaysBetween(today, row.dueDate), t)}
-          />
-        }
-        {...(onSelectCustomer
-          ? {onPress: () => onSelectCustomer(customerId)}
-          : {link: {name: 'RecordCare', params: {customerId}}})}
-      />
-    );
-  }
 
   function renderEmptyState(): ReactNode {
     if (isLoading) {
@@ -110,7 +114,9 @@ export function CareDueList({onSelectCustomer}: CareDueListProps): ReactNode {
           ) : null}
         </>
       }
-      renderItem={renderRow}
+      renderItem={row => (
+        <CareDueCard row={row} onSelectCustomer={onSelectCustomer} />
+      )}
       emptyState={renderEmptyState()}
     />
   );

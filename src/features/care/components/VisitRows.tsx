@@ -1,6 +1,7 @@
-import type {ReactNode} from 'react';
+import {memo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import type {Plant} from '@frondlet/core/documents';
 import {LIMITS} from '@frondlet/core/limits';
 import {
   AppText,
@@ -11,6 +12,7 @@ import {
   Touchable,
 } from '../../../shared/components';
 import {useDocument} from '../../../shared/hooks/data';
+import {useStableCallback} from '../../../shared/hooks/useStableCallback';
 import {joinMetadata} from '../../../shared/utils/metadata.utils';
 import {colors, radii, spacing} from '../../../theme';
 import {formatLocation} from '../../location/location.utils';
@@ -28,6 +30,16 @@ interface VisitGroupRowProps {
 interface VisitPlantRowProps {
   visit: CareVisit;
   visitPlant: VisitPlant;
+  onOpenDetails: () => void;
+}
+
+interface VisitPlantCardProps {
+  plant: Plant;
+  detailsText: string;
+  isChecked: boolean;
+  isDue: boolean;
+  isDoneToday: boolean;
+  onToggle: () => void;
   onOpenDetails: () => void;
 }
 
@@ -78,37 +90,23 @@ export function VisitGroupRow({
   );
 }
 
-export function VisitPlantRow({
-  visit,
-  visitPlant,
+const VisitPlantCard = memo(function VisitPlantCardView({
+  plant,
+  detailsText,
+  isChecked,
+  isDue,
+  isDoneToday,
+  onToggle,
   onOpenDetails,
-}: VisitPlantRowProps): ReactNode {
+}: VisitPlantCardProps): ReactNode {
   const {t} = useTranslation();
-  const {today} = visit;
-  const {plant} = visitPlant;
   const species = useDocument('species', plant.speciesId);
-  const isChecked = visit.selectedIds.has(plant.id);
-  const schedule = visit.schedulesByPlantId.get(plant.id);
-  const {
-    plantRating,
-    note,
-    photoIds = [],
-  } = visit.form.values.detailsByPlantId[plant.id] ?? {};
-  const detailsText = joinMetadata([
-    plantRating && t(`domain.plantRating.${plantRating}`),
-    photoIds.length > 0 && t('photos.count', {count: photoIds.length}),
-    note?.trim(),
-  ]);
   return (
     <View style={styles.card}>
       <Touchable
         role="checkbox"
         aria-checked={isChecked}
-        onPress={() =>
-          isChecked
-            ? visit.deselectPlants([visitPlant])
-            : visit.selectPlants([visitPlant])
-        }
+        onPress={onToggle}
         style={styles.toggle}>
         <CheckboxIcon isChecked={isChecked} />
         <PlantThumbnail plant={plant} />
@@ -123,10 +121,8 @@ export function VisitPlantRow({
             {detailsText || species?.commonName}
           </AppText>
         </View>
-        {schedule && schedule.dueDate <= today && (
-          <StatusChip tone="warning" label={t('care.visit.due')} />
-        )}
-        {schedule?.lastCareDate === today && (
+        {isDue && <StatusChip tone="warning" label={t('care.visit.due')} />}
+        {isDoneToday && (
           <StatusChip tone="success" label={t('care.visit.doneToday')} />
         )}
       </Touchable>
@@ -136,6 +132,43 @@ export function VisitPlantRow({
         onPress={onOpenDetails}
       />
     </View>
+  );
+});
+
+export function VisitPlantRow({
+  visit,
+  visitPlant,
+  onOpenDetails,
+}: VisitPlantRowProps): ReactNode {
+  const {t} = useTranslation();
+  const {today} = visit;
+  const {plant} = visitPlant;
+  const isChecked = visit.selectedIds.has(plant.id);
+  const schedule = visit.schedulesByPlantId.get(plant.id);
+  const {
+    plantRating,
+    note,
+    photoIds = [],
+  } = visit.form.values.detailsByPlantId[plant.id] ?? {};
+  const detailsText = joinMetadata([
+    plantRating && t(`domain.plantRating.${plantRating}`),
+    photoIds.length > 0 && t('photos.count', {count: photoIds.length}),
+    note?.trim(),
+  ]);
+  return (
+    <VisitPlantCard
+      plant={plant}
+      detailsText={detailsText}
+      isChecked={isChecked}
+      isDue={schedule !== undefined && schedule.dueDate <= today}
+      isDoneToday={schedule?.lastCareDate === today}
+      onToggle={useStableCallback(() =>
+        isChecked
+          ? visit.deselectPlants([visitPlant])
+          : visit.selectPlants([visitPlant]),
+      )}
+      onOpenDetails={useStableCallback(onOpenDetails)}
+    />
   );
 }
 

@@ -5,6 +5,7 @@ import {tones} from '../../../theme';
 import {useFormatters} from '../../hooks/useFormatters';
 import {useHardwareBack} from '../../hooks/useHardwareBack';
 import {useIsDesktop} from '../../hooks/useIsDesktop';
+import {BackgroundMount} from '../layout/BackgroundMount';
 import {ButtonBar} from '../layout/ButtonBar';
 import {Card} from '../layout/Card';
 import {Row, Stack} from '../layout/Flex';
@@ -122,12 +123,11 @@ export function StepForm({
       {steps.map(
         (step, index) =>
           (isDesktop || index === stepIndex) && (
-            <Card
-              key={step.title}
-              title={isDesktop ? step.title : undefined}
-              icon={step.icon}>
-              <Stack gap="lg">{step.content}</Stack>
-            </Card>
+            <BackgroundMount key={step.title}>
+              <Card title={isDesktop ? step.title : undefined} icon={step.icon}>
+                <Stack gap="lg">{step.content}</Stack>
+              </Card>
+            </BackgroundMount>
           ),
       )}
     </Screen>

@@ -1,8 +1,24 @@
-import {useContext, useState, type ReactElement, type ReactNode} from 'react';
-import {FlatList, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {
+  useContext,
+  useDeferredValue,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import {
+  FlatList,
+  Platform,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type ViewStyle,
+} from 'react-native';
 import {spacing} from '../../../theme';
 import {ContentStyleContext} from '../layout/screenContexts';
 import {LIST_CARD_HEIGHTS} from './ListCard';
+
+const INITIAL_ROW_COUNT = 10;
+const NO_ITEMS: readonly never[] = [];
 
 interface CardListProps<Item> {
   items: readonly Item[];
@@ -38,6 +54,15 @@ export function CardList<Item>({
   const contentStyle = useContext(ContentStyleContext);
   const {fontScale} = useWindowDimensions();
   const [headerHeight, setHeaderHeight] = useState(0);
+  // Other rows mount in a background render. An edit of the same rows, as by typing in one, is immediate.
+  const deferredItems = useDeferredValue(items, NO_ITEMS);
+  const hasSameRows =
+    items.length === deferredItems.length &&
+    items
+      .slice(0, INITIAL_ROW_COUNT)
+      .every(
+        (item, index) => getItemKey(item) === getItemKey(deferredItems[index]!),
+      );
   const rowHeight = Math.ceil(itemHeight * Math.max(1, fontScale)) + itemGap;
   const rowStyle = [
     contentStyle,
@@ -47,7 +72,7 @@ export function CardList<Item>({
 
   return (
     <FlatList
-      data={items}
+      data={hasSameRows ? items : deferredItems}
       keyExtractor={getItemKey}
       renderItem={({item, index}) => (
         <View style={rowStyle}>{renderItem(item, index)}</View>
@@ -74,12 +99,14 @@ export function CardList<Item>({
           </View>
         </View>
       }
-      ListEmptyComponent={<View style={contentStyle}>{emptyState}</View>}
+      ListEmptyComponent={
+        <View style={contentStyle}>{items.length === 0 && emptyState}</View>
+      }
       ListFooterComponent={
         <View style={[contentStyle, styles.footer]}>{footer}</View>
       }
       onEndReached={onEndReached}
-      initialNumToRender={10}
+      initialNumToRender={INITIAL_ROW_COUNT}
       windowSize={5}
       keyboardShouldPersistTaps="handled"
     />
@@ -87,7 +114,11 @@ export function CardList<Item>({
 }
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row'},
+  row: {
+    flexDirection: 'row',
+    // Skips the layout and paint of the rows outside the viewport.
+    ...Platform.select({web: {contentVisibility: 'auto'} as ViewStyle}),
+  },
   header: {gap: spacing.md, paddingTop: spacing.md, paddingBottom: spacing.sm},
   emptyHeader: {paddingBottom: 0},
   footer: {gap: spacing.md, paddingBottom: spacing.xxxl},

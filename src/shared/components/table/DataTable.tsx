@@ -1,4 +1,11 @@
-import {useEffect, useRef, useState, type ReactNode} from 'react';
+import {useIsFocused} from '@react-navigation/native';
+import {
+  useDeferredValue,
+  useEffect,
+  useRef,
+  useState,
+  type ReactNode,
+} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   Platform,
@@ -11,12 +18,15 @@ import {
 } from 'react-native';
 import {colors, MIN_TARGET_SIZE, radii, spacing} from '../../../theme';
 import {useIsDesktop} from '../../hooks/useIsDesktop';
+import {RowGroup} from './RowGroup';
+import {SelectionContext} from './SelectionCell';
 import {ROW_PADDING, SELECTION_COLUMN_WIDTH} from './table.styles';
 import type {DataTableProps, TableColumn} from './table.types';
 import {TableCard} from './TableCard';
 import {TableHeader} from './TableHeader';
 import {TableRow} from './TableRow';
 
+const NO_ROWS: ReactNode[] = [];
 const SKELETON_ROW_COUNT = 8;
 const SCROLLBAR_WIDTH = 18;
 
@@ -59,12 +69,16 @@ export function DataTable<Row>(props: DataTableProps<Row>): ReactNode {
   const {label, rows, getRowKey, getRowAction, getRowTone, selection} = props;
   const {isLoading, placeholder, bar, scrollKey} = props;
   const isDesktop = useIsDesktop();
+  const isFocused = useIsFocused();
   const [frameWidth, setFrameWidth] = useState(0);
   const scrollRef = useRef<ScrollViewInstance>(null);
   const actionRefs = useRef<(ViewInstance | null)[]>([]);
   const {columns, minWidth} = fitColumns(props, isDesktop ? frameWidth : 0);
+  // A page has thousands of elements, so it renders in the background.
+  const rowElements = useDeferredValue(rows.map(renderRow), NO_ROWS);
   const emptyContent =
-    rows.length === 0 && (isLoading ? <SkeletonRows /> : placeholder);
+    rowElements.length === 0 &&
+    (isLoading || rows.length > 0 ? <SkeletonRows /> : placeholder);
 
   useEffect(() => {
     scrollRef.current?.scrollTo({y: 0, animated: false});
@@ -114,10 +128,16 @@ export function DataTable<Row>(props: DataTableProps<Row>): ReactNode {
             style={styles.rows}
             tabIndex={getRowAction ? undefined : 0}>
             <View role="table" aria-label={label} aria-busy={isLoading}>
-              <TableHeader {...props} columns={columns} />
-              {rows.length > 0 && (
-                <View role="rowgroup">{rows.map(renderRow)}</View>
-              )}
+              <SelectionContext value={selection}>
+                <TableHeader {...props} columns={columns} />
+                {rowElements.length > 0 && (
+                  <RowGroup
+                    pageKey={scrollKey}
+                    isFrozen={!isFocused || isLoading}>
+                    {rowElements}
+                  </RowGroup>
+                )}
+              </SelectionContext>
             </View>
             {emptyContent}
           </ScrollView>
@@ -126,7 +146,7 @@ export function DataTable<Row>(props: DataTableProps<Row>): ReactNode {
         <ScrollView ref={scrollRef}>
           {emptyContent || (
             <View role="list" aria-label={label}>
-              {rows.map(renderRow)}
+              {rowElements}
             </View>
           )}
         </ScrollView>

@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import {createContext, useContext, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {colors} from '../../../theme';
 import {Icon} from '../ui/Icon';
@@ -6,26 +6,31 @@ import {Touchable} from '../ui/Touchable';
 import {SELECTION_COLUMN_WIDTH, tableStyles} from './table.styles';
 import type {TableSelection} from './table.types';
 
-interface SelectionCellProps<Row> {
+/** Gives the checkboxes the current selection while their rows still render. */
+export const SelectionContext = createContext<
+  TableSelection<never> | undefined
+>(undefined);
+
+interface SelectionCellProps {
   role: 'cell' | 'columnheader';
   label: string;
   /** The rows that the checkbox selects. */
   rowKeys: readonly string[];
-  selection: TableSelection<Row>;
 }
 
-export function SelectionCell<Row>({
+export function SelectionCell({
   role,
   label,
   rowKeys,
-  selection: {selectedKeys, onChange},
-}: SelectionCellProps<Row>): ReactNode {
+}: SelectionCellProps): ReactNode {
+  const {selectedKeys = new Set<string>(), onChange} =
+    useContext(SelectionContext) ?? {};
   const isChecked =
     rowKeys.length > 0 && rowKeys.every(key => selectedKeys.has(key));
 
   function toggleSelection(): void {
     const otherKeys = [...selectedKeys].filter(key => !rowKeys.includes(key));
-    onChange(new Set(isChecked ? otherKeys : [...otherKeys, ...rowKeys]));
+    onChange?.(new Set(isChecked ? otherKeys : [...otherKeys, ...rowKeys]));
   }
 
   return (

@@ -82,7 +82,6 @@ export function TableHeader<Row>({
             role="columnheader"
             label={t('reports.table.selectPage')}
             rowKeys={rows.map(getRowKey)}
-            selection={selection}
           />
         )}
         {columns.map(renderHeaderCell)}

@@ -108,7 +108,6 @@ export function TableRow<Row>({
             name: selection.getRowName(row),
           })}
           rowKeys={[rowKey]}
-          selection={selection}
         />
       )}
       {columns.map(renderCell)}

@@ -2,7 +2,7 @@ import {
   MaterialDesignIcons,
   type MaterialDesignIconsIconName,
 } from '@react-native-vector-icons/material-design-icons/static';
-import type {ReactNode} from 'react';
+import {memo, type ReactNode} from 'react';
 import {colors} from '../../../theme';
 
 /** Write icon names as whole string literals: the browser font is subset to those in src/. */
@@ -14,7 +14,7 @@ interface IconProps {
   color?: string;
 }
 
-export function Icon({
+export const Icon = memo(function GlyphIcon({
   name,
   size = 20,
   color = colors.textSecondary,
@@ -22,4 +22,4 @@ export function Icon({
   return (
     <MaterialDesignIcons aria-hidden name={name} size={size} color={color} />
   );
-}
+});

@@ -1,7 +1,11 @@
-import type {ReactNode} from 'react';
+import {useMemo, type ReactNode} from 'react';
 import type {Plant} from '@frondlet/core/documents';
 import {Icon} from '../../../../shared/components';
-import type {MetadataPart} from '../../../../shared/utils/metadata.utils';
+import {useStableCallback} from '../../../../shared/hooks/useStableCallback';
+import {
+  joinMetadata,
+  type MetadataPart,
+} from '../../../../shared/utils/metadata.utils';
 import {tones} from '../../../../theme';
 import {PlantCard} from '../../../plants/components/PlantCard';
 
@@ -17,17 +21,31 @@ interface SelectablePlantCardProps extends PlantDescription {
   onPress: () => void;
 }
 
+/** A tick renders the whole checklist, so an unchanged card reuses its element. */
 export function SelectablePlantCard({
+  plant,
+  detail,
   alertTone,
-  ...cardProps
+  isChecked,
+  onPress,
 }: SelectablePlantCardProps): ReactNode {
-  return (
-    <PlantCard
-      {...cardProps}
-
-      trailing={
-        alertTone ? <Icon name="alert" color={tones[alertTone].accent} /> : null
-      }
-    />
+  const detailText = joinMetadata(detail);
+  const handlePress = useStableCallback(onPress);
+  return useMemo(
+    () => (
+      <PlantCard
+        plant={plant}
+        metadata={[]}
+        detail={[detailText]}
+        isChecked={isChecked}
+        onPress={handlePress}
+        trailing={
+          alertTone ? (
+            <Icon name="alert" color={tones[alertTone].accent} />
+          ) : null
+        }
+      />
+    ),
+    [plant, detailText, alertTone, isChecked, handlePress],
   );
 }
