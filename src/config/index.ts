@@ -15,3 +15,6 @@ export const RETENTION_MS = 7 * DAY_MS;
 
 export const PLAN_WARNING_DAYS = 5;
 export const PLAN_OFFLINE_LIMIT_DAYS = 7;
+
+/** The entry list reads at least this many entries from the device at a time. */
+export const RECENT_ENTRY_COUNT = 1_000;

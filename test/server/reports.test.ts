@@ -28,7 +28,7 @@ import * as fc from 'fast-check';
 import {streamReportRows} from '../../server/src/reports';
 import {
   CARE_SORT_KEYS,
-  filterCareEntries,
+  createCareEntryPredicate,
   sortCareEntries,
   sortNewestFirst,
 } from '../../src/features/care/utils/careEntryQuery.utils';
@@ -45,9 +45,10 @@ import {
   filterRentals,
   searchRentals,
 } from '../../src/features/rentals/utils/rentalFilter.utils';
+import {RentalIndex} from '../../src/features/rentals/utils/RentalIndex';
 import {
   RENTAL_SORT_KEYS,
-  sortRentals,
+  sortIndexedRentals,
 } from '../../src/features/rentals/utils/rentalSort.utils';
 import {
   getSpeciesName,
@@ -226,12 +227,14 @@ test('paging through any rental query gives the rows of the phone list in its or
     }),
     RENTAL_SORT_KEYS,
     ({search = '', ...filters}, sort) => {
-      const rentals = sortRentals([...fixture.rentals.values()], sort, fixture);
-      return searchRentals(
-        filterRentals(rentals, filters, fixture, fixture.today),
-        search,
-        fixture,
+      const rows = sortIndexedRentals(
+        new RentalIndex().getRows([...fixture.rentals.values()], fixture),
+        sort,
       );
+      return searchRentals(
+        filterRentals(rows, filters, fixture, fixture.today),
+        search,
+      ).map(row => row.rental);
     },
   ));
 
@@ -253,7 +256,7 @@ test('paging through any care entry query gives the rows of the phone list in it
       const getTypeLabel = (type: CareType) =>
         String(typeOrder?.indexOf(type) ?? type);
       return sortCareEntries(
-        filterCareEntries(entries, fixture, filters, search),
+        entries.filter(createCareEntryPredicate(fixture, filters, search)),
         fixture,
         sort,
         getTypeLabel,

@@ -254,3 +254,64 @@ test('two tabs see each other’s work and send it once', async context => {
   expect(countRequests('/sync/push')).toBe(1);
   expect(tabs[1]!.reader.findPlantByCode('p-2')?.serverUpdatedAt).toBeDefined();
 });
+
+test('recent entries are every match since some time, whatever was synced last', async context => {
+  const {device, server, serverClock, user, plant} =
+    await setUpFakeServer(context);
+  const entries = Array.from({length: 9}, (_, dayIndex) => {
+    serverClock.offsetMs = dayIndex * DAY_MS;
+    const dayEntries = Array.from({length: 500}, (_entry, index) =>
+      buildCareEntry({
+        plantId: plant.id,
+        type: index === 0 ? 'pestTreatment' : 'watering',
+        capturedAt: new Date(Date.now() + serverClock.offsetMs).toISOString(),
+      }),
+    );
+    server.writeDocuments(user.orgId, 'careEntries', dayEntries);
+    return dayEntries;
+  }).flat();
+  // New versions of the oldest entries fill the end of the log.
+  server.writeDocuments(user.orgId, 'careEntries', [
+    ...entries.slice(0, 2_000).map(entry => ({...entry, note: 'Changed'})),
+    {...entries[2_000]!, deleted: true},
+  ]);
+  await device.syncNow();
+  server.writeDocuments(user.orgId, 'careEntries', [
+    {...entries[2_500]!, type: 'watering'},
+  ]);
+  await device.syncNow();
+  await saveOrThrow(device.services, {
+    kind: 'deleteEntries',
+    changes: [
+      {op: 'delete', collection: 'careEntries', docId: entries[3_000]!.id},
+    ],
+  });
+  const {reader} = device.services;
+  const listIds = (documents: {id: string}[]) =>
+    documents.map(({id}) => id).sort();
+
+  const readEntries = reader.createRecentEntryReader('careEntries', () => true);
+  const firstPage = await readEntries(100);
+  expect(firstPage.isTruncated).toBe(true);
+  const startTime = firstPage.documents
+    .map(entry => entry.capturedAt)
+    .sort()[0]!;
+  const liveEntries = entries.filter(
+    (_, index) => index !== 2_000 && index !== 3_000,
+  );
+  expect(listIds(firstPage.documents)).toEqual(
+    listIds(liveEntries.filter(entry => entry.capturedAt >= startTime)),
+  );
+  const allPages = await readEntries(entries.length);
+  expect(allPages.isTruncated).toBe(false);
+  expect(listIds(allPages.documents)).toEqual(listIds(liveEntries));
+
+  const treatments = await reader.createRecentEntryReader(
+    'careEntries',
+    entry => entry.type === 'pestTreatment',
+  )(100);
+  expect(listIds(treatments.documents)).toEqual(
+    listIds([0, 500, 1_000, 1_500, 3_500, 4_000].map(index => entries[index]!)),
+  );
+  expect(treatments.deletedIds).toContain(entries[3_000]!.id);
+});

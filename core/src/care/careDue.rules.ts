@@ -18,7 +18,10 @@ export interface CareDueSources {
   plants: ReadonlyMap<string, Pick<Plant, 'speciesId'>>;
   species: ReadonlyMap<string, Pick<Species, 'careIntervalDays'>>;
   /** By plant id. */
-  latestEntries: ReadonlyMap<string, {careEntry?: {capturedAt: Instant}}>;
+  latestEntries: Pick<
+    ReadonlyMap<string, {careEntry?: {capturedAt: Instant}}>,
+    'get'
+  >;
 }
 
 export interface CareSchedule {

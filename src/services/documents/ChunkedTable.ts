@@ -1,5 +1,9 @@
+import {splitIntoBatches} from '../collection.utils';
 import type {Entries, RecordDatabase} from '../storage/RecordDatabase';
 import {DOCUMENT_KEY_PREFIX, type Manifest} from './manifest.utils';
+
+/** Bounds the time for which parsing blocks the thread, and the text in memory. */
+const CHUNKS_PER_READ = 10;
 
 /**
  * Rows that are loaded whole and stored in chunks. A new row goes to the first
@@ -28,12 +32,14 @@ export class ChunkedTable<Row extends {id: string}> {
       index => versions[index] !== this.loadedVersions[index],
     );
     if (staleIndexes.length > 0) {
-      const texts = await this.database.readRequiredValues(
-        staleIndexes.map(index => this.getChunkKey(index)),
-      );
-      staleIndexes.forEach((chunkIndex, index) => {
-        this.chunks[chunkIndex] = JSON.parse(texts[index] ?? '');
-      });
+      for (const batch of splitIntoBatches(staleIndexes, CHUNKS_PER_READ)) {
+        const texts = await this.database.readRequiredValues(
+          batch.map(index => this.getChunkKey(index)),
+        );
+        batch.forEach((chunkIndex, index) => {
+          this.chunks[chunkIndex] = JSON.parse(texts[index] ?? '');
+        });
+      }
       const rows = new Map<string, Row>();
       this.chunks.forEach(chunk => chunk.forEach(row => rows.set(row.id, row)));
       this.rows = rows;

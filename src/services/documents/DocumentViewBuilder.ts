@@ -120,11 +120,8 @@ export class DocumentViewBuilder {
         () => this.confirmed.takeSnapshot(collection),
       );
     }
-    if (update.changedRows.size === 0) {
-      return rows;
-    }
-    const merged = new Map(rows);
-    update.changedRows.forEach((row, plantId) => merged.set(plantId, row));
-    return merged;
+    // A copy of `rows` would be most of the cost of a save.
+    const changedRows = new Map(update.changedRows);
+    return {get: plantId => changedRows.get(plantId) ?? rows.get(plantId)};
   }
 }

@@ -5,12 +5,14 @@ import type {LogName} from './ConfirmedDocuments';
 import type {
   DataReader,
   DeviceHistory,
+  EntryCollection,
   HistoryCollection,
   HistoryFilter,
   HistoryRows,
 } from './documents.types';
 import type {LogSnapshot, SegmentCache} from './LogSnapshot';
 import {PlantCodeIndex} from './PlantCodeIndex';
+import {RecentEntryScanner} from './RecentEntryScanner';
 
 interface HistorySnapshot {
   log: LogSnapshot<SyncedDocument>;
@@ -59,6 +61,16 @@ export function createDataReader(store: LocalStore): DataReader {
     };
   }
 
+  function takeHistorySnapshot(
+    collection: HistoryCollection,
+    filter: HistoryFilter = {},
+  ): Promise<HistorySnapshot & {isComplete: boolean}> {
+    return store.runTransaction(async () => ({
+      ...(await takeSnapshot(collection)),
+      isComplete: isHistoryComplete(store, filter),
+    }));
+  }
+
   return {
     getCollection: collection => store.state.getState().collections[collection],
 
@@ -93,11 +105,9 @@ export function createDataReader(store: LocalStore): DataReader {
       const cache: SegmentCache<SyncedDocument> = new WeakMap();
       const conditions = Object.entries(filter).filter(([, docId]) => docId);
       return async () => {
-        const {log, writes, isComplete} = await store.runTransaction(
-          async () => ({
-            ...(await takeSnapshot(collection)),
-            isComplete: isHistoryComplete(store, filter),
-          }),
+        const {log, writes, isComplete} = await takeHistorySnapshot(
+          collection,
+          filter,
         );
         const documentsById = await (conditions[0]
           ? log.readReferrers([conditions[0][1]], cache)
@@ -124,6 +134,23 @@ export function createDataReader(store: LocalStore): DataReader {
             isComplete ||
             (filter.visitId !== undefined && isVisitComplete(store, documents)),
         } as DeviceHistory<SyncedDocument> as DeviceHistory<HistoryRows[Name]>;
+      };
+    },
+
+    createRecentEntryReader<Name extends EntryCollection>(
+      collection: Name,
+      isMatch: (entry: HistoryRows[Name]) => boolean,
+    ) {
+      const scanner = new RecentEntryScanner(isMatch);
+      return async (minCount: number, signal?: AbortSignal) => {
+        const {log, writes, isComplete} = await takeHistorySnapshot(collection);
+        const history = await scanner.readEntries(
+          log as LogSnapshot<HistoryRows[Name]>,
+          [...writes.values()] as HistoryRows[Name][],
+          minCount,
+          signal,
+        );
+        return {...history, isComplete};
       };
     },
 

@@ -55,6 +55,11 @@ export interface LatestEntries {
   conditionEntry?: ConditionEntry;
 }
 
+export type LatestEntriesByPlantId = Pick<
+  ReadonlyMap<string, LatestEntries>,
+  'get'
+>;
+
 /** The element type of each history list. */
 export interface HistoryRows extends Pick<
   DocumentsByCollection,
@@ -79,6 +84,8 @@ export interface DeviceHistory<Row> {
   isComplete: boolean;
   /** Documents that a stale report must not bring back. */
   deletedIds: ReadonlySet<string>;
+  /** True when the device holds older documents that were not read. */
+  isTruncated?: boolean;
 }
 
 /** Reads confirmed documents with pending items applied on top. */
@@ -98,6 +105,14 @@ export interface DataReader {
     collection: Name,
     filter: HistoryFilter,
   ): () => Promise<DeviceHistory<HistoryRows[Name]>>;
+  /** The returned function reads the most recent matches, at least `minCount` if there are as many. */
+  createRecentEntryReader<Name extends EntryCollection>(
+    collection: Name,
+    isMatch: (entry: HistoryRows[Name]) => boolean,
+  ): (
+    minCount: number,
+    signal?: AbortSignal,
+  ) => Promise<DeviceHistory<HistoryRows[Name]>>;
   /** Fills LocalState.latestEntries and keeps it current. */
   loadLatestEntries(): Promise<void>;
 }

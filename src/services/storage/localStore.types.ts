@@ -1,7 +1,7 @@
 import type {Instant} from '@frondlet/core/dates';
 import type {
   HistoryCollection,
-  LatestEntries,
+  LatestEntriesByPlantId,
   ResidentCollections,
 } from '../documents/documents.types';
 import type {Photo} from '../media/media.types';
@@ -49,7 +49,7 @@ export interface SyncState {
 /** What the screens read. Each member keeps its identity until it changes. */
 export interface LocalState {
   collections: ResidentCollections;
-  latestEntries?: ReadonlyMap<string, LatestEntries>;
+  latestEntries?: LatestEntriesByPlantId;
   historyRevisions: Record<HistoryCollection, number>;
   /** In the order of saving. */
   actions: readonly OutboxAction[];

@@ -36,17 +36,3 @@ export function sortByName<Document>(
     .sort((left, right) => compareKeys(left.sortKey, right.sortKey))
     .map(({document}) => document);
 }
-
-export function findMatchingIds<Document extends object>(
-  documents: ReadonlyMap<string, Document>,
-  matchTerm: TextMatcher<Document>,
-  term: string,
-): Set<string | undefined> {
-  const matchingIds = new Set<string | undefined>();
-  documents.forEach((document, docId) => {
-    if (matchTerm(document, term)) {
-      matchingIds.add(docId);
-    }
-  });
-  return matchingIds;
-}

@@ -9,7 +9,7 @@ import {
 import type {SortState} from '../../../shared/components';
 import {
   useCollection,
-  useHistory,
+  useRecentEntries,
   type HistoryResult,
 } from '../../../shared/hooks/data';
 import {useRouteParams} from '../../../shared/hooks/useAppNavigation';
@@ -17,7 +17,7 @@ import {useFocusedValue} from '../../../shared/hooks/useFocusedValue';
 import {useSearchText} from '../../../shared/hooks/useSearchText';
 import {
   CARE_SORT_KEYS,
-  filterCareEntries,
+  createCareEntryPredicate,
   sortCareEntries,
   sortNewestFirst,
   type CareEntryFilter,
@@ -58,18 +58,27 @@ export function useCareEntryList(): CareEntryListState {
   );
   const key = CARE_SORT_KEYS.find(name => name === params.sort) ?? 'capturedAt';
   const order = params.order === 'asc' ? 'asc' : 'desc';
-  const history = useHistory('careEntries', {}, filter);
+  const collections = useMemo(
+    () => ({plants, species, users}),
+    [plants, species, users],
+  );
+  const isMatch = useMemo(
+    () => createCareEntryPredicate(collections, filter, search),
+    [collections, filter, search],
+  );
+  const history = useRecentEntries('careEntries', isMatch, {...filter, search});
   const documents = useFocusedValue(history.documents);
-  const newestEntries = useMemo(() => sortNewestFirst(documents), [documents]);
-  const entries = useMemo(() => {
-    const collections = {plants, species, users};
-    return sortCareEntries(
-      filterCareEntries(newestEntries, collections, filter, search),
-      collections,
-      {key, order},
-      type => t(`domain.careType.${type}`),
-    );
-  }, [newestEntries, plants, species, users, filter, search, key, order, t]);
+  const newestEntries = useMemo(
+    () => sortNewestFirst(documents.filter(isMatch)),
+    [documents, isMatch],
+  );
+  const entries = useMemo(
+    () =>
+      sortCareEntries(newestEntries, collections, {key, order}, type =>
+        t(`domain.careType.${type}`),
+      ),
+    [newestEntries, collections, key, order, t],
+  );
 
   return {
     history,

@@ -9,7 +9,6 @@ import {compareKeys, createSortKey} from '@frondlet/core/text';
 import type {ResidentCollections} from '../../../services/documents/documents.types';
 import {
   createTextMatcher,
-  findMatchingIds,
   splitSearchTerms,
 } from '../../../shared/utils/textIndex.utils';
 import {matchSpecies} from '../../species/utils/species.utils';
@@ -52,45 +51,37 @@ export function sortNewestFirst(entries: readonly CareEntry[]): CareEntry[] {
   );
 }
 
-function filterByTerm(
-  entries: readonly CareEntry[],
+function matchEntry(
+  entry: CareEntry,
   {plants, species}: EntryCollections,
   term: string,
-): CareEntry[] {
-  const speciesIds = findMatchingIds(species, matchSpecies, term);
-  const plantIds = findMatchingIds(
-    plants,
-    plant => speciesIds.has(plant.speciesId) || matchPlant(plant, term),
-    term,
-  );
-  return entries.filter(
-    entry =>
-      plantIds.has(entry.plantId) || (entry.note && matchNote(entry, term)),
+): boolean {
+  const plant = plants.get(entry.plantId);
+  const plantSpecies = plant && species.get(plant.speciesId);
+  return Boolean(
+    (plant && matchPlant(plant, term)) ||
+    (plantSpecies && matchSpecies(plantSpecies, term)) ||
+    (entry.note && matchNote(entry, term)),
   );
 }
 
 /** Every word of `searchText` must occur in the plant code, the species' names or the note. */
-export function filterCareEntries(
-  entries: readonly CareEntry[],
+export function createCareEntryPredicate(
   collections: EntryCollections,
   {type, speciesId, userId, fromDate, toDate}: CareEntryFilter,
   searchText = '',
-): CareEntry[] {
+): (entry: CareEntry) => boolean {
   const {plants} = collections;
+  const terms = splitSearchTerms(searchText);
   const startTime = fromDate && getStartOfDay(fromDate);
   const endTime = toDate && getStartOfDay(addCalendarDays(toDate, 1));
-  let matchingEntries = entries.filter(
-    entry =>
-      (!type || entry.type === type) &&
-      (!userId || entry.userId === userId) &&
-      (!startTime || entry.capturedAt >= startTime) &&
-      (!endTime || entry.capturedAt < endTime) &&
-      (!speciesId || plants.get(entry.plantId)?.speciesId === speciesId),
-  );
-  for (const term of splitSearchTerms(searchText)) {
-    matchingEntries = filterByTerm(matchingEntries, collections, term);
-  }
-  return matchingEntries;
+  return entry =>
+    (!type || entry.type === type) &&
+    (!userId || entry.userId === userId) &&
+    (!startTime || entry.capturedAt >= startTime) &&
+    (!endTime || entry.capturedAt < endTime) &&
+    (!speciesId || plants.get(entry.plantId)?.speciesId === speciesId) &&
+    terms.every(term => matchEntry(entry, collections, term));
 }
 
 /** Reorders the result of sortNewestFirst in linear time. Entries with one name stay newest first. */

@@ -1,4 +1,4 @@
-import {useDeferredValue, useMemo} from 'react';
+import {useDeferredValue, useMemo, useState} from 'react';
 import {
   useCollection,
   useHistory,
@@ -16,16 +16,17 @@ import {
   searchRentals,
   type RentalFilters,
 } from '../utils/rentalFilter.utils';
+import {RentalIndex, type IndexedRental} from '../utils/RentalIndex';
 import {
   RENTAL_SORT_KEYS,
-  sortRentals,
+  sortIndexedRentals,
   type RentalSort,
 } from '../utils/rentalSort.utils';
 
 const NO_FILTERS = parseRentalFilters({});
 
 export interface RentalList {
-  rentals: readonly RentalSummary[];
+  rentals: readonly IndexedRental[];
   history: HistoryResult<RentalSummary>;
   isLoading: boolean;
   isFiltered: boolean;
@@ -73,9 +74,14 @@ export function useRentalList(): RentalList {
       [plants, species, customers, users],
     ),
   );
+  const [index] = useState(() => new RentalIndex());
+  const indexedRentals = useMemo(
+    () => index.getRows(documents, references),
+    [index, documents, references],
+  );
   const sortedRentals = useMemo(
-    () => sortRentals(documents, {key, order}, references),
-    [documents, key, order, references],
+    () => sortIndexedRentals(indexedRentals, {key, order}),
+    [indexedRentals, key, order],
   );
   const filteredRentals = useMemo(
     () => filterRentals(sortedRentals, filters, references, today),
@@ -84,8 +90,8 @@ export function useRentalList(): RentalList {
 
   return {
     rentals: useMemo(
-      () => searchRentals(filteredRentals, deferredSearchText, references),
-      [filteredRentals, deferredSearchText, references],
+      () => searchRentals(filteredRentals, deferredSearchText),
+      [filteredRentals, deferredSearchText],
     ),
     history,
     isLoading: isFirstSync || history.status === 'loading',

@@ -104,8 +104,8 @@ export function RentalListScreen(): ReactNode {
       isScrollable={false}>
       <CardList
         items={list.rentals}
-        getItemKey={rental => rental.id}
-        renderItem={rental => <RentalCard rental={rental} />}
+        getItemKey={({rental}) => rental.id}
+        renderItem={({rental}) => <RentalCard rental={rental} />}
         itemHeight={RENTAL_CARD_HEIGHT}
         header={
           <>

@@ -1,22 +1,10 @@
 import type {CalendarDate} from '@frondlet/core/dates';
-import {
-  calendarDateSchema,
-  RENTAL_STATES,
-  type Customer,
-  type Plant,
-  type User,
-} from '@frondlet/core/documents';
+import {calendarDateSchema, RENTAL_STATES} from '@frondlet/core/documents';
 import {getEffectiveReturnDate, isRentalOverdue} from '@frondlet/core/rentals';
 import type {ListParams} from '../../../app/navigation/route.types';
-import type {RentalSummary} from '../../../services/documents/documents.types';
-import {
-  createTextMatcher,
-  findMatchingIds,
-  splitSearchTerms,
-} from '../../../shared/utils/textIndex.utils';
-import {matchSpecies} from '../../species/utils/species.utils';
+import {splitSearchTerms} from '../../../shared/utils/textIndex.utils';
 import {parseValueList} from '../../../shared/utils/valueList.utils';
-import type {RentalReferences} from './rentalSort.utils';
+import type {IndexedRental, RentalReferences} from './RentalIndex';
 
 /** Named as the filters of GET /reports/rentals. Date ranges are inclusive; fromDate and toDate bound startDate. */
 export interface RentalFilters {
@@ -32,10 +20,6 @@ export interface RentalFilters {
   returnFromDate?: CalendarDate;
   returnToDate?: CalendarDate;
 }
-
-const matchPlantCode = createTextMatcher(({code}: Plant) => [code]);
-const matchCustomerName = createTextMatcher(({name}: Customer) => [name]);
-const matchUserName = createTextMatcher(({displayName}: User) => [displayName]);
 
 /** Returns every filter key; an absent or malformed value is undefined. */
 export function parseRentalFilters(params: ListParams): RentalFilters {
@@ -65,15 +49,18 @@ function isInDateRange(
 }
 
 export function filterRentals(
-  rentals: readonly RentalSummary[],
+  rows: readonly IndexedRental[],
   filters: RentalFilters,
   {plants}: RentalReferences,
   today: CalendarDate,
-): RentalSummary[] {
+): readonly IndexedRental[] {
+  if (!Object.values(filters).some(Boolean)) {
+    return rows;
+  }
   const {state, lenderUserId, customerId, speciesId, plantId} = filters;
   const {overdue, fromDate, toDate, returnFromDate, returnToDate} = filters;
-  return rentals.filter(
-    rental =>
+  return rows.filter(
+    ({rental}) =>
       (!state || state.includes(rental.state)) &&
       (!overdue || isRentalOverdue(rental, today)) &&
       (!lenderUserId || rental.lenderUserId === lenderUserId) &&
@@ -91,24 +78,12 @@ export function filterRentals(
 
 /** Every word must occur in the plant's code or in the name of the species, customer or lender. */
 export function searchRentals(
-  rentals: readonly RentalSummary[],
+  rows: readonly IndexedRental[],
   searchText: string,
-  {plants, species, customers, users}: Required<RentalReferences>,
-): readonly RentalSummary[] {
-  return splitSearchTerms(searchText).reduce((matchingRentals, term) => {
-    const speciesIds = findMatchingIds(species, matchSpecies, term);
-    const plantIds = findMatchingIds(
-      plants,
-      plant => speciesIds.has(plant.speciesId) || matchPlantCode(plant, term),
-      term,
-    );
-    const customerIds = findMatchingIds(customers, matchCustomerName, term);
-    const userIds = findMatchingIds(users, matchUserName, term);
-    return matchingRentals.filter(
-      ({plantId, customerId, lenderUserId}) =>
-        plantIds.has(plantId) ||
-        customerIds.has(customerId) ||
-        userIds.has(lenderUserId),
-    );
-  }, rentals);
+): readonly IndexedRental[] {
+  return splitSearchTerms(searchText).reduce(
+    (matchingRows, term) =>
+      matchingRows.filter(row => row.searchKey.includes(term)),
+    rows,
+  );
 }

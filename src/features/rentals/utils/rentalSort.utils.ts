@@ -1,10 +1,11 @@
 import {getEffectiveReturnDate} from '@frondlet/core/rentals';
-import {compareKeys, createSortKey} from '@frondlet/core/text';
-import type {
-  RentalSummary,
-  ResidentCollections,
-} from '../../../services/documents/documents.types';
-import {groupItems} from '../../../shared/utils/group.utils';
+import type {RentalSummary} from '../../../services/documents/documents.types';
+import {groupBySortKey} from '../../../shared/utils/group.utils';
+import {
+  RentalIndex,
+  type IndexedRental,
+  type RentalReferences,
+} from './RentalIndex';
 
 /** Named as the `sort` values of GET /reports/rentals. */
 export const RENTAL_SORT_KEYS = [
@@ -22,64 +23,47 @@ export interface RentalSort {
   order: 'asc' | 'desc';
 }
 
-/** The collections that hold a rental's display names. A sort by date needs none. */
-export type RentalReferences = Partial<
-  Pick<ResidentCollections, 'plants' | 'species' | 'customers' | 'users'>
->;
-
-function getSortValue(
-  rental: RentalSummary,
-  key: RentalSortKey,
-  references: RentalReferences,
-): string | undefined {
+function getSortKey(row: IndexedRental, key: RentalSortKey): string {
   switch (key) {
     case 'startDate':
-      return rental.startDate;
+      return row.rental.startDate ?? '';
     case 'returnDate':
-      return getEffectiveReturnDate(rental);
-    case 'lenderName':
-      return references.users?.get(rental.lenderUserId)?.displayName;
-    case 'customerName':
-      return references.customers?.get(rental.customerId ?? '')?.name;
-    case 'plantCode':
-      return references.plants?.get(rental.plantId)?.code;
-    case 'speciesName':
-      return references.species?.get(
-        references.plants?.get(rental.plantId)?.speciesId ?? '',
-      )?.commonName;
+      return getEffectiveReturnDate(row.rental) ?? '';
+    default:
+      return row.sortKeys[key];
   }
 }
 
 /** Returns a sorted copy. Missing values come last in both orders; ties are ordered by id, in the same order. */
-export function sortRentals<Row extends RentalSummary>(
-  rentals: readonly Row[],
+export function sortIndexedRentals(
+  rows: readonly IndexedRental[],
   {key, order}: RentalSort,
-  references: RentalReferences = {},
-): Row[] {
-  const direction = order === 'asc' ? 1 : -1;
-  const sortKeysByValue = new Map<string, string>();
-
-  function getSortKey(rental: Row): string {
-    const value = getSortValue(rental, key, references) ?? '';
-    let sortKey = sortKeysByValue.get(value);
-    if (sortKey === undefined) {
-      sortKey = createSortKey(value);
-      sortKeysByValue.set(value, sortKey);
-    }
-    return sortKey;
-  }
-
-  // Many rentals share each value, so sorting groups needs far fewer comparisons.
-  return groupItems(rentals, getSortKey)
-    .map(group => ({group, sortKey: getSortKey(group[0])}))
-    .sort(
+): IndexedRental[] {
+  const groups = groupBySortKey(rows, row => getSortKey(row, key));
+  groups.forEach(group =>
+    group.sort(
       (left, right) =>
-        Number(!left.sortKey) - Number(!right.sortKey) ||
-        direction * compareKeys(left.sortKey, right.sortKey),
-    )
-    .flatMap(({group}) =>
-      group.sort((left, right) =>
-        left.id < right.id ? -direction : direction,
-      ),
-    );
+        left.idPrefix - right.idPrefix ||
+        (left.rental.id < right.rental.id ? -1 : 1),
+    ),
+  );
+  if (order === 'desc') {
+    return groups.flat().reverse();
+  }
+  const [firstGroup, ...otherGroups] = groups;
+  return firstGroup && getSortKey(firstGroup[0], key) === ''
+    ? [...otherGroups, firstGroup].flat()
+    : groups.flat();
+}
+
+/** sortIndexedRentals for a list that is sorted once. */
+export function sortRentals(
+  rentals: readonly RentalSummary[],
+  sort: RentalSort,
+  references: RentalReferences = {},
+): RentalSummary[] {
+  return sortIndexedRentals(
+    new RentalIndex().getRows(rentals, references),
+    sort,
+  ).map(row => row.rental);
 }

@@ -16,7 +16,7 @@ import {
 } from '@frondlet/core/reports';
 import {createSearchKey} from '@frondlet/core/text';
 import type {
-  LatestEntries,
+  LatestEntriesByPlantId,
   ResidentCollections,
 } from '../../../shared/hooks/data';
 
@@ -26,7 +26,7 @@ export interface LocalRowSources extends Pick<
   ResidentCollections,
   'plants' | 'species' | 'customers' | 'users' | 'openRentals'
 > {
-  latestEntries?: ReadonlyMap<string, LatestEntries>;
+  latestEntries?: LatestEntriesByPlantId;
   today: CalendarDate;
   timeZone: string;
 }

@@ -1,10 +1,11 @@
 import type {Plant, Species} from '@frondlet/core/documents';
 import {createTextMatcher} from '../../../shared/utils/textIndex.utils';
 
-export const matchSpecies = createTextMatcher((species: Species) => [
-  species.commonName,
-  species.botanicalName,
-]);
+export function listSpeciesNames(species: Species): (string | undefined)[] {
+  return [species.commonName, species.botanicalName];
+}
+
+export const matchSpecies = createTextMatcher(listSpeciesNames);
 
 export function getSpeciesName(species: Species): string {
   return species.commonName;

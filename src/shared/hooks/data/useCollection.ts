@@ -2,7 +2,7 @@ import {useEffect, useState} from 'react';
 import {useStore} from 'zustand';
 import type {
   DataReader,
-  LatestEntries,
+  LatestEntriesByPlantId,
   ResidentCollection,
   ResidentCollections,
   ResidentDocuments,
@@ -30,7 +30,7 @@ export function useDocument<Name extends ResidentCollection>(
 /** Returns each plant's latest entries by plant id, or undefined while they load. */
 export function useLatestEntries(
   shouldLoad = true,
-): ReadonlyMap<string, LatestEntries> | undefined {
+): LatestEntriesByPlantId | undefined {
   const {reader, state} = useUserServices();
   const [readError, setReadError] = useState<unknown>();
   useEffect(() => {

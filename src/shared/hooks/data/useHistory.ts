@@ -1,12 +1,14 @@
 import {useInfiniteQuery} from '@tanstack/react-query';
-import {useCallback, useEffect, useMemo} from 'react';
+import {useCallback, useEffect, useMemo, useState} from 'react';
 import {addCalendarDays} from '@frondlet/core/dates';
 import type {CareEntry, ConditionEntry} from '@frondlet/core/documents';
 import {LIMITS} from '@frondlet/core/limits';
-import {HISTORY_WINDOW_DAYS} from '../../../config';
+import {HISTORY_WINDOW_DAYS, RECENT_ENTRY_COUNT} from '../../../config';
 import type {QueryParameters} from '../../../services/api/api.types';
 import {fetchReport} from '../../../services/api/endpoints/reports.api';
 import type {
+  DeviceHistory,
+  EntryCollection,
   HistoryCollection,
   HistoryFilter,
   HistoryRows,
@@ -15,7 +17,11 @@ import type {
 import {useApi} from './useAppServices';
 import {useToday} from './useClock';
 import {useDataReader} from './useCollection';
-import {useHistoryRead, type ReadStatus} from './useHistoryRead';
+import {
+  useHistoryRead,
+  type HistoryRead,
+  type ReadStatus,
+} from './useHistoryRead';
 import {useSyncStatus} from './useSyncStatus';
 
 const NO_DOCUMENTS: never[] = [];
@@ -40,27 +46,14 @@ export interface PlantHistoryResult extends HistoryState {
   conditionEntries: readonly ConditionEntry[];
 }
 
-/** Returns the documents on the device that match `filter`, and older ones that also match `reportQuery`. */
-export function useHistory<Name extends HistoryCollection>(
+/** Completes `local` with the server's older documents that match the filter and `reportQuery`. */
+function useOlderPages<Name extends HistoryCollection>(
   collection: Name,
-  {plantId, customerId, rentalId, visitId}: HistoryFilter = {},
-  reportQuery: QueryParameters = {},
+  local: HistoryRead<DeviceHistory<HistoryRows[Name]>>,
+  {plantId, customerId, rentalId, visitId}: HistoryFilter,
+  reportQuery: QueryParameters,
 ): HistoryResult<HistoryRows[Name]> {
   const api = useApi();
-  const reader = useDataReader();
-  const local = useHistoryRead(
-    collection,
-    useMemo(
-      () =>
-        reader.createHistoryReader(collection, {
-          plantId,
-          customerId,
-          rentalId,
-          visitId,
-        }),
-      [reader, collection, plantId, customerId, rentalId, visitId],
-    ),
-  );
   const isFiltered = Boolean(plantId ?? customerId ?? rentalId ?? visitId);
   const windowStartDate = addCalendarDays(useToday(), 1 - HISTORY_WINDOW_DAYS);
   const query: QueryParameters = {
@@ -82,8 +75,12 @@ export function useHistory<Name extends HistoryCollection>(
   const isWindowLoading = useSyncStatus(
     status => isWindowMissing && status.isRunning,
   );
+  const isTruncated = Boolean(local.value?.isTruncated);
   const needsOlder =
-    local.value?.isComplete === false && !isWithinWindow && !isWindowMissing;
+    local.value?.isComplete === false &&
+    !isTruncated &&
+    !isWithinWindow &&
+    !isWindowMissing;
   const {data, hasNextPage, isFetching, isError, fetchNextPage, refetch} =
     useInfiniteQuery({
       queryKey: ['history', collection, query],
@@ -110,7 +107,7 @@ export function useHistory<Name extends HistoryCollection>(
   }, [isNextPageDue, isFetching, data, loadOlder]);
 
   const documents = useMemo(() => {
-    if (!local.value || !data) {
+    if (!local.value || local.value.isTruncated || !data) {
       return local.value?.documents ?? NO_DOCUMENTS;
     }
     const {documents: localDocuments, deletedIds} = local.value;
@@ -124,6 +121,7 @@ export function useHistory<Name extends HistoryCollection>(
 
   const isComplete =
     local.status === 'ready' &&
+    !isTruncated &&
     !isWindowMissing &&
     (!needsOlder || (data !== undefined && !hasNextPage));
   return {
@@ -139,6 +137,60 @@ export function useHistory<Name extends HistoryCollection>(
         void refetch();
       }
     },
+  };
+}
+
+/** Returns the documents on the device that match the filter, and older ones that also match `reportQuery`. */
+export function useHistory<Name extends HistoryCollection>(
+  collection: Name,
+  {plantId, customerId, rentalId, visitId}: HistoryFilter = {},
+  reportQuery: QueryParameters = {},
+): HistoryResult<HistoryRows[Name]> {
+  const reader = useDataReader();
+  const filter = useMemo(
+    () => ({plantId, customerId, rentalId, visitId}),
+    [plantId, customerId, rentalId, visitId],
+  );
+  const local = useHistoryRead(
+    collection,
+    useMemo(
+      () => reader.createHistoryReader(collection, filter),
+      [reader, collection, filter],
+    ),
+  );
+  return useOlderPages(collection, local, filter, reportQuery);
+}
+
+/**
+ * Returns the most recent entries that satisfy the memoised `isMatch`. `loadOlder` pages through the
+ * device and then the server. The result can include other entries, so the caller applies `isMatch` too.
+ */
+export function useRecentEntries<Name extends EntryCollection>(
+  collection: Name,
+  isMatch: (entry: HistoryRows[Name]) => boolean,
+  reportQuery: QueryParameters,
+): HistoryResult<HistoryRows[Name]> {
+  const reader = useDataReader();
+  const [minCount, setMinCount] = useState(RECENT_ENTRY_COUNT);
+  const readEntries = useMemo(
+    () => reader.createRecentEntryReader(collection, isMatch),
+    [reader, collection, isMatch],
+  );
+  const local = useHistoryRead(
+    collection,
+    useCallback(
+      (signal: AbortSignal) => readEntries(minCount, signal),
+      [readEntries, minCount],
+    ),
+  );
+  const {previousValue, value = previousValue} = local;
+  const history = useOlderPages(collection, {...local, value}, {}, reportQuery);
+  return {
+    ...history,
+    isLoadingOlder: history.isLoadingOlder || previousValue !== undefined,
+    loadOlder: value?.isTruncated
+      ? () => setMinCount(value.documents.length + RECENT_ENTRY_COUNT)
+      : history.loadOlder,
   };
 }
 

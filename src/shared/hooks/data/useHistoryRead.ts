@@ -5,16 +5,18 @@ import {useUserServices} from './useSession';
 
 export type ReadStatus = 'loading' | 'ready' | 'failed';
 
-interface HistoryRead<Value> {
+export interface HistoryRead<Value> {
   status: ReadStatus;
   value?: Value;
+  /** The result of an earlier `read` function, while `status` is "loading". */
+  previousValue?: Value;
   retry: () => void;
 }
 
 /** Calls the memoised `read` whenever `collection` changes, and keeps its previous value meanwhile. */
 export function useHistoryRead<Value>(
   collection: HistoryCollection,
-  read: () => Promise<Value>,
+  read: (signal: AbortSignal) => Promise<Value>,
 ): HistoryRead<Value> {
   const revision = useStore(
     useUserServices().state,
@@ -28,17 +30,16 @@ export function useHistoryRead<Value>(
   }>();
 
   useEffect(() => {
-    let isCurrent = true;
-    read().then(
-      value => isCurrent && setResult({read, status: 'ready', value}),
-      () => isCurrent && setResult({read, status: 'failed'}),
+    const controller = new AbortController();
+    const {signal} = controller;
+    read(signal).then(
+      value => signal.aborted || setResult({read, status: 'ready', value}),
+      () => signal.aborted || setResult({read, status: 'failed'}),
     );
-    return () => {
-      isCurrent = false;
-    };
+    return () => controller.abort();
   }, [read, revision, retryCount]);
 
   return result?.read === read
     ? {status: result.status, value: result.value, retry}
-    : {status: 'loading', retry};
+    : {status: 'loading', previousValue: result?.value, retry};
 }
