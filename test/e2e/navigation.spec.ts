@@ -30,6 +30,15 @@ test('phone shell: create sheet, More, Settings, About and sign-out', async ({
   await page.mouse.click(100, 40);
   await expect(createSheet).toHaveCount(0);
 
+  await page.goto('/app/rentals?state=active');
+  await page.getByRole('link', {name: 'More'}).click();
+  await expect(page).toHaveURL('/app/more');
+  await page.goBack();
+  await page.getByRole('button', {name: 'Filter and sort'}).click();
+  await expect(page.getByRole('dialog')).toHaveCount(1);
+  await page.goForward();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+
   await page.getByRole('link', {name: 'Settings'}).click();
   await expect(getHeading(page, 'Settings')).toBeVisible();
   await expectAccessible(page);

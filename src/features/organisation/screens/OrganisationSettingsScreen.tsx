@@ -97,6 +97,7 @@ export function OrganisationSettingsScreen(): ReactNode {
             hint={t('organisation.rentalTermsHint')}
             inputType="multiline"
             rows={6}
+            scrollEnabled
             isOptional
           />
         </Card>

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {Modal, StatusBar, StyleSheet, View, type ViewProps} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {AppText, IconButton, Row} from '../../../shared/components';
+import {useCloseOnBlur} from '../../../shared/hooks/useCloseOnBlur';
 import {colors, spacing} from '../../../theme';
 
 interface MediaModalProps extends Pick<ViewProps, 'onKeyDown'> {
@@ -20,6 +21,7 @@ export function MediaModal({
   onKeyDown,
   children,
 }: MediaModalProps): ReactNode {
+  useCloseOnBlur(onClose);
   const {t} = useTranslation();
   const insets = useSafeAreaInsets();
   return (
