@@ -202,6 +202,16 @@ describe('HTTP', () => {
     );
   });
 
+  test('a body past the limit gets 413 on a connection that stays open', async () => {
+    const response = await server.client.post(
+      '/auth/login',
+      {email: 'x'.repeat(2 ** 21)},
+      {headers: {connection: 'keep-alive'}},
+    );
+    expectError(response, 'limit_exceeded');
+    expect(response.headers.connection).not.toBe('close');
+  });
+
   test('/openapi.json describes every route', async () => {
     const {paths} = (await server.client.get('/openapi.json')).data;
     for (const {method, url} of server.app.apiRoutes) {

@@ -62,6 +62,10 @@ export function sendErrorResponse(
   if (code === 'rate_limited') {
     reply.header('retry-after', details?.retryAfterSeconds);
   }
+  // Fastify would close the connection, and a client that is still sending would get EPIPE instead of the 413.
+  if (code === 'limit_exceeded') {
+    reply.removeHeader('connection');
+  }
   return reply
     .status(HTTP_STATUS_BY_ERROR_CODE[code])
     .removeHeader('content-disposition')
