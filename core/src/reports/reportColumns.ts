@@ -65,7 +65,7 @@ const ENTRY_TRAILING_COLUMNS = {
 } satisfies ColumnDefinitions<CareEntryRow | ConditionEntryRow>;
 
 /** In the order of an exported file. */
-export const REPORT_COLUMNS = {
+const REPORT_COLUMNS = {
   plants: {
     code: defineSortable('text'),
     speciesName: defineSortable('text'),
