@@ -163,7 +163,8 @@ async function assertPhoneOrder<Filters extends object, Key extends string>(
       filterArbitrary,
       fc.constantFrom(...sortKeys),
       orderArbitrary,
-      fc.integer({min: 1, max: 4}),
+      // A filtered entry report with many pages takes another query plan.
+      fc.integer({min: 1, max: collection === 'careEntries' ? 10 : 4}),
       async (filters, key, order, pageCount) => {
         const expectedIds = listIds(listExpectedRows(filters, {key, order}));
         const limit = Math.max(1, Math.ceil(expectedIds.length / pageCount));

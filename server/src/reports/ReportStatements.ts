@@ -2,6 +2,7 @@ import {
   resolveReportSort,
   type ReportCollection,
   type ReportFilterName,
+  type ReportTotals,
 } from '@frondlet/core/reports';
 import {sql} from 'kysely';
 import {TABLE_NAMES} from '../documents';
@@ -27,13 +28,16 @@ import type {
   SqlExpression,
 } from './reportSource.types';
 
-const SAMPLE_ROWS_PER_PAGE_ROW = 200;
+const BOUND_SAMPLE_PAGE_COUNT = 200;
+const DENSITY_SAMPLE_PAGE_COUNT = 50;
+/** A query is dense when at least one sampled row in this many matches. */
+const DENSE_MATCH_INTERVAL = 10;
 
 export interface FilterCondition extends JoinedExpression {
   name: ReportFilterName;
 }
 
-interface PageRequest {
+export interface PageRequest {
   limit: number;
   cursor?: Cursor;
 }
@@ -81,28 +85,53 @@ export class ReportStatements {
     this.sortName = `${collection} ${key} ${order}`;
   }
 
-  selectTotals(): SqlExpression {
-    const totals = {totalCount: sql`count(*)::integer`, ...this.source.totals};
-    return sql`SELECT ${listAliased(totals)} ${this.selectMatches(this.conditions)}`;
+  /**
+   * Tells whether so many rows match that a page should be found without sorting them all.
+   * Where that depends on the data, returns a statement that yields a row if so.
+   */
+  checkDensity({limit}: PageRequest): SqlExpression | boolean {
+    const {conditions} = this;
+    const {sampling, countsSeparately = false} = this.source;
+    if (!sampling) {
+      return countsSeparately;
+    }
+    const rangeConditions = conditions.filter(({name}) =>
+      sampling.rangeFilters.includes(name),
+    );
+    if (rangeConditions.length === conditions.length) {
+      return true;
+    }
+    const sampleSize = DENSITY_SAMPLE_PAGE_COUNT * limit;
+    const sample = sql`(SELECT record.* ${this.selectMatches(rangeConditions)}
+      ORDER BY ${sampling.ordering} LIMIT ${sampleSize})`;
+    return sql`SELECT 1 ${this.selectMatches(conditions, [], sample)}
+      LIMIT 1 OFFSET ${sampleSize / DENSE_MATCH_INTERVAL}`;
+  }
+
+  /** `isEmpty` states that no row matches, which saves the scan. */
+  selectTotals(isEmpty = false): SqlExpression {
+    const conditions = isEmpty ? [{expression: sql`false`}] : this.conditions;
+    const {unfilteredTotals} = this.source;
+    return unfilteredTotals && conditions.length === 0
+      ? unfilteredTotals
+      : sql`SELECT ${listAliased(this.listTotals())} ${this.selectMatches(conditions)}`;
   }
 
   /**
    * Selects the sort values of the last row of the page as it would be if the table held only a
-   * sample of its rows. The real page cannot end later, so selectRows may skip every later row.
+   * sample of the matches. The real page cannot end later, so selectRows may skip every later row.
    */
   selectBound(page: PageRequest): SqlExpression | undefined {
     const {terms, source} = this;
     const {cursor, limit} = page;
     if (
-      !source.sampleFilters ||
+      !source.sampling ||
       !terms[0]!.isNullable ||
       cursor?.values[0] === null
     ) {
       return undefined;
     }
-    const sampleConditions: JoinedExpression[] = this.conditions.filter(
-      ({name}) => source.sampleFilters?.includes(name),
-    );
+    const sampleConditions: JoinedExpression[] = [...this.conditions];
     if (cursor) {
       sampleConditions.push({expression: createTieCondition(terms, cursor)});
     }
@@ -112,16 +141,15 @@ export class ReportStatements {
       .map(term => (isChronological && !cursor ? {...term, order} : term));
     const sample = sql`(
       SELECT record.*, ${listSortValues(sampleTerms)} ${this.selectMatches(sampleConditions)}
-      ORDER BY ${createOrdering(sampleTerms, cursor)} LIMIT ${SAMPLE_ROWS_PER_PAGE_ROW * limit}
+      ORDER BY ${createOrdering(sampleTerms, cursor)} LIMIT ${BOUND_SAMPLE_PAGE_COUNT * limit}
     )`;
     const range = sql`${terms[0]!.expression} IS NOT NULL`;
     return sql`${this.selectSortValues(cursor, range, sample)}
       ORDER BY ${createOrdering(terms, cursor)} LIMIT 1 OFFSET ${limit - 1}`;
   }
 
-  /** Orders ids, which the covering indexes supply, and reads documents and names only for the result. */
   selectRows(page?: PageRequest, boundRow?: StoredRow): SqlExpression {
-    const {source, terms} = this;
+    const {terms} = this;
     const ordering = createOrdering(terms, page?.cursor);
     const ranges = boundRow
       ? createRangeConditions(terms, page?.cursor, this.getSortValues(boundRow))
@@ -138,12 +166,24 @@ export class ReportStatements {
       parts.map(part => sql`(${part} ${limitClause})`),
       sql` UNION ALL `,
     );
-    return sql`SELECT page.*, record.document, ${listAliased(source.fields)}
-      FROM (SELECT * FROM (${union}) AS parts ${limitClause}) AS page
-      JOIN ${this.table} AS record
-        ON record.id = page.${sql.id(terms.at(-1)!.alias)} AND record.org_id = ${this.context.orgId}
-      ${sql.join(Object.values(source.joins), sql` `)}
-      ORDER BY ${ordering}`;
+    return this.selectDocuments(sql`SELECT * FROM (${union}) AS parts`, page);
+  }
+
+  /** Evaluates the filters once, and returns the totals with every row of the page. */
+  selectRowsWithTotals(page: PageRequest): SqlExpression {
+    const {terms} = this;
+    const aliasedTerms = terms.map(term => ({
+      ...term,
+      expression: sql.id(term.alias),
+    }));
+    return this.selectDocuments(
+      sql`SELECT * FROM (
+        SELECT ${listSortValues(terms)}, ${listAliased(this.listTotals(sql`OVER ()`))}
+        ${this.selectMatches(this.conditions, terms)}
+      ) AS matches
+      WHERE ${page.cursor ? createKeysetCondition(aliasedTerms, page.cursor) : sql`true`}`,
+      page,
+    );
   }
 
   parseCursor(cursorText: string): Cursor {
@@ -163,6 +203,37 @@ export class ReportStatements {
     return row as Row;
   }
 
+  getTotals(storedRow: StoredRow): ReportTotals {
+    const names = Object.keys(this.listTotals());
+    return Object.fromEntries(
+      names.map(name => [name, storedRow[name]]),
+    ) as unknown as ReportTotals;
+  }
+
+  private listTotals(
+    window: SqlExpression = sql``,
+  ): Record<string, SqlExpression> {
+    return {
+      totalCount: sql`(count(*) ${window})::integer`,
+      ...this.source.totals?.(window),
+    };
+  }
+
+  /** Orders `sortValues`, which the covering indexes supply, and reads documents and names only for the result. */
+  private selectDocuments(
+    sortValues: SqlExpression,
+    page: PageRequest | undefined,
+  ): SqlExpression {
+    const {source, terms} = this;
+    const ordering = createOrdering(terms, page?.cursor);
+    return sql`SELECT page.*, record.document, ${listAliased(source.fields)}
+      FROM (${sortValues} ORDER BY ${ordering} LIMIT ${page?.limit ?? null}) AS page
+      JOIN ${this.table} AS record
+        ON record.id = page.${sql.id(terms.at(-1)!.alias)} AND record.org_id = ${this.context.orgId}
+      ${sql.join(Object.values(source.joins), sql` `)}
+      ORDER BY ${ordering}`;
+  }
+
   private getSortValues(storedRow: StoredRow): SortValue[] {
     return this.terms.map(term => storedRow[term.alias] as SortValue);
   }
@@ -170,24 +241,24 @@ export class ReportStatements {
   private selectSortValues(
     cursor: Cursor | undefined,
     range: SqlExpression,
-    table = this.table,
+    sample?: SqlExpression,
   ): SqlExpression {
     const {terms} = this;
     const conditions: JoinedExpression[] = [
-      ...this.conditions,
+      ...(sample ? [] : this.conditions),
       {expression: range},
     ];
     if (cursor) {
       conditions.push({expression: createKeysetCondition(terms, cursor)});
     }
-    return sql`SELECT ${listSortValues(terms)} ${this.selectMatches(conditions, terms, table)}`;
+    return sql`SELECT ${listSortValues(terms)} ${this.selectMatches(conditions, terms, sample)}`;
   }
 
   /** Returns the FROM and WHERE clauses, with only the joins that `conditions` and `terms` read. */
   private selectMatches(
     conditions: JoinedExpression[],
     terms: SortTerm[] = [],
-    table = this.table,
+    sample?: SqlExpression,
   ): SqlExpression {
     const aliases = [...conditions, ...terms].flatMap(({joins = []}) => joins);
     const joins = Object.entries(this.source.joins)
@@ -195,9 +266,12 @@ export class ReportStatements {
       .map(([, join]) => join);
     return sql.join(
       [
-        sql`FROM ${table} AS record`,
+        sql`FROM ${sample ?? this.table} AS record`,
         ...joins,
-        sql`WHERE record.org_id = ${this.context.orgId} AND NOT record.deleted`,
+        // The covering indexes lack `deleted`, so reading it from a sample would visit the table.
+        sample
+          ? sql`WHERE true`
+          : sql`WHERE record.org_id = ${this.context.orgId} AND NOT record.deleted`,
         ...conditions.map(({expression}) => sql`AND (${expression})`),
       ],
       sql` `,

@@ -5,6 +5,7 @@ import {
   type ReportCollection,
   type ReportQuery,
 } from '@frondlet/core/reports';
+import {sql} from 'kysely';
 import type {Database} from '../database/database.types';
 import type {RequestAuth} from '../http/http.types';
 import {createEntrySource} from './entries.sources';
@@ -51,8 +52,13 @@ export async function createStatements(
       name === 'search'
         ? splitSearchTerms(query.search ?? '').map(createLikePattern)
         : [query[name] ?? []].flat();
-    for (const value of values) {
-      conditions.push({name, ...(await source.filters[name](value))});
+    for (const [index, value] of values.entries()) {
+      const condition = {name, ...(await source.filters[name](value))};
+      if (index > 0) {
+        // The words of a search mostly match the same rows. coalesce keeps the planner from multiplying their selectivities.
+        condition.expression = sql`coalesce(${condition.expression}, false)`;
+      }
+      conditions.push(condition);
     }
   }
   return new ReportStatements(collection, context, source, conditions);

@@ -1,5 +1,6 @@
-import {PLANT_RATINGS, POT_RATINGS} from '@frondlet/core/documents';
+import {CARE_TYPES, PLANT_RATINGS, POT_RATINGS} from '@frondlet/core/documents';
 import {sql} from 'kysely';
+import {resolvePlantSearch} from './plantSearch';
 import {
   appendTieBreakers,
   COMMON_SORTS,
@@ -8,12 +9,10 @@ import {
   createIdTerm,
   createNameTerm,
   createPositionTerm,
-  createSpeciesFilter,
   createTerm,
   getDayStart,
   ID_TERM,
   joinById,
-  matchPlant,
   selectIds,
 } from './reportExpressions';
 import type {
@@ -21,6 +20,7 @@ import type {
   ReportContext,
   ReportSource,
   SortTerm,
+  SqlExpression,
 } from './reportSource.types';
 
 const TIME_TERMS: SortTerm[] = [
@@ -33,31 +33,34 @@ const NEWEST_FIRST_TERMS = TIME_TERMS.map((term): SortTerm => ({
   order: 'desc',
 }));
 
-/** Resolves the matching ids first: unlike a subquery, an array is cheap per row and has a row estimate. */
 async function createSearchCondition(
   table: string,
-  {database, orgId}: ReportContext,
+  context: ReportContext,
   pattern: string,
 ): Promise<JoinedExpression> {
-  const {rows} = await sql<
-    Record<'plantIds' | 'otherPlantIds' | 'longNoteIds', string>
-  >`
-    SELECT coalesce(array_agg(id) FILTER (WHERE is_match), '{}')::text AS plant_ids,
-      coalesce(array_agg(id) FILTER (WHERE NOT is_match), '{}')::text AS other_plant_ids,
-      ARRAY${selectIds(orgId, table, sql`short_search_key IS NULL AND search_key LIKE ${pattern}`)}::text AS long_note_ids
-    FROM (
-      SELECT id, ${matchPlant(orgId, pattern)} AS is_match FROM plants
-      WHERE org_id = ${orgId} AND NOT deleted
-    ) AS plant`.execute(database);
-  const {plantIds, otherPlantIds, longNoteIds} = rows[0]!;
-  const plantCondition =
-    plantIds.length <= otherPlantIds.length
-      ? sql`record.plant_id = ANY(${plantIds}::uuid[])`
-      : sql`record.plant_id <> ALL(${otherPlantIds}::uuid[])`;
+  const plantCondition = await resolvePlantSearch(context, pattern);
+  const {rows} = await selectIds(
+    context.orgId,
+    table,
+    sql`short_search_key IS NULL AND search_key LIKE ${pattern}`,
+  ).execute(context.database);
+  const longNoteIds = (rows as {id: string}[]).map(({id}) => id);
+  const longNoteCondition =
+    longNoteIds.length > 0
+      ? sql`record.id = ANY(${longNoteIds}::uuid[])`
+      : sql`false`;
+  // When the other two alternatives are false, the index scan itself skips the entries without a note.
   return {
-    expression: sql`${plantCondition}
-      OR coalesce(record.short_search_key LIKE ${pattern}, record.id = ANY(${longNoteIds}::uuid[]))`,
+    expression: sql`${plantCondition} OR ${longNoteCondition}
+      OR record.short_search_key > '' AND record.short_search_key LIKE ${pattern}`,
   };
+}
+
+/** The sync cursor's index, which includes tombstones, is a quarter of the size of the report index. */
+function countAllEntries(table: string, orgId: string): SqlExpression {
+  const selectCount = (condition: SqlExpression): SqlExpression =>
+    sql`(SELECT count(*)::integer FROM ${sql.table(table)} WHERE org_id = ${orgId} AND ${condition})`;
+  return sql`SELECT ${selectCount(sql`server_updated_at > 0`)} - ${selectCount(sql`deleted`)} AS total_count`;
 }
 
 /** Serves both entry tables. A query names only the filters and sorts that its own table has. */
@@ -87,7 +90,7 @@ export function createEntrySource(
       search: pattern => createSearchCondition(table, context, pattern),
       id: createEqualityFilter('record.id'),
       plantId: createEqualityFilter('record.plant_id'),
-      speciesId: createSpeciesFilter(orgId),
+      speciesId: createEqualityFilter('plant.species_id', ['plant']),
       customerId: customerId => ({
         expression: sql`record.rental_id IN ${selectIds(orgId, 'rentals', sql`customer_id = ${customerId}`)}`,
       }),
@@ -104,7 +107,11 @@ export function createEntrySource(
         expression: sql`record.captured_at < ${getDayStart(date, timeZone, 1)}`,
       }),
     },
-    sampleFilters: ['fromDate', 'toDate'],
+    unfilteredTotals: countAllEntries(table, orgId),
+    sampling: {
+      ordering: sql`record.captured_at DESC`,
+      rangeFilters: ['fromDate', 'toDate'],
+    },
     sorts: {
       ...COMMON_SORTS,
       capturedAt: TIME_TERMS,
@@ -126,9 +133,10 @@ export function createEntrySource(
           updatedAt: createTerm(sql`record.updated_at`, 'timestamptz'),
           note: createDocumentTerm('note'),
           inCare: createDocumentTerm('inCare'),
-          type: query.typeOrder
-            ? createPositionTerm('record.type', query.typeOrder.split(','))
-            : createTerm(sql`record.type COLLATE "C"`, 'text'),
+          type: createPositionTerm(
+            'record.type',
+            query.typeOrder?.split(',') ?? [...CARE_TYPES].sort(),
+          ),
           plantRating: createPositionTerm('record.plant_rating', PLANT_RATINGS),
           potRating: createPositionTerm('record.pot_rating', POT_RATINGS),
         },

@@ -67,6 +67,24 @@ export function createKeysetCondition(
         ELSE coalesce(${compareTerms(terms.slice(0, 1), '>', values, cursor)}, ${isForward}) END`;
 }
 
+/** Matches the rows whose `term` comes before `boundValue`. A position is compared by its column, which an index can do. */
+function matchEarlierGroups(
+  term: OrderedTerm,
+  boundValue: SortValue,
+  cursor: Cursor | undefined,
+): SqlExpression {
+  if (!term.positions) {
+    return compareTerms([term], '<', [boundValue], cursor);
+  }
+  const {column, values} = term.positions;
+  const earlierValues = isScanAscending(term, cursor)
+    ? values.slice(0, Number(boundValue))
+    : values.slice(Number(boundValue) + 1);
+  return earlierValues.length > 0
+    ? sql`${column} IN (${sql.join(earlierValues)})`
+    : sql`false`;
+}
+
 /**
  * Splits the rows from `cursor` to `boundValues` into disjoint ranges without OR, which the
  * planner can apply to an index or before a join. Neither first value may be null.
@@ -79,7 +97,7 @@ export function createRangeConditions(
   const firstTerms = terms.slice(0, 1);
   const lastGroup = sql`${terms[0]!.expression} = ${boundValues[0]}
     AND ${compareTerms(terms.slice(1), '<=', boundValues.slice(1), cursor)}`;
-  const earlierGroups = compareTerms(firstTerms, '<', boundValues, cursor);
+  const earlierGroups = matchEarlierGroups(terms[0]!, boundValues[0]!, cursor);
   if (!cursor) {
     return [earlierGroups, lastGroup];
   }

@@ -1,4 +1,5 @@
 import {sql} from 'kysely';
+import {resolvePlantSearch} from './plantSearch';
 import {
   appendTieBreakers,
   COMMON_SORTS,
@@ -6,22 +7,20 @@ import {
   createEqualityFilter,
   createIdTerm,
   createNameTerm,
-  createSpeciesFilter,
   createTerm,
   ID_TERM,
   joinById,
   matchName,
-  matchPlant,
   selectIds,
 } from './reportExpressions';
 import type {ReportContext, ReportSource} from './reportSource.types';
 
 const EFFECTIVE_RETURN_DATE = sql`coalesce(record.return_date, record.planned_return_date)`;
 
-export function createRentalSource({
-  orgId,
-  today,
-}: ReportContext): ReportSource<'rentals'> {
+export function createRentalSource(
+  context: ReportContext,
+): ReportSource<'rentals'> {
+  const {orgId, today} = context;
   const isOverdue = sql`(record.state = 'active' AND record.planned_return_date < ${today})`;
   const elapsedDayCount = sql`greatest(0, ${today}::date - record.start_date + 1)`;
   const dayCount = sql`CASE record.state
@@ -47,13 +46,14 @@ export function createRentalSource({
       dayCount,
       amount,
     },
-    totals: {
-      totalAmount: sql`coalesce(sum(${amount}), 0.00)`,
-      totalAmountDue: sql`coalesce(sum(record.amount_due) FILTER (WHERE record.state = 'returned'), 0.00)`,
-    },
+    totals: window => ({
+      totalAmount: sql`coalesce(sum(${amount}) ${window}, 0.00)`,
+      totalAmountDue: sql`coalesce(sum(record.amount_due) FILTER (WHERE record.state = 'returned') ${window}, 0.00)`,
+    }),
+    countsSeparately: true,
     filters: {
-      search: pattern => ({
-        expression: sql`record.plant_id IN ${selectIds(orgId, 'plants', matchPlant(orgId, pattern))}
+      search: async pattern => ({
+        expression: sql`${await resolvePlantSearch(context, pattern)}
           OR record.customer_id IN ${selectIds(orgId, 'customers', matchName(pattern))}
           OR record.lender_user_id IN ${selectIds(orgId, 'users', matchName(pattern))}`,
       }),
@@ -63,7 +63,7 @@ export function createRentalSource({
         expression: value === 'true' ? isOverdue : sql`NOT ${isOverdue}`,
       }),
       plantId: createEqualityFilter('record.plant_id'),
-      speciesId: createSpeciesFilter(orgId),
+      speciesId: createEqualityFilter('plant.species_id', ['plant']),
       customerId: createEqualityFilter('record.customer_id'),
       lenderUserId: createEqualityFilter('record.lender_user_id'),
       fromDate: date => ({expression: sql`record.start_date >= ${date}`}),

@@ -72,12 +72,6 @@ export function createEqualityFilter(
   });
 }
 
-export function createSpeciesFilter(orgId: string): Filter {
-  return speciesId => ({
-    expression: sql`record.plant_id IN ${selectIds(orgId, 'plants', sql`species_id = ${speciesId}`)}`,
-  });
-}
-
 export function createTerm(
   expression: SqlExpression,
   type: SortValueType,
@@ -101,14 +95,12 @@ export function createPositionTerm(
   values: readonly string[],
   joins?: JoinAlias[],
 ): SortTerm {
-  const cases = values.map(
+  const positions = {column: sql.ref(column), values: [...new Set(values)]};
+  const cases = positions.values.map(
     (value, index) => sql`WHEN ${value} THEN ${sql.lit(index)}`,
   );
-  return createTerm(
-    sql`CASE ${sql.ref(column)} ${sql.join(cases, sql` `)} END`,
-    'integer',
-    joins,
-  );
+  const position = sql`CASE ${positions.column} ${sql.join(cases, sql` `)} END`;
+  return {...createTerm(position, 'integer', joins), positions};
 }
 
 /** Parses every matching document, which takes seconds for rentals and entries. */

@@ -36,6 +36,8 @@ export interface SortTerm extends JoinedExpression {
   isNullable?: boolean;
   /** The value grows with the time of the row, so that its lowest values belong to the oldest rows. */
   isChronological?: boolean;
+  /** The value is the index of `column` in `values`. */
+  positions?: {column: SqlExpression; values: readonly string[]};
   /** Overrides the requested order. All terms after the first must have one order. */
   order?: SortOrder;
 }
@@ -54,18 +56,23 @@ export interface ReportSource<Name extends ReportCollection> {
   joins: Partial<Record<JoinAlias, SqlExpression>>;
   /** The fields that a row has in addition to its document. They may read every join. */
   fields: Record<string, SqlExpression>;
-  /** Aggregates over the matching rows, besides their count. They may read no join. */
-  totals?: Record<string, SqlExpression>;
+  /** Aggregates over the matching rows, besides their count. `window` follows each aggregate call. They may read no join. */
+  totals?: (window: SqlExpression) => Record<string, SqlExpression>;
+  /** Computes the totals beside the page, on a second connection. With `sampling`, the query decides. */
+  countsSeparately?: boolean;
+  /** A faster statement for the totals of a query without filters. */
+  unfilteredTotals?: SqlExpression;
   /** `search` is called once per word, with a LIKE pattern. */
   filters: Record<
     ReportFilterNameOf<Name>,
     (value: string) => JoinedExpression | Promise<JoinedExpression>
   >;
-  /**
-   * Enables selectBound, for a table with an index in the order of its sorts' tie-breakers.
-   * Lists the filters that select a range of that index.
-   */
-  sampleFilters?: readonly ReportFilterName[];
+  /** For a table too large to sort, with an index in the order of its sorts' tie-breakers. */
+  sampling?: {
+    ordering: SqlExpression;
+    /** The filters that select a range of that index. */
+    rangeFilters: readonly ReportFilterName[];
+  };
   /** The terms of each sort, the last of which is ID_TERM. */
   sorts: Record<ReportSortKey<Name>, readonly SortTerm[]>;
 }

@@ -4,21 +4,24 @@ import type {
   ReportPageQuery,
   ReportQuery,
   ReportRow,
-  ReportTotals,
 } from '@frondlet/core/reports';
 import {sql} from 'kysely';
 import type {Database} from '../database/database.types';
 import {createStatements, type ReportScope} from './createStatements';
 import {createKeysetPage} from './keyset';
 import type {SqlExpression} from './reportSource.types';
-import type {StoredRow} from './ReportStatements';
+import type {
+  PageRequest,
+  ReportStatements,
+  StoredRow,
+} from './ReportStatements';
 
 const STREAM_CHUNK_SIZE = 1_000;
 
 // The default random_page_cost models a spinning disk, and would prefer the table to its covering index.
 // An incremental sort invites plans that expect to stop early, and are far slower when they cannot.
 const PLANNER_SETTINGS = sql`
-  SET LOCAL random_page_cost = 1.1;
+  SET LOCAL random_page_cost = 0.9;
   SET LOCAL enable_incremental_sort = off;
   SET LOCAL work_mem = '32MB'`;
 
@@ -33,19 +36,15 @@ export function executeStatement<Row>(
   });
 }
 
-/** `query` must have passed createReportQuerySchema(collection). `database` must not be a transaction. */
-export async function selectReportPage<Name extends ReportCollection>(
-  database: Database,
-  scope: ReportScope,
-  collection: Name,
-  {limit, cursor: cursorText, ...query}: ReportPageQuery,
-): Promise<ReportPage<ReportRow<Name>>> {
-  const statements = await createStatements(database, scope, collection, query);
-  const cursor =
-    cursorText === undefined ? undefined : statements.parseCursor(cursorText);
+type PageResult = [storedRows: StoredRow[], totalRows: StoredRow[]];
 
+/** Finds the page through indexes, while a second connection counts. */
+function selectDensePage(
+  database: Database,
+  statements: ReportStatements,
+  request: PageRequest,
+): Promise<PageResult> {
   async function selectStoredRows(): Promise<StoredRow[]> {
-    const request = {limit: limit + 1, cursor};
     const boundStatement = statements.selectBound(request);
     const boundRows =
       boundStatement &&
@@ -56,10 +55,55 @@ export async function selectReportPage<Name extends ReportCollection>(
     );
   }
 
-  const [storedRows, [totals]] = await Promise.all([
+  return Promise.all([
     selectStoredRows(),
-    executeStatement<ReportTotals>(database, statements.selectTotals()),
+    executeStatement<StoredRow>(database, statements.selectTotals()),
   ]);
+}
+
+/** Finding rare matches costs more than sorting them, so one scan serves the page and the totals. */
+async function selectSparsePage(
+  database: Database,
+  statements: ReportStatements,
+  request: PageRequest,
+): Promise<PageResult> {
+  const storedRows = await executeStatement<StoredRow>(
+    database,
+    statements.selectRowsWithTotals(request),
+  );
+  return storedRows.length > 0
+    ? [storedRows, storedRows]
+    : [
+        [],
+        await executeStatement(
+          database,
+          statements.selectTotals(!request.cursor),
+        ),
+      ];
+}
+
+/** `query` must have passed createReportQuerySchema(collection). `database` must not be a transaction. */
+export async function selectReportPage<Name extends ReportCollection>(
+  database: Database,
+  scope: ReportScope,
+  collection: Name,
+  {limit, cursor: cursorText, ...query}: ReportPageQuery,
+): Promise<ReportPage<ReportRow<Name>>> {
+  const statements = await createStatements(database, scope, collection, query);
+  const cursor =
+    cursorText === undefined ? undefined : statements.parseCursor(cursorText);
+  const request = {limit: limit + 1, cursor};
+  const density = statements.checkDensity(request);
+  const isDense =
+    typeof density === 'boolean'
+      ? density
+      : (await executeStatement(database, density)).length > 0;
+  const selectPage = isDense ? selectDensePage : selectSparsePage;
+  const [storedRows, [totalRow]] = await selectPage(
+    database,
+    statements,
+    request,
+  );
   const page = createKeysetPage(
     storedRows,
     limit,
@@ -68,7 +112,7 @@ export async function selectReportPage<Name extends ReportCollection>(
   );
   return {
     ...page,
-    ...totals!,
+    ...statements.getTotals(totalRow!),
     rows: page.rows.map(row => statements.convertRow(row)),
   };
 }
