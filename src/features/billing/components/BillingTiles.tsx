@@ -4,13 +4,13 @@ import {getDefaultPeriodEndDate, type RunPreview} from '@frondlet/core/billing';
 import {Columns, StatTile} from '../../../shared/components';
 import {useToday} from '../../../shared/hooks/data';
 import {useFormatters} from '../../../shared/hooks/useFormatters';
-import {useRunPreview, useRuns} from '../hooks/useBillingQueries';
+import {useReadyTotal, useRuns} from '../hooks/useBillingQueries';
 
 export function BillingTiles(): ReactNode {
   const {t} = useTranslation();
   const {formatDate, formatMoney} = useFormatters();
   const periodEndDate = getDefaultPeriodEndDate(useToday());
-  const preview = useRunPreview({periodEndDate}).data;
+  const preview = useReadyTotal(periodEndDate).data;
   const lastRun = useRuns().data?.find(run => run.statementCount > 0);
 
   function formatTotal(

@@ -15,6 +15,7 @@ import type {
   StatementPage,
   StatementQuery,
 } from '@frondlet/core/billing';
+import type {CalendarDate} from '@frondlet/core/dates';
 import {useApi, type ApiClient} from '../../../shared/hooks/data';
 import {
   executeRun,
@@ -25,12 +26,16 @@ import {
 } from '../billing.api';
 
 export const ROOT_QUERY_KEY = 'billing';
+const READY_TOTAL_REFETCH_INTERVAL_MS = 5 * 60_000;
 
 /** A covered screen does not refetch, since a preview is expensive. It does when it is shown again. */
 function useBillingQuery<Data>(
   queryKey: readonly unknown[],
   fetchData: (api: ApiClient, signal: AbortSignal) => Promise<Data>,
-  options?: Pick<UseQueryOptions<Data>, 'enabled' | 'placeholderData'>,
+  options?: Pick<
+    UseQueryOptions<Data>,
+    'enabled' | 'placeholderData' | 'meta' | 'refetchInterval'
+  >,
 ): UseQueryResult<Data> {
   const api = useApi();
   return useQuery({
@@ -49,6 +54,20 @@ export function useRunPreview(
     ['preview', scope],
     (api, signal) => fetchRunPreview(api, scope, signal),
     {enabled: isEnabled},
+  );
+}
+
+/** Previews every customer, so a sync does not refetch it. Showing the screen, issuing and voiding do. */
+export function useReadyTotal(
+  periodEndDate: CalendarDate,
+): UseQueryResult<RunPreview> {
+  return useBillingQuery<RunPreview>(
+    ['readyTotal', periodEndDate],
+    (api, signal) => fetchRunPreview(api, {periodEndDate}, signal),
+    {
+      meta: {isImmutable: true},
+      refetchInterval: READY_TOTAL_REFETCH_INTERVAL_MS,
+    },
   );
 }
 
