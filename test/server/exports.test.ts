@@ -1,7 +1,8 @@
 import {randomBytes} from 'node:crypto';
-import {PassThrough, type Readable} from 'node:stream';
+import type {Readable} from 'node:stream';
 import {buffer} from 'node:stream/consumers';
 import {after, before, test} from 'node:test';
+import {setTimeout} from 'node:timers/promises';
 import {LANGUAGES} from '@frondlet/core/documents';
 import {SPREADSHEET_FORMATS} from '@frondlet/core/exports';
 import {
@@ -15,7 +16,7 @@ import type {AxiosInstance} from 'axios';
 import {expect} from 'expect';
 import fc from 'fast-check';
 import {createLocalTimeConverter} from '../../server/src/spreadsheets/localTime';
-import {writeWorkbook} from '../../server/src/spreadsheets/workbookWriter';
+import {createWorkbookStream} from '../../server/src/spreadsheets/workbookWriter';
 import {
   buildCustomer,
   buildPlant,
@@ -265,9 +266,14 @@ test('an interrupted export frees its connection, and never looks complete', asy
     );
     return rows.map(row => row.pid);
   };
-  for (const encoding of ['gzip', 'identity']) {
+  for (const [format, encoding] of [
+    ['csv', 'gzip'],
+    ['csv', 'identity'],
+    ['xlsx', 'gzip'],
+  ]) {
     const startExport = async (): Promise<Readable> => {
       const {data} = await client.get('/exports/plants', {
+        params: {format},
         responseType: 'stream',
         decompress: false,
         headers: {'accept-encoding': encoding},
@@ -285,10 +291,8 @@ test('an interrupted export frees its connection, and never looks complete', asy
 });
 
 test('rows past the limit of a sheet continue on further sheets', async () => {
-  const output = new PassThrough();
-  const [content] = await Promise.all([
-    buffer(output),
-    writeWorkbook<number>(
+  const content = await buffer(
+    createWorkbookStream<number>(
       {
         title: 'Care',
         timeZone: 'UTC',
@@ -298,10 +302,9 @@ test('rows past the limit of a sheet continue on further sheets', async () => {
           [3, 4],
         ],
       },
-      output,
-      {sheetRowLimit: 3},
+      3,
     ),
-  ]);
+  );
   const {worksheets} = await loadWorkbook(content);
   expect(
     worksheets.map(sheet => [
@@ -315,26 +318,22 @@ test('rows past the limit of a sheet continue on further sheets', async () => {
   ]);
 });
 
-test('writeWorkbook stops reading rows while its output is blocked', async () => {
+test('createWorkbookStream stops reading rows while nobody reads it', async () => {
   let rowCount = 0;
   function* generateBatches(): Generator<string[]> {
     for (; rowCount < 5_000; rowCount += 1) {
       yield [randomBytes(3_000).toString('base64')];
     }
   }
-  await expect(
-    writeWorkbook(
-      {
-        title: 'Care',
-        timeZone: 'UTC',
-        columns: [{header: 'Note', type: 'text', getValue: row => row}],
-        rowBatches: generateBatches(),
-      },
-      new PassThrough(),
-      {signal: AbortSignal.timeout(1_000)},
-    ),
-  ).rejects.toThrow('timeout');
-  expect(rowCount).toBeLessThan(2_000);
+  const workbook = createWorkbookStream({
+    title: 'Care',
+    timeZone: 'UTC',
+    columns: [{header: 'Note', type: 'text', getValue: row => row}],
+    rowBatches: generateBatches(),
+  });
+  await setTimeout(500);
+  workbook.destroy();
+  expect(rowCount).toBeLessThan(1_000);
 });
 
 test('createLocalTimeConverter follows a transition at half past the hour', () => {

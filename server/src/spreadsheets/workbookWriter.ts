@@ -1,38 +1,81 @@
-import type {Writable} from 'node:stream';
-import {stream, type CellValue, type Style, type Worksheet} from 'exceljs';
+import {once} from 'node:events';
+import {PassThrough, type Readable} from 'node:stream';
+import {ZipFile} from 'yazl';
 import {createLocalTimeConverter} from './localTime';
 import type {
   ColumnType,
   Spreadsheet,
   SpreadsheetColumn,
 } from './spreadsheet.types';
+import {
+  escapeText,
+  formatSheetStart,
+  formatWorkbookParts,
+  getSheetPath,
+  SHEET_END_XML,
+  STYLE_INDEXES,
+} from './workbookParts';
 
 const EXCEL_ROW_LIMIT = 1_048_576;
 const SHEET_TITLE_LENGTH = 27;
 const MAX_COLUMN_WIDTH = 45;
-const ROWS_PER_FLUSH = 50;
+const CHUNK_LENGTH = 60_000;
+const DAY_MS = 86_400_000;
+const UNIX_EPOCH_SERIAL_DATE = 25_569;
 
 const RESERVED_TITLE_PATTERN = /[*?:\\/[\]']/g;
-// XML cannot hold these characters, or normalises them; OOXML spells them _xHHHH_.
-const ESCAPED_CHARACTER_PATTERN =
-  /(?![\t\n])[\p{Cc}\ufffe\uffff]|_(?=x[\da-f]{4})/giu;
 
-const CELL_STYLES: Record<ColumnType, Partial<Style>> = {
-  text: {numFmt: '@'},
-  number: {},
-  money: {numFmt: '#,##0.00'},
-  date: {numFmt: 'yyyy-mm-dd'},
-  dateTime: {numFmt: 'yyyy-mm-dd hh:mm'},
-};
+/** Returns A for 0, and AA for 26. */
+function getColumnName(index: number): string {
+  const prefix = index < 26 ? '' : getColumnName(Math.floor(index / 26) - 1);
+  return prefix + String.fromCharCode(65 + (index % 26));
+}
 
-/** exceljs writes a plain string as a formula result, and rich text as an inline string. */
-function createTextValue(text: string): CellValue {
-  const escapedText = text.replace(
-    ESCAPED_CHARACTER_PATTERN,
-    character =>
-      `_x${character.charCodeAt(0).toString(16).toUpperCase().padStart(4, '0')}_`,
-  );
-  return {richText: [{text: escapedText}]};
+/** Text is a rich text run, since exceljs decodes _xHHHH_ in no other inline string. */
+function formatCell(
+  address: string,
+  styleIndex: number,
+  value: string | number,
+): string {
+  return typeof value === 'number'
+    ? `<c r="${address}" s="${styleIndex}"><v>${value}</v></c>`
+    : `<c r="${address}" s="${styleIndex}" t="inlineStr"><is><r><t xml:space="preserve">${escapeText(value)}</t></r></is></c>`;
+}
+
+function createRowFormatter<Row>({
+  columns,
+  timeZone,
+}: Spreadsheet<Row>): (row: Row, rowNumber: number) => string {
+  const convertToLocalTime = createLocalTimeConverter(timeZone);
+  const convertToSerialDate = (date: Date): number =>
+    UNIX_EPOCH_SERIAL_DATE + date.getTime() / DAY_MS;
+  const converters: Record<ColumnType, (value: string) => string | number> = {
+    text: String,
+    number: Number,
+    money: Number,
+    date: date => convertToSerialDate(new Date(date)),
+    dateTime: time => convertToSerialDate(convertToLocalTime(time)),
+  };
+  const cells = columns.map(({type, getValue}, index) => ({
+    getValue,
+    columnName: getColumnName(index),
+    styleIndex: STYLE_INDEXES[type],
+    convertValue: converters[type],
+  }));
+  return (row, rowNumber) => {
+    let xml = `<row r="${rowNumber}">`;
+    for (const {getValue, columnName, styleIndex, convertValue} of cells) {
+      const text = String(getValue(row) ?? '');
+      if (text) {
+        xml += formatCell(
+          columnName + rowNumber,
+          styleIndex,
+          convertValue(text),
+        );
+      }
+    }
+    return `${xml}</row>`;
+  };
 }
 
 function measureColumn<Row>(
@@ -46,97 +89,87 @@ function measureColumn<Row>(
   return Math.min(characterCount + 3, MAX_COLUMN_WIDTH);
 }
 
-/**
- * Resolves when the compressor has taken the sheet's rows, or on abort. exceljs
- * ignores backpressure, and its undocumented `stream` is the only access to it.
- */
-async function flushSheet(
-  sheet: Worksheet,
-  signal?: AbortSignal,
-): Promise<void> {
-  const {pipes} = (sheet as Worksheet & {stream: {pipes: [Writable]}}).stream;
-  signal?.throwIfAborted();
-  await new Promise<void>(resolve => {
-    const finishWaiting = (): void => {
-      signal?.removeEventListener('abort', finishWaiting);
-      setImmediate(resolve);
-    };
-    signal?.addEventListener('abort', finishWaiting);
-    pipes[0].write('', finishWaiting);
-  });
+function formatSheetHeader<Row>(
+  {columns}: Spreadsheet<Row>,
+  sampleRows: readonly Row[],
+): string {
+  const sheetStart = formatSheetStart(
+    columns.map(column => ({
+      type: column.type,
+      width: measureColumn(column, sampleRows),
+    })),
+  );
+  const cells = columns.map(({header}, index) =>
+    formatCell(`${getColumnName(index)}1`, STYLE_INDEXES.header, header),
+  );
+  return `${sheetStart}<row r="1">${cells.join('')}</row>`;
 }
 
-/** Writes an .xlsx file. Rows past `sheetRowLimit`, header included, continue on further sheets. */
-export async function writeWorkbook<Row>(
-  {title, timeZone, columns, rowBatches}: Spreadsheet<Row>,
-  output: Writable,
-  {
-    signal,
-    sheetRowLimit = EXCEL_ROW_LIMIT,
-  }: {signal?: AbortSignal; sheetRowLimit?: number} = {},
+async function fillArchive<Row>(
+  archive: ZipFile,
+  spreadsheet: Spreadsheet<Row>,
+  sheetRowLimit: number,
+  signal: AbortSignal,
 ): Promise<void> {
-  const workbook = new stream.xlsx.WorkbookWriter({
-    stream: output,
-    useStyles: true,
-    zip: {zlib: {level: 1}},
-  });
-  workbook.creator = workbook.lastModifiedBy = 'Frondlet';
-  const converters: Record<ColumnType, (value: string) => CellValue> = {
-    text: createTextValue,
-    number: Number,
-    money: Number,
-    date: date => new Date(date),
-    dateTime: createLocalTimeConverter(timeZone),
-  };
-  const sheetTitle = title
+  const formatRow = createRowFormatter(spreadsheet);
+  const title = spreadsheet.title
     .replace(RESERVED_TITLE_PATTERN, ' ')
     .slice(0, SHEET_TITLE_LENGTH);
-  let sheet: Worksheet | undefined;
-  let sheetCount = 0;
-  let rowCount = 0;
+  const sheetNames: string[] = [];
+  let sheet: PassThrough | undefined;
+  let pendingXml = '';
+  let rowNumber = 0;
 
-  function startSheet(sampleRows: readonly Row[]): Worksheet {
-    sheetCount += 1;
-    const newSheet = workbook.addWorksheet(
-      sheetCount === 1 ? sheetTitle : `${sheetTitle} ${sheetCount}`,
-      {views: [{state: 'frozen', ySplit: 1}]},
-    );
-    newSheet.columns = columns.map(column => ({
-      width: measureColumn(column, sampleRows),
-      // Applies to the rows that the user adds, so that a typed 007 stays text.
-      style: CELL_STYLES[column.type],
-    }));
-    newSheet.addRow(columns.map(column => column.header)).font = {
-      name: 'Calibri',
-      size: 11,
-      bold: true,
-    };
+  function startSheet(sampleRows: readonly Row[]): PassThrough {
+    const sheetIndex = sheetNames.length;
+    const newSheet = new PassThrough();
+    sheetNames.push(sheetIndex === 0 ? title : `${title} ${sheetIndex + 1}`);
+    archive.addReadStream(newSheet, getSheetPath(sheetIndex), {
+      compressionLevel: 1,
+    });
+    pendingXml = formatSheetHeader(spreadsheet, sampleRows);
+    rowNumber = 1;
     return newSheet;
   }
 
-  for await (const rows of rowBatches) {
+  for await (const rows of spreadsheet.rowBatches) {
     for (const row of rows) {
-      if (!sheet || rowCount % (sheetRowLimit - 1) === 0) {
-        sheet?.commit();
+      if (!sheet || rowNumber === sheetRowLimit) {
+        sheet?.end(pendingXml + SHEET_END_XML);
         sheet = startSheet(rows);
       }
-      const sheetRow = sheet.addRow([]);
-      columns.forEach(({type, getValue}, index) => {
-        const value = getValue(row) ?? '';
-        if (value !== '') {
-          const cell = sheetRow.getCell(index + 1);
-          cell.value = converters[type](String(value));
-          // exceljs caches styles by object identity.
-          cell.style = CELL_STYLES[type];
+      rowNumber += 1;
+      pendingXml += formatRow(row, rowNumber);
+      if (pendingXml.length >= CHUNK_LENGTH) {
+        if (!sheet.write(pendingXml)) {
+          await once(sheet, 'drain', {signal});
         }
-      });
-      sheetRow.commit();
-      rowCount += 1;
-      if (rowCount % ROWS_PER_FLUSH === 0) {
-        await flushSheet(sheet, signal);
+        pendingXml = '';
       }
     }
   }
-  (sheet ?? startSheet([])).commit();
-  await workbook.commit();
+  sheet ??= startSheet([]);
+  sheet.end(pendingXml + SHEET_END_XML);
+  for (const [path, xml] of Object.entries(formatWorkbookParts(sheetNames))) {
+    archive.addBuffer(Buffer.from(xml), path);
+  }
+  archive.end();
+}
+
+/**
+ * Streams an .xlsx file at its reader's pace, which the writer of exceljs cannot do.
+ * Rows past `sheetRowLimit`, header included, continue on further sheets.
+ */
+export function createWorkbookStream<Row>(
+  spreadsheet: Spreadsheet<Row>,
+  sheetRowLimit = EXCEL_ROW_LIMIT,
+): Readable {
+  const archive = new ZipFile();
+  const output = archive.outputStream as PassThrough;
+  const controller = new AbortController();
+  output.once('close', () => controller.abort());
+  fillArchive(archive, spreadsheet, sheetRowLimit, controller.signal).catch(
+    error => output.destroy(error),
+  );
+  return output;
 }
