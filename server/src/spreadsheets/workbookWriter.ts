@@ -31,7 +31,13 @@ function getColumnName(index: number): string {
   return prefix + String.fromCharCode(65 + (index % 26));
 }
 
-/** Text is a rich text run, since exceljs decodes _xHHHH_ in no other inline string. */
+/** exceljs, which reads imports, decodes _xHHHH_ in an inline string only inside a rich text run. */
+function formatInlineString(text: string): string {
+  const escapedText = escapeText(text);
+  const element = `<t xml:space="preserve">${escapedText}</t>`;
+  return escapedText.includes('_x') ? `<r>${element}</r>` : element;
+}
+
 function formatCell(
   address: string,
   styleIndex: number,
@@ -39,7 +45,7 @@ function formatCell(
 ): string {
   return typeof value === 'number'
     ? `<c r="${address}" s="${styleIndex}"><v>${value}</v></c>`
-    : `<c r="${address}" s="${styleIndex}" t="inlineStr"><is><r><t xml:space="preserve">${escapeText(value)}</t></r></is></c>`;
+    : `<c r="${address}" s="${styleIndex}" t="inlineStr"><is>${formatInlineString(value)}</is></c>`;
 }
 
 function createRowFormatter<Row>({
