@@ -22,6 +22,8 @@ import type {Site} from './sites';
 const UTILISATION = 0.6;
 /** The final part of the history, in which extra visits leave most plants within their care interval. */
 const RECENT_FRACTION = 12 / HISTORY_DAY_COUNT;
+/** Reserved for the last day, so that every seed has recent handovers. */
+const LAST_DAY_RENTAL_COUNT = 4;
 const MAX_OVERDUE_DAY_COUNT = 12;
 const SITE_CARE_TYPES = CARE_TYPES.filter(type => type !== 'repotting');
 
@@ -57,10 +59,9 @@ class Simulation {
 
     this.depot.releaseRecoveredItems();
     this.collectDueDeliveries();
-    this.deliverUntil(
-      Math.round((rentalCount - unsignedCount) * progress),
-      rentalCount - unsignedCount,
-    );
+    const signedCount =
+      rentalCount - unsignedCount - (progress < 1 ? LAST_DAY_RENTAL_COUNT : 0);
+    this.deliverUntil(Math.round(signedCount * progress), signedCount);
     if (progress === 1) {
       this.createUnsignedRentals(unsignedCount);
       this.depot.inspectStock(3 + Math.ceil(plantCount / 100));

@@ -161,11 +161,14 @@ for (const [seed, today] of [
       }
     });
 
-    test('contains every status and state, with rentals that are overdue and due within a week', () => {
+    test('contains every status and state, with rentals that are new, overdue and due within a week', () => {
       const countOverdueOn = (date: string) =>
         rentals.filter(rental => isRentalOverdue(rental, date)).length;
       expect(new Set(plants.map(({status}) => status)).size).toBe(4);
       expect(new Set(rentals.map(({state}) => state)).size).toBe(4);
+      expect(
+        signedRentals.at(-1)!.startDate! > addCalendarDays(today, -7),
+      ).toBe(true);
       expect(countOverdueOn(today)).toBeGreaterThan(0);
       expect(countOverdueOn(addCalendarDays(today, 7))).toBeGreaterThan(
         countOverdueOn(today),
