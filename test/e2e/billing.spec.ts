@@ -31,10 +31,12 @@ test.describe('on desktop', () => {
 
   test('runs bill 22.50 and 77.50, then credit a late return with 7.50', async ({
     page,
+    server,
     organisation,
   }) => {
     const fixture = createBillingFixture(organisation);
-    const {rental} = await fixture.createSite();
+    const email = generateEmail();
+    const {rental} = await fixture.createSite({email});
     const customerRow = page
       .getByRole('row')
       .filter({hasText: 'Harbour Hotel'});
@@ -48,6 +50,11 @@ test.describe('on desktop', () => {
     await inspectScreen(page, 'billing-first-run');
     await issueRun(page);
     await expect(customerRow).toContainText(/^1.*Issued.*€22\.50/);
+    await getButton(page, 'E-mail statements').click();
+    await getButton(page, 'Send 1 statement').click();
+    expect((await server.inbox.waitForMail(email)).subject).toContain(
+      'Statement 1',
+    );
 
     await previewRun(page, '2026-03-31');
     await expect(customerRow).toContainText('€77.50');

@@ -189,7 +189,10 @@ describe('statements', () => {
         expect(text).toContain(expectedText);
       }
 
-      await client.post(`/billing/statements/${id}/mails`, {});
+      const mailOnce = () =>
+        client.post(`/billing/statements/${id}/mails`, {unlessMailed: true});
+      const responses = await Promise.all([mailOnce(), mailOnce()]);
+      expect(responses.map(({status}) => status).sort()).toEqual([200, 409]);
       const {attachments} = await server.inbox.waitForMail(customer.email!);
       expect(
         attachments.find(({filename}) => filename?.endsWith('.pdf'))?.content,

@@ -1,4 +1,5 @@
 import {addCalendarDays, type CalendarDate} from '../dates';
+import type {MailState} from '../mail';
 import {convertToHundredths, convertToMoney, type Money} from '../money';
 import {countRentalDays} from '../rentals';
 import {compareKeys} from '../text';
@@ -107,6 +108,11 @@ export function computeRentalBill(
       dailyRate,
     },
   };
+}
+
+/** True when a statement's latest mail is delivered or still being attempted. */
+export function isMailed(mailState?: MailState | null): boolean {
+  return Boolean(mailState) && mailState !== 'failed';
 }
 
 export function sumLines(lines: readonly BillingLine[]): LineTotals {

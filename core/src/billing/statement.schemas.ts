@@ -6,7 +6,7 @@ import {
   idSchema,
 } from '../documents';
 import {LIMITS} from '../limits';
-import {mailStatusSchema} from '../mail';
+import {mailRequestSchema, mailStatusSchema} from '../mail';
 
 const DEFAULT_PAGE_SIZE = 50;
 
@@ -113,6 +113,12 @@ export const statementPageSchema = z.object({
 });
 export type StatementPage = z.output<typeof statementPageSchema>;
 export type StatementRow = StatementPage['rows'][number];
+
+export const statementMailRequestSchema = mailRequestSchema.partial().extend({
+  /** Refuses a statement for which isMailed is true, so that concurrent senders mail it once. */
+  unlessMailed: z.boolean().optional(),
+});
+export type StatementMailRequest = z.output<typeof statementMailRequestSchema>;
 
 export const voidRequestSchema = z.object({reason: freeTextSchema.min(1)});
 export type VoidRequest = z.output<typeof voidRequestSchema>;

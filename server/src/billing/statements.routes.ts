@@ -1,12 +1,13 @@
 import {
   statementDetailSchema,
   statementFilterSchema,
+  statementMailRequestSchema,
   statementPageSchema,
   statementQuerySchema,
   voidRequestSchema,
 } from '@frondlet/core/billing';
 import {spreadsheetFormatSchema} from '@frondlet/core/exports';
-import {mailRequestSchema, mailStatusSchema} from '@frondlet/core/mail';
+import {mailStatusSchema} from '@frondlet/core/mail';
 import type {ApiInstance} from '../http/http.types';
 import {idParamsSchema} from '../http/schemas';
 import {PDF_RESPONSE, sendPdfFile} from '../pdf';
@@ -96,12 +97,11 @@ export default async function registerStatementRoutes(
       schema: {
         summary: 'Mail a statement to `recipient`, by default the customer',
         params: idParamsSchema,
-        body: mailRequestSchema.partial(),
+        body: statementMailRequestSchema,
         response: {200: mailStatusSchema},
       },
     },
-    ({auth, params, body}) =>
-      mailStatement(app, auth, params.id, body.recipient),
+    ({auth, params, body}) => mailStatement(app, auth, params.id, body),
   );
 
   app.post(

@@ -1,16 +1,20 @@
-import type {
-  RentalCorrection,
-  RunPreview,
-  RunRequest,
-  RunResult,
-  RunScope,
-  RunSummary,
-  StatementDetail,
-  StatementPage,
-  StatementQuery,
-  VoidRequest,
+import {
+  isMailed,
+  type RentalCorrection,
+  type RunPreview,
+  type RunRequest,
+  type RunResult,
+  type RunScope,
+  type RunSummary,
+  type StatementDetail,
+  type StatementMailRequest,
+  type StatementPage,
+  type StatementQuery,
+  type StatementRow,
+  type VoidRequest,
 } from '@frondlet/core/billing';
-import type {MailRequest, MailStatus} from '@frondlet/core/mail';
+import {LIMITS} from '@frondlet/core/limits';
+import type {MailStatus} from '@frondlet/core/mail';
 import {TRANSFER_TIMEOUT_MS} from '../../config';
 import type {SharedFile} from '../../services/device/device.types';
 import type {ApiClient} from '../../shared/hooks/data';
@@ -59,6 +63,23 @@ export function fetchStatements(
   return api.requestJson({path: '/billing/statements', query, signal});
 }
 
+/** Lists the run's issued statements that have no mail, or whose latest mail failed. */
+export async function fetchUnmailedStatements(
+  api: ApiClient,
+  runId: string,
+  signal: AbortSignal,
+): Promise<StatementRow[]> {
+  const limit = LIMITS.reportRowCount;
+  const rows: StatementRow[] = [];
+  for (let offset = 0; offset === rows.length; offset += limit) {
+    const page = await fetchStatements(api, {runId, offset, limit}, signal);
+    rows.push(...page.rows);
+  }
+  return rows.filter(
+    ({status, mailState}) => status === 'issued' && !isMailed(mailState),
+  );
+}
+
 export function fetchStatement(
   api: ApiClient,
   statementId: string,
@@ -77,7 +98,7 @@ export function downloadStatement(
 export function mailStatement(
   api: ApiClient,
   statementId: string,
-  body: MailRequest,
+  body: StatementMailRequest,
 ): Promise<MailStatus> {
   return api.requestJson({
     method: 'POST',

@@ -6,7 +6,6 @@ import {
   type CalendarDate,
 } from '@frondlet/core/dates';
 import type {ReportQuery} from '@frondlet/core/reports';
-import type {RouteTarget} from '../../app/navigation/route.types';
 
 export const RECENT_DAY_COUNT = 7;
 
@@ -23,12 +22,6 @@ export const FIGURE_SOURCES = {
   handovers: {collection: 'rentals', limit: 4},
   returns: {collection: 'rentals', limit: 4},
   care: {collection: 'careEntries', limit: 4},
-} as const;
-
-const LIST_ROUTE_NAMES = {
-  plants: 'PlantList',
-  rentals: 'RentalList',
-  customers: 'CustomerList',
 } as const;
 
 export type FigureName = keyof typeof FIGURE_SOURCES;
@@ -68,14 +61,4 @@ export function createFigureQueries(
     },
     care: {fromDate: recentDate},
   };
-}
-
-export function createFigureLink(
-  name: FigureName,
-  query: ReportQuery,
-): RouteTarget {
-  const {collection} = FIGURE_SOURCES[name];
-  return collection === 'careEntries'
-    ? {name: 'CareList', params: {...query, view: 'entries'}}
-    : {name: LIST_ROUTE_NAMES[collection], params: query};
 }

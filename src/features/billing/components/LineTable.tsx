@@ -2,10 +2,13 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {StatementLine} from '@frondlet/core/billing';
 import {StatusChip} from '../../../shared/components';
-import {DataTable, TableBar} from '../../../shared/components/table';
+import {
+  DataTable,
+  TableBar,
+  useLocalPaging,
+} from '../../../shared/components/table';
 import {useFormatters} from '../../../shared/hooks/useFormatters';
 import {joinMetadata} from '../../../shared/utils/metadata.utils';
-import {useLocalPaging} from '../hooks/useLocalPaging';
 import {useTitledColumns} from '../hooks/useTitledColumns';
 
 export const LINE_TYPE_TONES = {

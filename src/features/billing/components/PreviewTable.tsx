@@ -7,9 +7,13 @@ import {
 } from '@frondlet/core/billing';
 import {convertToHundredths} from '@frondlet/core/money';
 import {AppText} from '../../../shared/components';
-import {DataTable, TableBar, TableText} from '../../../shared/components/table';
+import {
+  DataTable,
+  TableBar,
+  TableText,
+  useLocalPaging,
+} from '../../../shared/components/table';
 import {useFormatters} from '../../../shared/hooks/useFormatters';
-import {useLocalPaging} from '../hooks/useLocalPaging';
 import {useTitledColumns} from '../hooks/useTitledColumns';
 
 export function PreviewTable({preview}: {preview: RunPreview}): ReactNode {

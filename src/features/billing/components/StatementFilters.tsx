@@ -5,15 +5,15 @@ import {OptionPicker} from '../../../shared/components';
 import {useFormatters} from '../../../shared/hooks/useFormatters';
 import {joinMetadata} from '../../../shared/utils/metadata.utils';
 import {DateRangeFilter} from '../../reports/components/filters/DateRangeFilter';
-import {FilterBar} from '../../reports/components/filters/FilterBar';
 import {FilterMenu} from '../../reports/components/filters/FilterMenu';
 import {OptionFilter} from '../../reports/components/filters/OptionFilter';
 import {RecordFilter} from '../../reports/components/filters/RecordFilter';
+import {useTableParams} from '../../reports/hooks/useTableParams';
 import {useRuns} from '../hooks/useBillingQueries';
-import type {StatementList} from '../hooks/useStatementList';
 
-function RunFilter({filter: {runId}, changeFilter}: StatementList): ReactNode {
+function RunFilter(): ReactNode {
   const {t} = useTranslation();
+  const [{runId}, changeParams] = useTableParams();
   const {formatDate, formatDateTime, formatMoney} = useFormatters();
   const options = (useRuns().data ?? []).map(run => ({
     value: run.runId,
@@ -35,7 +35,7 @@ function RunFilter({filter: {runId}, changeFilter}: StatementList): ReactNode {
           options={[{value: '', label: t('common.all')}, ...options]}
           value={runId ?? ''}
           onSelect={value => {
-            changeFilter({runId: value || undefined});
+            changeParams({runId: value || undefined});
             closeMenu();
           }}
         />
@@ -44,14 +44,11 @@ function RunFilter({filter: {runId}, changeFilter}: StatementList): ReactNode {
   );
 }
 
-export function StatementFilters(list: StatementList): ReactNode {
+export function StatementFilters(): ReactNode {
   const {t} = useTranslation();
   return (
-    <FilterBar
-      search={{label: t('billing.list.search')}}
-      activeFilterNames={list.activeFilterNames}
-      onClear={list.resetFilter}>
-      <RunFilter {...list} />
+    <>
+      <RunFilter />
       <RecordFilter name="customerId" />
       <OptionFilter
         name="status"
@@ -60,6 +57,6 @@ export function StatementFilters(list: StatementList): ReactNode {
         getLabel={status => t(`billing.status.${status}`)}
       />
       <DateRangeFilter label={t('billing.columns.periodEndDate')} />
-    </FilterBar>
+    </>
   );
 }

@@ -3,8 +3,8 @@ import {useTranslation} from 'react-i18next';
 import type {Statement} from '@frondlet/core/billing';
 import {
   AppText,
-  Banner,
   ButtonBar,
+  ErrorBanner,
   FormTextField,
   Sheet,
 } from '../../../shared/components';
@@ -53,7 +53,7 @@ export function VoidStatementSheet({
         name="reason"
         label={t('billing.voiding.reason')}
       />
-      {errorText ? <Banner tone="danger" message={errorText} /> : null}
+      <ErrorBanner message={errorText} />
     </Sheet>
   );
 }

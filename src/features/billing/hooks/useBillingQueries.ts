@@ -14,15 +14,18 @@ import type {
   StatementLine,
   StatementPage,
   StatementQuery,
+StatementRow,
 } from '@frondlet/core/billing';
 import type {CalendarDate} from '@frondlet/core/dates';
 import {useApi, type ApiClient} from '../../../shared/hooks/data';
+import {getMailPollInterval} from '../../mail/mail.utils';
 import {
   executeRun,
   fetchRunPreview,
   fetchRuns,
   fetchStatement,
   fetchStatements,
+  fetchUnmailedStatements,
 } from '../billing.api';
 
 export const ROOT_QUERY_KEY = 'billing';
@@ -34,7 +37,7 @@ function useBillingQuery<Data>(
   fetchData: (api: ApiClient, signal: AbortSignal) => Promise<Data>,
   options?: Pick<
     UseQueryOptions<Data>,
-    'enabled' | 'placeholderData' | 'meta' | 'refetchInterval'
+    'enabled' | 'placeholderData' | 'meta' | 'refetchInterval' | 'gcTime'
   >,
 ): UseQueryResult<Data> {
   const api = useApi();
@@ -93,7 +96,21 @@ export function useStatementPage(
   return useBillingQuery<StatementPage>(
     ['statements', query],
     (api, signal) => fetchStatements(api, query, signal),
-    {placeholderData: keepPreviousData},
+    {
+      placeholderData: keepPreviousData,
+      refetchInterval: ({state}) =>
+        getMailPollInterval(state.data?.rows.map(row => row.mailState) ?? []),
+    },
+  );
+}
+
+export function useUnmailedStatements(
+  runId: string,
+): UseQueryResult<StatementRow[]> {
+  return useBillingQuery(
+    ['unmailed', runId],
+    (api, signal) => fetchUnmailedStatements(api, runId, signal),
+    {gcTime: 0},
   );
 }
 

@@ -1,17 +1,16 @@
-import type {UseQueryResult} from '@tanstack/react-query';
 import {
   statementFilterSchema,
   statementQuerySchema,
   type StatementFilter,
   type StatementPage,
 } from '@frondlet/core/billing';
-import type {ListParams} from '../../../app/navigation/route.types';
-import type {TablePaging} from '../../../shared/components/table';
+import {DEFAULT_REPORT_PAGE_SIZE} from '@frondlet/core/reports';
+import {createOffsetPaging} from '../../../shared/components/table';
+import type {TablePageState} from '../../reports/hooks/useTablePage';
 import {
   pickValidParams,
   useTableParams,
 } from '../../reports/hooks/useTableParams';
-import {createPaging, PAGE_SIZE} from '../paging.utils';
 import {useStatementPage} from './useBillingQueries';
 
 const FILTER_NAMES = [
@@ -23,17 +22,13 @@ const FILTER_NAMES = [
   'toDate',
 ] as const;
 
-export interface StatementList {
+interface StatementList extends TablePageState<StatementPage> {
   filter: StatementFilter;
   activeFilterNames: string[];
-  page: UseQueryResult<StatementPage>;
-  paging: TablePaging;
-  changeFilter: (changes: ListParams) => void;
-  resetFilter: () => void;
 }
 
 export function useStatementList(): StatementList {
-  const [params, changeFilter] = useTableParams();
+  const [params, changeParams] = useTableParams();
   const filter = statementFilterSchema.parse({
     order: 'desc',
     ...pickValidParams(params, statementFilterSchema),
@@ -42,18 +37,30 @@ export function useStatementList(): StatementList {
   const offset = statementQuerySchema.shape.offset
     .catch(0)
     .parse(params.cursor);
-  const page = useStatementPage({...filter, offset, limit: PAGE_SIZE});
+  const pageQuery = {...filter, offset, limit: DEFAULT_REPORT_PAGE_SIZE};
+  const {
+    data: page,
+    error,
+    isPending,
+    isPlaceholderData,
+    refetch,
+  } = useStatementPage(pageQuery);
+  const isOffsetOutOfRange = offset > 0 && page?.rows.length === 0;
   return {
     filter,
-    activeFilterNames: FILTER_NAMES.filter(name => params[name]),
+    activeFilterNames: [
+      ...FILTER_NAMES.filter(name => params[name]),
+      ...(isOffsetOutOfRange ? ['cursor'] : []),
+    ],
     page,
-    paging: createPaging(offset, page.data?.totalCount ?? 0, nextOffset =>
-      changeFilter({cursor: nextOffset > 0 ? String(nextOffset) : undefined}),
-    ),
-    changeFilter,
-    resetFilter: () =>
-      changeFilter(
-        Object.fromEntries(FILTER_NAMES.map(name => [name, undefined])),
+    isLoading: isPending || isPlaceholderData,
+    error,
+    retry: () => refetch(),
+    paging:
+      page &&
+      createOffsetPaging(offset, page.totalCount, nextOffset =>
+        changeParams({cursor: nextOffset > 0 ? String(nextOffset) : undefined}),
       ),
+    pageKey: JSON.stringify(pageQuery),
   };
 }

@@ -1,11 +1,11 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
-  Banner,
   ButtonBar,
   Card,
   Columns,
   DateField,
+  ErrorBanner,
   Screen,
 } from '../../../shared/components';
 import {useSession, useToday} from '../../../shared/hooks/data';
@@ -41,7 +41,7 @@ export function BillingRunScreen(): ReactNode {
       footer={
         (errorText ?? issueButtonBar) && (
           <>
-            {errorText ? <Banner tone="danger" message={errorText} /> : null}
+            <ErrorBanner message={errorText} />
             {issueButtonBar}
           </>
         )

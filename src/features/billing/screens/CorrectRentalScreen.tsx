@@ -3,15 +3,13 @@ import {useTranslation} from 'react-i18next';
 import type {Rental} from '@frondlet/core/documents';
 import {
   Banner,
-  ButtonBar,
   Card,
   Columns,
-  EmptyState,
   FormDateField,
   FormTextField,
-  NotFoundScreen,
+  MissingRecordScreen,
   Screen,
-  SkeletonList,
+  SubmitButton,
 } from '../../../shared/components';
 import {
   useDocument,
@@ -39,7 +37,7 @@ function CorrectionPage({rental, state}: CorrectionPageProps): ReactNode {
   const {currency} = useSession().organisation;
   const plant = useDocument('plants', rental.plantId);
   const customer = useDocument('customers', rental.customerId);
-  const {form, errorText, ...correction} = useRentalCorrection(rental);
+  const {form, ...correction} = useRentalCorrection(rental);
   const [previousAmount, amount] = [
     correction.previousAmount,
     correction.correctedAmount,
@@ -50,18 +48,7 @@ function CorrectionPage({rental, state}: CorrectionPageProps): ReactNode {
       subtitle={joinMetadata([plant?.code, customer?.name])}
       width="form"
       footer={
-        <>
-          {errorText ? <Banner tone="danger" message={errorText} /> : null}
-          <ButtonBar
-            buttons={[
-              {
-                label: t('billing.correction.save'),
-                isLoading: correction.isSubmitting,
-                onPress: correction.submitForm,
-              },
-            ]}
-          />
-        </>
+        <SubmitButton form={correction} label={t('billing.correction.save')} />
       }>
       <Card>
         <FormTextField
@@ -108,36 +95,20 @@ function CorrectionPage({rental, state}: CorrectionPageProps): ReactNode {
 export function CorrectRentalScreen(): ReactNode {
   const {t} = useTranslation();
   const [{rentalId}] = useRouteParams<'CorrectRental'>();
-  const {status, document, retry} = useHistoryDocument('rentals', rentalId);
-  if (status === 'notFound') {
-    return <NotFoundScreen />;
+  const result = useHistoryDocument('rentals', rentalId);
+  const title = t('billing.correction.title');
+  if (result.status !== 'ready') {
+    return <MissingRecordScreen title={title} result={result} />;
   }
-  if (document?.state === 'active' || document?.state === 'returned') {
-    return (
-      <CorrectionPage
-        key={document.state}
-        rental={document}
-        state={document.state}
+  const {state} = result.document;
+  return state === 'active' || state === 'returned' ? (
+    <CorrectionPage key={state} rental={result.document} state={state} />
+  ) : (
+    <Screen title={title} width="form">
+      <Banner
+        tone="neutral"
+        message={t('billing.correction.refusal.not_confirmed')}
       />
-    );
-  }
-  return (
-    <Screen title={t('billing.correction.title')} width="form">
-      {status === 'loading' && <SkeletonList rowCount={3} />}
-      {status === 'unavailable' && (
-        <EmptyState
-          icon="cloud-off-outline"
-          title={t('common.loadFailed')}
-          hint={t('errors.network')}
-          action={{label: t('common.retry'), onPress: retry}}
-        />
-      )}
-      {status === 'ready' && (
-        <Banner
-          tone="neutral"
-          message={t('billing.correction.refusal.not_confirmed')}
-        />
-      )}
     </Screen>
   );
 }

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import type {StatementDetail} from '@frondlet/core/billing';
 import {
   AppText,
-  Banner,
+  ErrorBanner,
   ErrorState,
   NotFoundScreen,
   Screen,
@@ -58,9 +58,7 @@ function StatementPage({statement}: {statement: StatementDetail}): ReactNode {
       title={t('billing.statementTitle', {statementNumber})}
       editAction={voidAction}
       actions={mailAction ? [downloadAction, mailAction] : [downloadAction]}>
-      {download.errorText ? (
-        <Banner tone="danger" message={download.errorText} />
-      ) : null}
+      <ErrorBanner message={download.errorText} />
       <MailStatusBanner mail={latestMail} />
       <StatementSummaryCard statement={statement} />
       <LineTable lines={statement.lines} currency={statement.currency} />

@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {SpreadsheetFormat} from '@frondlet/core/exports';
-import {Banner, ButtonBar} from '../../../shared/components';
+import {Banner, ButtonBar, ErrorBanner} from '../../../shared/components';
 import {useIsOnline, useSyncStatus} from '../../../shared/hooks/data';
 import type {ExportSource} from '../exports.api';
 import {useExport} from '../hooks/useExport';
@@ -38,9 +38,7 @@ export function ExportFooter({
           message={t('dataExports.unsent', {count: unsentCount})}
         />
       )}
-      {isOnline && errorText ? (
-        <Banner tone="danger" message={errorText} />
-      ) : null}
+      {isOnline && <ErrorBanner message={errorText} />}
       <ButtonBar
         buttons={[
           {

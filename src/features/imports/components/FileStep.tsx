@@ -7,6 +7,7 @@ import {
   Button,
   Card,
   ChoiceField,
+  ErrorBanner,
   Row,
   Stack,
 } from '../../../shared/components';
@@ -61,9 +62,7 @@ export function FileStep({flow, problem}: FileStepProps): ReactNode {
             />
           ))}
         </Row>
-        {template.errorText ? (
-          <Banner tone="danger" message={template.errorText} />
-        ) : null}
+        <ErrorBanner message={template.errorText} />
       </Card>
     </>
   );

@@ -10,16 +10,11 @@ import {
 import {useAppNavigation} from '../../../shared/hooks/useAppNavigation';
 import {useFormatters} from '../../../shared/hooks/useFormatters';
 import {tones} from '../../../theme';
+import {createReportLink} from '../../reports/utils/reportLink.utils';
 import type {ImportFlow} from '../hooks/useImportFlow';
 import {useImportProgress} from '../hooks/useImportProgress';
 
 const DOUBLE_CLICK_INTERVAL_MS = 400;
-
-const LIST_ROUTE_NAMES = {
-  plants: 'PlantList',
-  customers: 'CustomerList',
-  species: 'SpeciesList',
-} as const;
 
 function ImportProgress({totalCount}: {totalCount: number}): ReactNode {
   const {t} = useTranslation();
@@ -123,7 +118,7 @@ export function ImportFooter({flow}: {flow: ImportFlow}): ReactNode {
         {label: t('imports.otherFile'), onPress: flow.showFileStep},
         {
           label: t(`imports.result.view.${collection}`),
-          onPress: () => replaceWith({name: LIST_ROUTE_NAMES[collection]}),
+          onPress: () => replaceWith(createReportLink(collection)),
         },
       ]}
     />

@@ -1,4 +1,4 @@
-import {useState, type ReactNode} from 'react';
+import {type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {calendarDateSchema} from '@frondlet/core/documents';
 import {
@@ -12,6 +12,7 @@ import {
   DataTable,
   TableBar,
   TableText,
+  useLocalPaging,
   type TableColumn,
 } from '../../../shared/components/table';
 import {useFormatters} from '../../../shared/hooks/useFormatters';
@@ -19,8 +20,6 @@ import {useIsDesktop} from '../../../shared/hooks/useIsDesktop';
 import {joinMetadata} from '../../../shared/utils/metadata.utils';
 import {colors, tones} from '../../../theme';
 import {ROW_STATUS_TONES} from '../imports.utils';
-
-const PAGE_SIZE = 50;
 
 interface ImportRowTableProps {
   step: 'preview' | 'result';
@@ -36,9 +35,8 @@ export function ImportRowTable({
   const {t} = useTranslation();
   const {formatDate} = useFormatters();
   const isDesktop = useIsDesktop();
-  const [offset, setOffset] = useState(0);
+  const {pageRows, paging} = useLocalPaging(rows);
   const fields = listImportFields(collection);
-  const pageRows = rows.slice(offset, offset + PAGE_SIZE);
 
   /** A spelled month shows whether day and month were read in the right order. */
   function formatValue({fieldValues}: ImportRow, field: ImportField): string {
@@ -124,17 +122,7 @@ export function ImportRowTable({
       bar={
         <TableBar
           summary={t('imports.rows.count', {count: rows.length})}
-          paging={{
-            offset,
-            rowCount: pageRows.length,
-            totalCount: rows.length,
-            onPrevious:
-              offset > 0 ? () => setOffset(offset - PAGE_SIZE) : undefined,
-            onNext:
-              offset + PAGE_SIZE < rows.length
-                ? () => setOffset(offset + PAGE_SIZE)
-                : undefined,
-          }}
+          paging={paging}
         />
       }
     />

@@ -5,16 +5,16 @@ import {
   AppText,
   Banner,
   EmptyState,
+  ErrorBanner,
   IconTile,
   Row,
   Stack,
 } from '../../../shared/components';
+import {joinTruncatedList} from '../../../shared/utils/metadata.utils';
 import {useRefusedRowsDownload} from '../hooks/useImportDownloads';
 import type {ImportUpload} from '../imports.api';
 import {ImportRowTable} from './ImportRowTable';
 import {StatusFilter} from './StatusFilter';
-
-const LISTED_SPECIES_COUNT = 12;
 
 interface OutcomeStepProps {
   step: 'preview' | 'result';
@@ -76,10 +76,7 @@ export function OutcomeStep({
           icon="leaf"
           message={t(`imports.${step}.newSpecies`, {
             count: newSpeciesNames.length,
-            names: newSpeciesNames
-              .slice(0, LISTED_SPECIES_COUNT + 1)
-              .fill('…', LISTED_SPECIES_COUNT)
-              .join(', '),
+            names: joinTruncatedList(newSpeciesNames),
           })}
         />
       )}
@@ -100,9 +97,7 @@ export function OutcomeStep({
             ]}
           />
         )}
-      {download.errorText ? (
-        <Banner tone="danger" message={download.errorText} />
-      ) : null}
+      <ErrorBanner message={download.errorText} />
       <ImportRowTable
         key={status}
         step={step}

@@ -39,7 +39,10 @@ export function StatusFilter({
             key={status}
             role="checkbox"
             aria-checked={isSelected}
-            aria-label={`${label}: ${formatNumber(count)}`}
+            aria-label={t('statistics.labelledValue', {
+              label,
+              value: formatNumber(count),
+            })}
             disabled={count === 0}
             onPress={() => onChange(isSelected ? undefined : status)}
             style={[styles.tile, isSelected && styles.selected]}

@@ -179,7 +179,7 @@ export function useImportFlow(): ImportFlow {
     confirmImport: draft =>
       runAction(async () => {
         const result = await importFile(api, draft.upload);
-        syncNow();
+        void syncNow();
         return {step: 'result', draft, result};
       }),
   };

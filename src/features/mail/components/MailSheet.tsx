@@ -1,13 +1,8 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {mailRequestSchema, type MailRequest} from '@frondlet/core/mail';
-import {
-  Banner,
-  ButtonBar,
-  FormTextField,
-  Sheet,
-} from '../../../shared/components';
-import {useAsyncAction} from '../../../shared/hooks/useAsyncAction';
+import {FormTextField, Sheet, SubmitButton} from '../../../shared/components';
+import {useFormSubmission} from '../../../shared/hooks/useFormSubmission';
 import {useSchemaForm} from '../../../shared/hooks/useSchemaForm';
 
 interface MailSheetProps {
@@ -25,26 +20,15 @@ export function MailSheet({
 }: MailSheetProps): ReactNode {
   const {t} = useTranslation();
   const form = useSchemaForm(mailRequestSchema, {recipient: defaultRecipient});
-  const {errorText, isRunning, runAction} = useAsyncAction(() =>
-    form.handleSubmit(fields => onSend(fields).then(onClose))(),
+  const submission = useFormSubmission(form, fields =>
+    onSend(fields).then(onClose),
   );
   return (
     <Sheet
       title={title}
       isOpen
       onClose={onClose}
-      footer={
-        <ButtonBar
-          buttons={[
-            {
-              label: t('mail.send'),
-              icon: 'send-outline',
-              isLoading: isRunning,
-              onPress: runAction,
-            },
-          ]}
-        />
-      }>
+      footer={<SubmitButton form={submission} label={t('mail.send')} />}>
       <FormTextField
         control={form.control}
         name="recipient"
@@ -52,9 +36,8 @@ export function MailSheet({
         label={t('mail.recipient')}
         hint={t('mail.hint')}
         enterKeyHint="send"
-        onSubmitEditing={() => runAction()}
+        onSubmitEditing={submission.submitForm}
       />
-      {errorText ? <Banner tone="danger" message={errorText} /> : null}
     </Sheet>
   );
 }

@@ -1,13 +1,6 @@
 import {useQuery, type UseQueryOptions} from '@tanstack/react-query';
-import type {MailState, MailStatus} from '@frondlet/core/mail';
-import {MINUTE_MS, SECOND_MS} from '../../../config';
-
-const POLL_INTERVALS_MS: Record<MailState, number | false> = {
-  queued: 2 * SECOND_MS,
-  retrying: MINUTE_MS,
-  sent: false,
-  failed: false,
-};
+import type {MailStatus} from '@frondlet/core/mail';
+import {getMailPollInterval} from '../mail.utils';
 
 interface LatestMail {
   latestMail: MailStatus | undefined;
@@ -21,7 +14,7 @@ export function useLatestMail(
   const {data, refetch} = useQuery({
     ...options,
     refetchInterval: ({state}) =>
-      POLL_INTERVALS_MS[state.data?.mails[0]?.state ?? 'sent'],
+      getMailPollInterval([state.data?.mails[0]?.state]),
   });
   return {latestMail: data?.mails[0], refetchMails: refetch};
 }

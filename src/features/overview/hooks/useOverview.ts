@@ -9,8 +9,8 @@ import {
   type ReportPage,
 } from '../../../services/api/endpoints/reports.api';
 import {useApi, useSyncNow, useToday} from '../../../shared/hooks/data';
+import {createReportLink} from '../../reports/utils/reportLink.utils';
 import {
-  createFigureLink,
   createFigureQueries,
   FIGURE_SOURCES,
   type FigureName,
@@ -71,7 +71,10 @@ export function useOverview(): Overview {
   const figures = Object.fromEntries(
     FIGURE_NAMES.map((name, index) => [
       name,
-      {page: results[index]?.data, link: createFigureLink(name, queries[name])},
+      {
+        page: results[index]?.data,
+        link: createReportLink(FIGURE_SOURCES[name].collection, queries[name]),
+      },
     ]),
   ) as Figures;
   return PLANT_STATUSES.every(status => figures[status].page?.totalCount === 0)

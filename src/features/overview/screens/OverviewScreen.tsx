@@ -10,6 +10,7 @@ import {
   Stack,
   TextLink,
 } from '../../../shared/components';
+import {usePermission} from '../../../shared/hooks/data';
 import {spacing} from '../../../theme';
 import {CustomerStock} from '../components/CustomerStock';
 import {ActivityCards, AttentionCards} from '../components/FigureCards';
@@ -75,6 +76,7 @@ function OverviewSections({figures}: {figures: Figures}): ReactNode {
 export function OverviewScreen(): ReactNode {
   const {t} = useTranslation();
   const overview = useOverview();
+  const canImport = usePermission('data.import');
   return (
     <Screen title={t('navigation.items.Overview.label')} isTopLevel>
       {overview.status === 'ready' && (
@@ -88,11 +90,19 @@ export function OverviewScreen(): ReactNode {
           icon="view-dashboard-outline"
           title={t('overview.empty')}
           hint={t('overview.emptyHint')}
-          action={{
-            label: t('plants.add'),
-            icon: 'plus',
-            link: {name: 'PlantCreate'},
-          }}
+          action={
+            canImport
+              ? {
+                  label: t('imports.titles.plants'),
+                  icon: 'tray-arrow-up',
+                  link: {name: 'Import'},
+                }
+              : {
+                  label: t('plants.add'),
+                  icon: 'plus',
+                  link: {name: 'PlantCreate'},
+                }
+          }
         />
       )}
     </Screen>

@@ -7,6 +7,7 @@ import {
   EmptyState,
   ErrorState,
   NoMatchState,
+  Row,
   Screen,
   Stack,
   type EmptyStateProps,
@@ -18,6 +19,7 @@ import {
   type DataTableProps,
 } from '../../../shared/components/table';
 import {useErrorText} from '../../../shared/hooks/useErrorText';
+import {useIsDesktop} from '../../../shared/hooks/useIsDesktop';
 import {spacing} from '../../../theme';
 import type {TablePageState} from '../hooks/useTablePage';
 import {useTableParams} from '../hooks/useTableParams';
@@ -25,12 +27,14 @@ import {FilterBar, type TableSearch} from './filters/FilterBar';
 
 export interface TableScreenProps<Row> extends Pick<
   ScreenProps,
-  'title' | 'subtitle' | 'action' | 'accessory' | 'isTopLevel'
+  'title' | 'subtitle' | 'action' | 'accessory' | 'isTopLevel' | 'footer'
 > {
   state: TablePageState<{rows: Row[]; totalCount: number}> & {
     activeFilterNames: readonly string[];
   };
   table: Omit<DataTableProps<Row>, 'rows' | 'getRowKey'>;
+  /** Figures above the filters. On a phone, the whole page then scrolls. */
+  tiles?: ReactNode;
   search?: TableSearch;
   filters?: ReactNode;
   formatCount: (count: number) => string;
@@ -53,6 +57,7 @@ function ContentRow({children}: {children: ReactNode}): ReactNode {
 export function TableScreen<Row extends {id: string}>({
   state: {page, isLoading, error, retry, paging, pageKey, activeFilterNames},
   table,
+  tiles,
   search,
   filters,
   formatCount,
@@ -65,6 +70,8 @@ export function TableScreen<Row extends {id: string}>({
   const getErrorText = useErrorText();
   const [, changeParams] = useTableParams();
   const rows = page?.rows ?? [];
+  const isScrollable = !useIsDesktop() && tiles !== undefined;
+  const Content = isScrollable ? Row : ContentRow;
 
   function clearFilters(): void {
     changeParams(
@@ -84,9 +91,10 @@ export function TableScreen<Row extends {id: string}>({
   }
 
   return (
-    <Screen width="table" isScrollable={false} {...screenProps}>
-      <ContentRow>
+    <Screen width="table" isScrollable={isScrollable} {...screenProps}>
+      <Content>
         <Stack isFlexible gap="sm">
+          {tiles}
           <FilterBar
             search={search}
             activeFilterNames={activeFilterNames}
@@ -127,7 +135,7 @@ export function TableScreen<Row extends {id: string}>({
           />
         </Stack>
         {children}
-      </ContentRow>
+      </Content>
     </Screen>
   );
 }

@@ -112,6 +112,21 @@ export const billing = {
     voidedTitle: 'Voided by {{name}} on {{time}}',
     voidedHint: 'Its days became billable again.',
   },
+  runMail: {
+    open: 'E-mail statements',
+    message:
+      'Each customer gets their statement from this run as a PDF. Statements that were already sent are left out.',
+    send_one: 'Send {{count, number}} statement',
+    send_other: 'Send {{count, number}} statements',
+    skipped_one:
+      '{{count, number}} customer has no e-mail address and is left out',
+    skipped_other:
+      '{{count, number}} customers have no e-mail address and are left out',
+    sending: 'Sending… If you close this, you can send the rest later.',
+    queued_one: '{{count, number}} statement is on its way',
+    queued_other: '{{count, number}} statements are on their way',
+    empty: 'This run has no statements left to send.',
+  },
   voiding: {
     open: 'Void',
     title: 'Void statement {{statementNumber}}?',
