@@ -43,11 +43,15 @@ async function assertMailable(
     .forUpdate()
     .executeTakeFirstOrThrow();
   if (status === 'voided') {
-    throw new ApiError('conflict', `statement id=${id} is voided`, {reason: 'statement_voided'});
+    throw new ApiError('conflict', `statement id=${id} is voided`, {
+      reason: 'statement_voided',
+    });
   }
   const mails = await listMailStatuses(transaction, orgId, [id]);
   if (unlessMailed && isMailed(mails.find(mail => mail.id !== mailId)?.state)) {
-    throw new ApiError('conflict', `statement id=${id} is already mailed`, {reason: 'already_mailed'});
+    throw new ApiError('conflict', `statement id=${id} is already mailed`, {
+      reason: 'already_mailed',
+    });
   }
 }
 

@@ -41,7 +41,7 @@ export function describeFileProblem(
 }
 
 /** Returns A for index=0 and AA for index=26. */
-export function formatColumnLetters(index: number): string {
+function formatColumnLetters(index: number): string {
   const prefixIndex = Math.floor(index / ALPHABET.length) - 1;
   return (
     (prefixIndex < 0 ? '' : formatColumnLetters(prefixIndex)) +

@@ -30,18 +30,16 @@ export function BillingTiles(): ReactNode {
         })}
         link={{name: 'BillingRun'}}
       />
-      <StatTile
-        icon="receipt-text-check-outline"
-        value={formatTotal(lastRun)}
-        label={
-          lastRun
-            ? t('billing.tiles.lastRun', {
-                date: formatDate(lastRun.periodEndDate),
-              })
-            : t('billing.tiles.noRun')
-        }
-        link={lastRun && {name: 'Billing', params: {runId: lastRun.runId}}}
-      />
+      {lastRun && (
+        <StatTile
+          icon="receipt-text-check-outline"
+          value={formatTotal(lastRun)}
+          label={t('billing.tiles.lastRun', {
+            date: formatDate(lastRun.periodEndDate),
+          })}
+          link={{name: 'Billing', params: {runId: lastRun.runId}}}
+        />
+      )}
     </Columns>
   );
 }

@@ -14,7 +14,7 @@ import type {
   StatementLine,
   StatementPage,
   StatementQuery,
-StatementRow,
+  StatementRow,
 } from '@frondlet/core/billing';
 import type {CalendarDate} from '@frondlet/core/dates';
 import {useApi, type ApiClient} from '../../../shared/hooks/data';

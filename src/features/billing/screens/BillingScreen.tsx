@@ -98,10 +98,6 @@ export function BillingScreen(): ReactNode {
         icon: 'receipt-text-outline',
         title: t('billing.list.emptyTitle'),
         hint: t('billing.list.emptyHint'),
-        action: {
-          label: t('billing.list.emptyAction'),
-          link: {name: 'BillingRun'},
-        },
       }}>
       {runId && mailSheet.isOpen ? (
         <RunMailSheet runId={runId} onClose={mailSheet.onClose} />

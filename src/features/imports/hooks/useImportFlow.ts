@@ -34,7 +34,7 @@ export interface FileProblem {
   message: string;
 }
 
-export type ImportState =
+type ImportState =
   | {step: 'file'; problem?: FileProblem}
   | {step: 'columns'; draft: ImportDraft}
   | {step: 'preview' | 'result'; draft: ImportDraft; result: ImportResult};

@@ -3,15 +3,14 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {
   AppText,
-  EmptyState,
   ErrorState,
   Row,
   Screen,
   Stack,
   TextLink,
 } from '../../../shared/components';
-import {usePermission} from '../../../shared/hooks/data';
 import {spacing} from '../../../theme';
+import {NoPlantsState} from '../../plants/components/NoPlantsState';
 import {CustomerStock} from '../components/CustomerStock';
 import {ActivityCards, AttentionCards} from '../components/FigureCards';
 import {StatusTiles} from '../components/StatusTiles';
@@ -76,7 +75,6 @@ function OverviewSections({figures}: {figures: Figures}): ReactNode {
 export function OverviewScreen(): ReactNode {
   const {t} = useTranslation();
   const overview = useOverview();
-  const canImport = usePermission('data.import');
   return (
     <Screen title={t('navigation.items.Overview.label')} isTopLevel>
       {overview.status === 'ready' && (
@@ -86,23 +84,10 @@ export function OverviewScreen(): ReactNode {
         <ErrorState error={overview.error} onRetry={overview.retry} />
       )}
       {overview.status === 'empty' && (
-        <EmptyState
+        <NoPlantsState
           icon="view-dashboard-outline"
           title={t('overview.empty')}
           hint={t('overview.emptyHint')}
-          action={
-            canImport
-              ? {
-                  label: t('imports.titles.plants'),
-                  icon: 'tray-arrow-up',
-                  link: {name: 'Import'},
-                }
-              : {
-                  label: t('plants.add'),
-                  icon: 'plus',
-                  link: {name: 'PlantCreate'},
-                }
-          }
         />
       )}
     </Screen>

@@ -70,6 +70,8 @@ export function TableScreen<Row extends {id: string}>({
   const getErrorText = useErrorText();
   const [, changeParams] = useTableParams();
   const rows = page?.rows ?? [];
+  const isEmpty =
+    !isLoading && page?.totalCount === 0 && activeFilterNames.length === 0;
   const isScrollable = !useIsDesktop() && tiles !== undefined;
   const Content = isScrollable ? Row : ContentRow;
 
@@ -95,12 +97,14 @@ export function TableScreen<Row extends {id: string}>({
       <Content>
         <Stack isFlexible gap="sm">
           {tiles}
-          <FilterBar
-            search={search}
-            activeFilterNames={activeFilterNames}
-            onClear={clearFilters}>
-            {filters}
-          </FilterBar>
+          {!isEmpty && (
+            <FilterBar
+              search={search}
+              activeFilterNames={activeFilterNames}
+              onClear={clearFilters}>
+              {filters}
+            </FilterBar>
+          )}
           {error && rows.length > 0 ? (
             <Banner
               tone="danger"

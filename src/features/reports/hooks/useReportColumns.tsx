@@ -89,6 +89,14 @@ export function useReportColumns<Name extends ReportCollection>(
       }),
       renderCell: row => {
         const value = getValue(row);
+        if (layout.key === 'code' || layout.key === 'plantCode') {
+          // Codes usually differ in their last characters, so they are never truncated.
+          return (
+            <TableText variant="label" numberOfLines={undefined}>
+              {value}
+            </TableText>
+          );
+        }
         return value === undefined
           ? undefined
           : renderers[type]?.(value as never);

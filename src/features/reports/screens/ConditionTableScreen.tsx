@@ -9,12 +9,12 @@ import {useReport} from '../hooks/useReport';
 import type {ColumnLayout} from '../hooks/useReportColumns';
 
 const COLUMNS: ColumnLayout<'conditionEntries'>[] = [
-  {key: 'plantCode', width: 82},
-  {key: 'speciesName', width: 130, flexGrow: 2},
+  {key: 'plantCode', width: 76},
+  {key: 'speciesName', width: 112, flexGrow: 2},
   {key: 'plantRating', width: 110},
-  {key: 'potRating', width: 100},
+  {key: 'potRating', width: 110},
   {key: 'capturedAt', width: 134},
-  {key: 'customerName', width: 139, flexGrow: 3},
+  {key: 'customerName', width: 126, flexGrow: 3},
   {key: 'rentalStartDate', width: 120},
   {key: 'userName', width: 120},
   {key: 'note', width: 150, flexGrow: 8, isOptional: true},

@@ -15,7 +15,7 @@ import type {ColumnLayout} from '../hooks/useReportColumns';
 const COLUMNS: ColumnLayout<'plants'>[] = [
   {key: 'code', width: 100},
   {key: 'speciesName', width: 150, flexGrow: 2},
-  {key: 'status', width: 115},
+  {key: 'status', width: 122},
   {key: 'customerName', width: 180, flexGrow: 3},
   {key: 'plannedReturnDate', width: 110, isOptional: true},
   {key: 'plantRating', width: 115},

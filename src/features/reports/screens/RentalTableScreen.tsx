@@ -19,7 +19,7 @@ import type {ColumnLayout} from '../hooks/useReportColumns';
 import {useTableParams} from '../hooks/useTableParams';
 
 const COLUMNS: ColumnLayout<'rentals'>[] = [
-  {key: 'plantCode', width: 82},
+  {key: 'plantCode', width: 78},
   {key: 'speciesName', width: 100, flexGrow: 3},
   {key: 'customerName', width: 120, flexGrow: 5},
   {key: 'lenderName', width: 102, flexGrow: 2},
@@ -30,12 +30,14 @@ const COLUMNS: ColumnLayout<'rentals'>[] = [
       <RentalChip rental={rental} isOverdue={rental.isOverdue} />
     ),
   },
-  {key: 'startDate', width: 128},
+  {key: 'startDate', width: 102, flexGrow: 2},
   {
     key: 'returnDate',
-    width: 128,
+    width: 118,
     renderCell: rental =>
-      rental.plannedReturnDate && <ReturnDateText rental={rental} />,
+      rental.plannedReturnDate && rental.state !== 'cancelled' ? (
+        <ReturnDateText rental={rental} />
+      ) : undefined,
   },
   {key: 'dayCount', width: 76},
   {key: 'dailyRate', width: 115, isOptional: true},

@@ -11,7 +11,7 @@ import {
   type CalendarDate,
 } from '@frondlet/core/dates';
 
-export interface DatePreset {
+interface DatePreset {
   name: 'today' | 'thisWeek' | 'thisMonth' | 'lastMonth' | 'thisYear';
   fromDate: CalendarDate;
   toDate: CalendarDate;

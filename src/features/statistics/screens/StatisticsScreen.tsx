@@ -3,7 +3,6 @@ import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {
   ContentStyleContext,
-  EmptyState,
   Row,
   Screen,
   SkeletonList,
@@ -11,6 +10,7 @@ import {
 } from '../../../shared/components';
 import {useIsDesktop} from '../../../shared/hooks/useIsDesktop';
 import {colors, radii, spacing} from '../../../theme';
+import {NoPlantsState} from '../../plants/components/NoPlantsState';
 import {FirstSyncProgress} from '../../sync/components/FirstSyncProgress';
 import {FrequencyList} from '../components/FrequencyList';
 import {MonthlySection} from '../components/MonthlySection';
@@ -98,15 +98,10 @@ export function StatisticsScreen(): ReactNode {
   if (plantCount === 0) {
     return (
       <Screen title={title}>
-        <EmptyState
+        <NoPlantsState
           icon="chart-bar"
           title={t('statistics.empty')}
           hint={t('statistics.emptyHint')}
-          action={{
-            label: t('plants.add'),
-            icon: 'plus',
-            link: {name: 'PlantCreate'},
-          }}
         />
       </Screen>
     );

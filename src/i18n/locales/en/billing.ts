@@ -43,7 +43,6 @@ export const billing = {
     readyToBill: 'Ready to bill through {{date}}',
     unbilled: 'Unbilled through today',
     lastRun: 'Last run, through {{date}}',
-    noRun: 'Last run',
   },
   list: {
     label: 'Statements',
@@ -58,7 +57,6 @@ export const billing = {
     emptyTitle: 'No statements yet',
     emptyHint:
       'A billing run makes one statement per customer for the rental days that haven’t been billed.',
-    emptyAction: 'Preview the first run',
   },
   run: {
     title: 'Billing run',

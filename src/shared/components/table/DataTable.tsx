@@ -20,7 +20,11 @@ import {colors, MIN_TARGET_SIZE, radii, spacing} from '../../../theme';
 import {useIsDesktop} from '../../hooks/useIsDesktop';
 import {RowGroup} from './RowGroup';
 import {SelectionContext} from './SelectionCell';
-import {ROW_PADDING, SELECTION_COLUMN_WIDTH} from './table.styles';
+import {
+  getColumnWidth,
+  ROW_PADDING,
+  SELECTION_COLUMN_WIDTH,
+} from './table.styles';
 import type {DataTableProps, TableColumn} from './table.types';
 import {TableCard} from './TableCard';
 import {TableHeader} from './TableHeader';
@@ -36,7 +40,7 @@ function fitColumns<Row>(
   availableWidth: number,
 ): {columns: TableColumn<Row>[]; minWidth: number} {
   let minWidth = columns.reduce(
-    (total, {width, isOptional}) => total + (isOptional ? 0 : width),
+    (total, column) => total + (column.isOptional ? 0 : getColumnWidth(column)),
     2 * ROW_PADDING +
       SCROLLBAR_WIDTH +
       (selection ? SELECTION_COLUMN_WIDTH : 0),
@@ -45,9 +49,9 @@ function fitColumns<Row>(
   for (const column of columns) {
     if (!column.isOptional) {
       fittingColumns.push(column);
-    } else if (minWidth + column.width <= availableWidth) {
+    } else if (minWidth + getColumnWidth(column) <= availableWidth) {
       fittingColumns.push(column);
-      minWidth += column.width;
+      minWidth += getColumnWidth(column);
     }
   }
   return {columns: fittingColumns, minWidth};

@@ -31,7 +31,7 @@ export function TableCard<Row>({
   const lines = columns
     .filter(column => (column.renderCell(row) ?? '') !== '')
     .map((column, index) => (
-      <FlexRow key={column.key}>
+      <FlexRow key={column.key} style={index > 0 ? styles.field : styles.title}>
         {index > 0 && (
           <AppText
             variant="hint"
@@ -64,11 +64,16 @@ export function TableCard<Row>({
 
 const styles = StyleSheet.create({
   card: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
     gap: spacing.xs,
     paddingVertical: spacing.md,
     paddingHorizontal: spacing.lg,
   },
   striped: {backgroundColor: colors.page},
   active: {backgroundColor: colors.primaryTint},
+  title: {width: '100%'},
+  // Two fields share a line on a tablet.
+  field: {flexGrow: 1, width: 260},
   label: {width: 96},
 });

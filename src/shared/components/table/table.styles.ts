@@ -4,12 +4,26 @@ import type {TableColumn} from './table.types';
 
 export const ROW_PADDING = spacing.sm;
 export const SELECTION_COLUMN_WIDTH = 36;
+const TITLE_CHARACTER_WIDTH = 8;
+const SORT_ICON_WIDTH = 16;
 
-export function getColumnStyle<Row>({
+/** The column's `width`, increased until the longest word of its translated title fits. */
+export function getColumnWidth<Row>({
+  title,
   width,
-  flexGrow = 1,
-}: TableColumn<Row>): ViewStyle {
-  return {width, flexGrow};
+  isSortable,
+}: TableColumn<Row>): number {
+  const wordLength = Math.max(...title.split(' ').map(word => word.length));
+  return Math.max(
+    width,
+    wordLength * TITLE_CHARACTER_WIDTH +
+      2 * spacing.sm +
+      (isSortable ? SORT_ICON_WIDTH : 0),
+  );
+}
+
+export function getColumnStyle<Row>(column: TableColumn<Row>): ViewStyle {
+  return {width: getColumnWidth(column), flexGrow: column.flexGrow ?? 1};
 }
 
 export const tableStyles = StyleSheet.create({

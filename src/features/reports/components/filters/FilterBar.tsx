@@ -5,6 +5,7 @@ import {LIMITS} from '@frondlet/core/limits';
 import {Button, Pill, Row, SearchField} from '../../../../shared/components';
 import {useIsDesktop} from '../../../../shared/hooks/useIsDesktop';
 import {useSearchText} from '../../../../shared/hooks/useSearchText';
+import {spacing} from '../../../../theme';
 import {useTableParams} from '../../hooks/useTableParams';
 import {RecordFilter} from './RecordFilter';
 
@@ -101,8 +102,9 @@ export function FilterBar({
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled">
-        <Row>{controls}</Row>
+        keyboardShouldPersistTaps="handled"
+        style={styles.fullWidth}>
+        <Row style={styles.controls}>{controls}</Row>
       </ScrollView>
     </View>
   );
@@ -110,4 +112,6 @@ export function FilterBar({
 
 const styles = StyleSheet.create({
   search: {flexGrow: 1, width: 200, maxWidth: 280},
+  fullWidth: {marginHorizontal: -spacing.lg},
+  controls: {paddingHorizontal: spacing.lg},
 });
