@@ -45,7 +45,6 @@ export const billing: Translation['billing'] = {
     readyToBill: 'Abzurechnen bis {{date}}',
     unbilled: 'Nicht abgerechnet bis heute',
     lastRun: 'Letzter Lauf, bis {{date}}',
-    noRun: 'Letzter Lauf',
   },
   list: {
     label: 'Aufstellungen',
@@ -60,7 +59,6 @@ export const billing: Translation['billing'] = {
     emptyTitle: 'Noch keine Aufstellungen',
     emptyHint:
       'Ein Abrechnungslauf erstellt je Kunde eine Aufstellung der noch nicht abgerechneten Miettage.',
-    emptyAction: 'Vorschau des ersten Laufs',
   },
   run: {
     title: 'Abrechnungslauf',
@@ -115,6 +113,22 @@ export const billing: Translation['billing'] = {
     voidedTitle: 'Storniert von {{name}} am {{time}}',
     voidedHint:
       'Die enthaltenen Tage wurden wieder zur Abrechnung freigegeben.',
+  },
+  runMail: {
+    open: 'Aufstellungen senden',
+    message:
+      'Jeder Kunde erhält seine Aufstellung aus diesem Lauf als PDF. Bereits gesendete Aufstellungen werden übersprungen.',
+    send_one: '{{count, number}} Aufstellung senden',
+    send_other: '{{count, number}} Aufstellungen senden',
+    skipped_one:
+      '{{count, number}} Kunde hat keine E-Mail-Adresse und wird übersprungen',
+    skipped_other:
+      '{{count, number}} Kunden haben keine E-Mail-Adresse und werden übersprungen',
+    sending:
+      'Wird gesendet… Wenn Sie das Fenster schließen, können Sie den Rest später senden.',
+    queued_one: '{{count, number}} Aufstellung ist unterwegs',
+    queued_other: '{{count, number}} Aufstellungen sind unterwegs',
+    empty: 'In diesem Lauf ist keine Aufstellung mehr zu senden.',
   },
   voiding: {
     open: 'Stornieren',

@@ -45,7 +45,6 @@ export const billing: Translation['billing'] = {
     readyToBill: 'Por liquidar hasta el {{date}}',
     unbilled: 'Sin liquidar hasta hoy',
     lastRun: 'Última liquidación, hasta el {{date}}',
-    noRun: 'Última liquidación',
   },
   list: {
     label: 'Extractos',
@@ -60,7 +59,6 @@ export const billing: Translation['billing'] = {
     emptyTitle: 'Aún no hay extractos',
     emptyHint:
       'Una liquidación genera un extracto por cliente con los días de alquiler aún sin liquidar.',
-    emptyAction: 'Ver la primera liquidación',
   },
   run: {
     title: 'Liquidación',
@@ -114,6 +112,20 @@ export const billing: Translation['billing'] = {
     mailTitle: 'Enviar el extracto por correo',
     voidedTitle: 'Anulado por {{name}} el {{time}}',
     voidedHint: 'Sus días han vuelto a quedar sin liquidar.',
+  },
+  runMail: {
+    open: 'Enviar extractos',
+    message:
+      'Cada cliente recibe en PDF su extracto de esta liquidación. Los extractos ya enviados se omiten.',
+    send_one: 'Enviar {{count, number}} extracto',
+    send_other: 'Enviar {{count, number}} extractos',
+    skipped_one: '{{count, number}} cliente no tiene correo y se omite',
+    skipped_other: '{{count, number}} clientes no tienen correo y se omiten',
+    sending:
+      'Enviando… Si cierra esta ventana, podrá enviar el resto más tarde.',
+    queued_one: '{{count, number}} extracto está en camino',
+    queued_other: '{{count, number}} extractos están en camino',
+    empty: 'No quedan extractos por enviar en esta liquidación.',
   },
   voiding: {
     open: 'Anular',

@@ -45,7 +45,6 @@ export const billing: Translation['billing'] = {
     readyToBill: 'À facturer jusqu’au {{date}}',
     unbilled: 'Non facturé à ce jour',
     lastRun: 'Dernier cycle, jusqu’au {{date}}',
-    noRun: 'Dernier cycle',
   },
   list: {
     label: 'Relevés',
@@ -60,7 +59,6 @@ export const billing: Translation['billing'] = {
     emptyTitle: 'Aucun relevé',
     emptyHint:
       'Un cycle de facturation crée un relevé par client pour les jours de location non facturés.',
-    emptyAction: 'Aperçu du premier cycle',
   },
   run: {
     title: 'Cycle de facturation',
@@ -115,6 +113,22 @@ export const billing: Translation['billing'] = {
     mailTitle: 'Envoyer le relevé par e-mail',
     voidedTitle: 'Annulé par {{name}} le {{time}}',
     voidedHint: 'Ses jours sont redevenus facturables.',
+  },
+  runMail: {
+    open: 'Envoyer les relevés',
+    message:
+      'Chaque client reçoit son relevé de ce cycle en PDF. Les relevés déjà envoyés sont exclus.',
+    send_one: 'Envoyer {{count, number}} relevé',
+    send_other: 'Envoyer {{count, number}} relevés',
+    skipped_one:
+      '{{count, number}} client n’a pas d’adresse e-mail et est exclu',
+    skipped_other:
+      '{{count, number}} clients n’ont pas d’adresse e-mail et sont exclus',
+    sending:
+      'Envoi en cours… Si vous fermez cette fenêtre, vous pourrez envoyer le reste plus tard.',
+    queued_one: '{{count, number}} relevé est en cours d’envoi',
+    queued_other: '{{count, number}} relevés sont en cours d’envoi',
+    empty: 'Il ne reste aucun relevé à envoyer pour ce cycle.',
   },
   voiding: {
     open: 'Annuler le relevé',
