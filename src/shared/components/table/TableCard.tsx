@@ -66,7 +66,8 @@ const styles = StyleSheet.create({
   card: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    gap: spacing.xs,
+    rowGap: spacing.xs,
+    columnGap: spacing.lg,
     paddingVertical: spacing.md,
     paddingHorizontal: spacing.lg,
   },
