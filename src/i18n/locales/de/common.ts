@@ -1,7 +1,7 @@
 import type {Translation} from '../en';
 
 export const common: Translation['common'] = {
-  add: 'Anlegen',
+  add: 'Hinzufügen',
   all: 'Alle',
   back: 'Zurück',
   cancel: 'Abbrechen',

@@ -195,7 +195,7 @@ export const rentals: Translation['rentals'] = {
       'Die hier erfassten Angaben, Fotos und die Unterschrift werden von diesem Gerät gelöscht.',
   },
   draft: {
-    save: 'Entwurf speichern',
+    save: 'Entwurf',
     saved: 'Entwurf gespeichert. Alle in Ihrem Team können ihn abschließen.',
     resume: 'Fortsetzen',
     resumed:

@@ -191,7 +191,7 @@ export const rentals: Translation['rentals'] = {
       'Los datos, las fotos y la firma que ha introducido aquí se eliminan de este dispositivo.',
   },
   draft: {
-    save: 'Guardar borrador',
+    save: 'Borrador',
     saved: 'Borrador guardado. Cualquiera de su equipo puede terminarlo.',
     resume: 'Continuar',
     resumed: 'Había un borrador para esta planta, así que continúa aquí.',

@@ -3,7 +3,7 @@ import type {Translation} from '../en';
 export const common: Translation['common'] = {
   add: 'Ajouter',
   all: 'Tout',
-  back: 'Retour',
+  back: 'Précédent',
   cancel: 'Annuler',
   close: 'Fermer',
   delete: 'Supprimer',

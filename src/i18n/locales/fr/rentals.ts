@@ -192,7 +192,7 @@ export const rentals: Translation['rentals'] = {
       'Les informations, les photos et la signature saisies ici seront supprimées de cet appareil.',
   },
   draft: {
-    save: 'Garder en brouillon',
+    save: 'Brouillon',
     saved: 'Brouillon enregistré. Toute votre équipe peut le terminer.',
     resume: 'Continuer',
     resumed: 'Un brouillon existait pour cette plante\u00a0: il continue ici.',
