@@ -9,7 +9,7 @@ const CUSTOMER_COLUMNS: ColumnLayout<'customers'>[] = [
   {key: 'name', width: 170, flexGrow: 2},
   {key: 'contact', width: 150, flexGrow: 2},
   {key: 'email', width: 190, flexGrow: 2},
-  {key: 'billingAddress', width: 180, flexGrow: 3},
+  {key: 'billingAddress', width: 165, flexGrow: 3},
   {key: 'activeRentalCount', width: 145},
   {
     key: 'overdueRentalCount',
