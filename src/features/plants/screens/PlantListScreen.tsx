@@ -4,18 +4,16 @@ import {StatusBar, StyleSheet, View} from 'react-native';
 import {useIsFocused} from '@react-navigation/native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {
-  Button,
   CardList,
-  EmptyState,
   LIST_CARD_HEIGHTS,
   NoMatchState,
   Screen,
   SkeletonList,
 } from '../../../shared/components';
-import {usePermission} from '../../../shared/hooks/data';
 import {useIsDesktop} from '../../../shared/hooks/useIsDesktop';
-import {colors, spacing} from '../../../theme';
+import {colors} from '../../../theme';
 import {FirstSyncProgress} from '../../sync/components/FirstSyncProgress';
+import {NoPlantsState} from '../components/NoPlantsState';
 import {PlantCard} from '../components/PlantCard';
 import {PlantHero} from '../components/PlantHero';
 import {PlantListToolbar} from '../components/PlantListToolbar';
@@ -33,7 +31,6 @@ function HeroStatusBar(): ReactNode {
 
 function PlantListPlaceholder({list}: {list: PlantList}): ReactNode {
   const {t} = useTranslation();
-  const canImport = usePermission('data.import');
   if (list.isLoading) {
     return <SkeletonList />;
   }
@@ -41,27 +38,11 @@ function PlantListPlaceholder({list}: {list: PlantList}): ReactNode {
     return <NoMatchState onReset={list.clearSearchAndFilters} />;
   }
   return (
-    <>
-      <EmptyState
-        icon="sprout-outline"
-        title={t('plants.list.empty')}
-        hint={t('plants.list.emptyHint')}
-        action={{
-          label: t('plants.add'),
-          icon: 'plus',
-          link: {name: 'PlantCreate'},
-        }}
-      />
-      {canImport && (
-        <Button
-          variant="text"
-          size="compact"
-          label={t('plants.list.import')}
-          link={{name: 'Import', params: {collection: 'plants'}}}
-          style={styles.importButton}
-        />
-      )}
-    </>
+    <NoPlantsState
+      icon="sprout-outline"
+      title={t('plants.list.empty')}
+      hint={t('plants.list.emptyHint')}
+    />
   );
 }
 
@@ -98,5 +79,4 @@ export function PlantListScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   statusBar: {backgroundColor: colors.primary},
-  importButton: {alignSelf: 'center', marginTop: -spacing.xxxl},
 });
