@@ -6,6 +6,7 @@ import type {
   Organisation,
   Payload,
   PushCollection,
+  Rental,
   Role,
 } from '../documents';
 import type {RentalPeriod} from '../rentals';
@@ -15,6 +16,12 @@ export interface DocumentReference<Name extends Collection = PushCollection> {
   collection: Name;
   docId: string;
 }
+
+/** What the rules for an entry read of its rental, whose signatures make it 20 times as large. */
+export type RentalHeader = Pick<
+  Rental,
+  'id' | 'plantId' | 'customerId' | 'state' | 'deleted'
+>;
 
 /**
  * Synchronous access to the documents as they were before the batch. A device
@@ -28,6 +35,8 @@ export interface DocumentReader {
   ): DocumentOf<Name> | undefined;
   /** Ignores deleted plants. `normalizedCode` is a result of normalizePlantCode. */
   findPlantIdByCode(normalizedCode: string): string | undefined;
+  /** A cheaper getDocument for rentals. */
+  getRentalHeader?(rentalId: string): RentalHeader | undefined;
   listPlantRentals?(plantId: string): readonly RentalPeriod[];
   /** Lists the documents, tombstones excepted, that reference the given one. */
   listReferrers?(

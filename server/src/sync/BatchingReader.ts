@@ -13,6 +13,7 @@ import {
   type DocumentReference,
   type ParsedItem,
   type PushResult,
+  type RentalHeader,
 } from '@frondlet/core/sync';
 import type {CollectionWrite, DocumentTransaction} from '../documents';
 import {
@@ -46,6 +47,10 @@ export class BatchingReader implements DocumentReader {
   private readonly documents = new DocumentMap<SyncedDocument | null>();
   private readonly documentMisses: DocumentReference<Collection>[] = [];
   private readonly results = new LookupCache<string, PushResult | undefined>();
+  private readonly headers = new LookupCache<
+    string,
+    RentalHeader | undefined
+  >();
   private readonly plantIds = new LookupCache<string, string | undefined>();
   private readonly periods = new LookupCache<string, RentalPeriod[]>();
   private readonly referrers = new LookupCache<
@@ -68,9 +73,17 @@ export class BatchingReader implements DocumentReader {
         this.itemTargets.push(item);
         this.getDocument(item.collection, item.docId);
       }
-      if (item.op === 'upsert') {
-        for (const reference of listReferences(item.collection, item.payload)) {
-          this.getDocument(reference.collection, reference.docId);
+    }
+    for (const item of items) {
+      const references =
+        item.op === 'upsert'
+          ? listReferences(item.collection, item.payload)
+          : [];
+      for (const {collection, docId} of references) {
+        if (collection === 'rentals') {
+          this.getRentalHeader(docId);
+        } else {
+          this.getDocument(collection, docId);
         }
       }
     }
@@ -86,6 +99,13 @@ export class BatchingReader implements DocumentReader {
       this.documentMisses.push({collection, docId});
     }
     return (document ?? undefined) as DocumentOf<Name> | undefined;
+  }
+
+  getRentalHeader(rentalId: string): RentalHeader | undefined {
+    const rental = this.documents.get('rentals', rentalId);
+    return rental === undefined
+      ? this.headers.get(rentalId, rentalId, undefined)
+      : this.getDocument('rentals', rentalId);
   }
 
   getRecordedResult(idempotencyKey: string): PushResult | undefined {
@@ -117,8 +137,9 @@ export class BatchingReader implements DocumentReader {
 
   /** Returns the result of the first run of the pure function `evaluate` that had no cache miss. */
   async evaluateWithData<Result>(evaluate: () => Result): Promise<Result> {
-    const {documentMisses, results, plantIds, periods, referrers} = this;
-    const caches = [results, plantIds, periods, referrers];
+    const {documentMisses, results, headers, plantIds, periods, referrers} =
+      this;
+    const caches = [results, headers, plantIds, periods, referrers];
     const missLists = [documentMisses, ...caches.map(cache => cache.misses)];
     let result: Result;
     do {
@@ -130,18 +151,25 @@ export class BatchingReader implements DocumentReader {
   }
 
   private async loadDocumentMisses(): Promise<void> {
-    const {transaction, documentMisses, results} = this;
-    if (documentMisses.length + results.misses.length === 0) {
+    const {transaction, documentMisses, results, headers} = this;
+    if (
+      documentMisses.length + results.misses.length + headers.misses.length ===
+      0
+    ) {
       return;
     }
     const rows = await loadResultsAndDocuments(
       transaction,
       results.misses.splice(0),
       documentMisses.splice(0),
+      headers.misses.splice(0),
     );
     for (const row of rows) {
       if (row.collection === 'pushResults') {
         results.values.set(row.document.id.toLowerCase(), row.document);
+      } else if (row.collection === 'rentalHeaders') {
+        row.document.customerId ??= undefined;
+        headers.values.set(row.document.id, row.document);
       } else {
         this.cacheDocuments([row]);
       }

@@ -1,18 +1,18 @@
 import {COLLECTIONS, type Collection} from '@frondlet/core/documents';
 import type {RentalPeriod} from '@frondlet/core/rentals';
-import type {DocumentReference, PushResult} from '@frondlet/core/sync';
+import type {
+  DocumentReference,
+  PushResult,
+  RentalHeader,
+} from '@frondlet/core/sync';
 import {formatArrayLiteral, queryPrepared} from '../database/database';
 import type {CollectionWrite, DocumentTransaction} from '../documents';
 import {buildLookupSql} from '../documents/documents.repository';
 
 export type LookupRow =
-  CollectionWrite | {collection: 'pushResults'; document: PushResult};
-
-const RESULTS_SQL = `
-  SELECT 'pushResults' AS collection, result AS document
-  FROM unnest((SELECT $2::uuid[])) AS idempotency_key, LATERAL (
-    SELECT result FROM push_results WHERE item_id = idempotency_key AND org_id = $1 OFFSET 0
-  ) AS recorded`;
+  | CollectionWrite
+  | {collection: 'pushResults'; document: PushResult}
+  | {collection: 'rentalHeaders'; document: RentalHeader};
 
 const REFERRERS_SQL = `
   SELECT target.collection AS "targetCollection", target.id AS "targetId",
@@ -38,36 +38,66 @@ const REFERRERS_SQL = `
     WHERE org_id = $1 AND NOT deleted AND id <> ALL ($4::uuid[]) LIMIT 1
   ) AS referrer`;
 
-function buildBranchSql(collection: Collection, index: number): string {
-  const ids = `(SELECT $${index + 3}::uuid[])`;
-  const lookupSql = buildLookupSql(collection, ids);
-  // Every rule that reads a rental goes on to its customer, who may have been erased.
-  return collection === 'rentals'
-    ? `(WITH rental AS (${buildLookupSql(collection, ids, 'document, customer_id')})
-        SELECT collection, document FROM rental
-        UNION ALL ${buildLookupSql('customers', 'ARRAY(SELECT DISTINCT customer_id FROM rental)')})`
-    : lookupSql;
+function buildResultsSql(ids: string): string {
+  return `SELECT 'pushResults' AS collection, result AS document
+    FROM unnest(${ids}) AS idempotency_key, LATERAL (
+      SELECT result FROM push_results WHERE item_id = idempotency_key AND org_id = $1 OFFSET 0
+    ) AS recorded`;
 }
 
-/** Loads recorded results and documents of any collection in one round trip. */
+/** Every rule that reads a rental goes on to its customer, who may have been erased. */
+function buildRentalsSql(
+  ids: string,
+  columns: string,
+  selection: string,
+): string {
+  return `(WITH rental AS (${buildLookupSql('rentals', ids, `customer_id, ${columns}`)})
+    SELECT ${selection} FROM rental
+    UNION ALL ${buildLookupSql('customers', 'ARRAY(SELECT DISTINCT customer_id FROM rental)')})`;
+}
+
+function buildRentalHeadersSql(ids: string): string {
+  return buildRentalsSql(
+    ids,
+    'id, plant_id, state, deleted',
+    `'rentalHeaders' AS collection, (SELECT row_to_json(header) FROM (
+       SELECT id, plant_id AS "plantId", customer_id AS "customerId", state, deleted
+     ) AS header) AS document`,
+  );
+}
+
+const BRANCH_BUILDERS = [
+  ...COLLECTIONS.map(
+    collection => (ids: string) =>
+      collection === 'rentals'
+        ? buildRentalsSql(ids, 'document', 'collection, document')
+        : buildLookupSql(collection, ids),
+  ),
+  buildRentalHeadersSql,
+  buildResultsSql,
+];
+
+/** Loads recorded results, documents of any collection and rental headers in one round trip. */
 export function loadResultsAndDocuments(
   {database, orgId}: DocumentTransaction,
   idempotencyKeys: readonly string[],
   references: readonly DocumentReference<Collection>[],
+  headerIds: readonly string[],
 ): Promise<LookupRow[]> {
-  const idLists = COLLECTIONS.map((): string[] => []);
+  const docIdLists = COLLECTIONS.map((): string[] => []);
   for (const {collection, docId} of references) {
-    idLists[COLLECTIONS.indexOf(collection)]!.push(docId);
+    docIdLists[COLLECTIONS.indexOf(collection)]!.push(docId);
   }
-  // Opening a table costs more than a lookup in it, so each set of collections has its own statement.
+  const idLists = [...docIdLists, headerIds, idempotencyKeys];
+  // Opening a table costs more than a lookup in it, so each set of tables has its own statement.
   const usageFlags = idLists.map(ids => Math.sign(ids.length));
-  const collections = COLLECTIONS.filter((_, index) => usageFlags[index]);
-  const arrays = [idempotencyKeys, ...idLists.filter(ids => ids.length > 0)];
   return queryPrepared(
     database,
     `load_push_documents_${usageFlags.join('')}`,
-    [...collections.map(buildBranchSql), RESULTS_SQL].join(' UNION ALL '),
-    [orgId, ...arrays.map(formatArrayLiteral)],
+    BRANCH_BUILDERS.filter((_, index) => usageFlags[index])
+      .map((buildSql, index) => buildSql(`(SELECT $${index + 2}::uuid[])`))
+      .join(' UNION ALL '),
+    [orgId, ...idLists.filter(ids => ids.length > 0).map(formatArrayLiteral)],
   );
 }
 

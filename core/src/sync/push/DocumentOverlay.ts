@@ -5,6 +5,7 @@ import type {
   DocumentReader,
   DocumentReference,
   DocumentWrite,
+  RentalHeader,
 } from '../pushBatch.types';
 import {DocumentMap} from './DocumentMap';
 import {appendToGroup} from './groups';
@@ -33,8 +34,25 @@ export class DocumentOverlay {
     );
   }
 
+  getRentalHeader(rentalId: string | undefined): RentalHeader | undefined {
+    return rentalId !== undefined && this.reader.getRentalHeader
+      ? (this.getWritten('rentals', rentalId) ??
+          this.reader.getRentalHeader(rentalId))
+      : this.get('rentals', rentalId);
+  }
+
+  /** True for a tombstone too. */
   has(collection: Collection, docId: string): boolean {
-    return this.get(collection, docId) !== undefined;
+    return this.getHeader(collection, docId) !== undefined;
+  }
+
+  getTombstone<Name extends Collection>(
+    collection: Name,
+    docId: string,
+  ): DocumentOf<Name> | undefined {
+    return this.getHeader(collection, docId)?.deleted
+      ? this.get(collection, docId)
+      : undefined;
   }
 
   set<Name extends PushCollection>(
@@ -102,6 +120,15 @@ export class DocumentOverlay {
         (!written.deleted && hasReference(collection, written, target))
       );
     });
+  }
+
+  private getHeader(
+    collection: Collection,
+    docId: string,
+  ): {deleted?: boolean} | undefined {
+    return collection === 'rentals'
+      ? this.getRentalHeader(docId)
+      : this.get(collection, docId);
   }
 
   private getWritten<Name extends Collection>(

@@ -84,8 +84,11 @@ export function saveDocument<Name extends PushCollection>(
   }
   context.documents.set(collection, next);
   for (const reference of listReferences(collection, next)) {
-    const target = context.documents.get(reference.collection, reference.docId);
-    if (target?.deleted) {
+    const target = context.documents.getTombstone(
+      reference.collection,
+      reference.docId,
+    );
+    if (target) {
       const restored = {...target, deleted: undefined};
       saveDocument(
         context,

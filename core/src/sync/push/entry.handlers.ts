@@ -52,8 +52,12 @@ export function createEntry(
   if (refusal) {
     return refusal;
   }
-  const rental = documents.get('rentals', entry.rentalId);
-  if (rental?.originalPlantId === entry.plantId) {
+  const rental = documents.getRentalHeader(entry.rentalId);
+  if (
+    rental &&
+    rental.plantId !== entry.plantId &&
+    documents.get('rentals', rental.id)?.originalPlantId === entry.plantId
+  ) {
     entry.plantId = rental.plantId;
   }
   // An entry names its author and time and is never edited, so it needs no audit event.

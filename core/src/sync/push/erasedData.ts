@@ -32,7 +32,7 @@ function findCustomerId(
   const {documents} = context;
   if ('capturedAt' in document) {
     const rentalId = findEntryRentalId(context, document);
-    return documents.get('rentals', rentalId)?.customerId;
+    return documents.getRentalHeader(rentalId)?.customerId;
   }
   if ('lenderUserId' in document) {
     return (
