@@ -6,7 +6,7 @@ import {useReport} from '../hooks/useReport';
 import type {ColumnLayout} from '../hooks/useReportColumns';
 
 const CUSTOMER_COLUMNS: ColumnLayout<'customers'>[] = [
-  {key: 'name', width: 170, flexGrow: 2},
+  {key: 'name', width: 155, flexGrow: 2},
   {key: 'contact', width: 150, flexGrow: 2},
   {key: 'email', width: 190, flexGrow: 2},
   {key: 'billingAddress', width: 165, flexGrow: 3},
