@@ -86,6 +86,8 @@ export class JobRunner {
     clearTimeout(this.restartTimer);
     // This rejects only if the runner has already stopped, which start() has logged.
     await this.runner?.then(runner => runner.stop()).catch(() => {});
+    // graphile-worker does not await a job's completion query, and end() abandons queued queries. This one queues behind them.
+    await this.pool.query('SELECT 1').catch(() => {});
     await this.pool.end();
   }
 }
