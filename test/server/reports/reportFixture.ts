@@ -79,7 +79,7 @@ export async function createReportFixture(
   const today = getDateInTimeZone(Date.now(), timeZone);
   const getPastDate = (dayCount: number) => addCalendarDays(today, -dayCount);
 
-  async function push(
+  async function pushAcceptedItems(
     items: PushItem[],
     user = random.pickItem([admin, staff]),
   ) {
@@ -116,7 +116,7 @@ export async function createReportFixture(
       }),
   );
   const deletedPlant = buildPlant({speciesId: species[0]!.id});
-  await push([
+  await pushAcceptedItems([
     ...species.map(document => createUpsertItem('species', document)),
     ...customers.map(document => createUpsertItem('customers', document)),
     ...[...plants, deletedPlant].map(document =>
@@ -138,7 +138,7 @@ export async function createReportFixture(
         dailyRate: random.pickItem(['0.00', '2.50', '10.00']),
       });
       const returnedAt = `${getPastDate(age - random.pickItem([4, 9]))}T10:00:00.000Z`;
-      await push([
+      await pushAcceptedItems([
         ...createRentalItems(handover),
         ...(age > 5
           ? createRentalItems(buildReturn(handover.rental, {returnedAt}))
@@ -171,14 +171,14 @@ export async function createReportFixture(
       ),
     ]);
     const draft = buildDraftRental({id: random.nextId(), plantId});
-    await push([
+    await pushAcceptedItems([
       ...entryItems,
       ...(random.nextBoolean(0.3) ? [createUpsertItem('rentals', draft)] : []),
     ]);
     const {collection, docId} = random.pickItem(entryItems);
     deleteItems.push(createDeleteItem(collection, docId));
   }
-  await push(deleteItems, admin);
+  await pushAcceptedItems(deleteItems, admin);
 
   const {changes} = await pullAllPages(admin.client);
   return {

@@ -39,7 +39,7 @@ export function useHistoryDocument<Name extends HistoryCollection>(
     enabled: isRemote,
   });
 
-  function retry(): void {
+  function retryRead(): void {
     local.retry();
     if (isRemote) {
       void remote.refetch();
@@ -48,13 +48,13 @@ export function useHistoryDocument<Name extends HistoryCollection>(
 
   const document = isRemote ? remote.data?.rows[0] : localDocument;
   if (document && !document.deleted) {
-    return {status: 'ready', document, retry};
+    return {status: 'ready', document, retry: retryRead};
   }
   if (!isValidId || document || (isRemote && remote.data)) {
-    return {status: 'notFound', retry};
+    return {status: 'notFound', retry: retryRead};
   }
   return {
     status: isRemote && remote.isError ? 'unavailable' : 'loading',
-    retry,
+    retry: retryRead,
   };
 }
