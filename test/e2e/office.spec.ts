@@ -305,18 +305,27 @@ test('a table shows failures with Retry, and saved changes before they sync', as
   monitor,
 }) => {
   monitor.allowNetworkFailures();
-  await page.route('**/reports/**', route => route.abort());
+  // A sync also repeats the request, so it must fail until Retry is clicked.
+  await page.addInitScript(() =>
+    window.addEventListener('pointerup', () =>
+      sessionStorage.setItem('hasClicked', 'true'),
+    ),
+  );
+  await page.route('**/reports/**', async route =>
+    (await page.evaluate(() => sessionStorage.getItem('hasClicked')))
+      ? route.continue()
+      : route.abort(),
+  );
   await signIn(page, organisation.admin, '/app/plants');
   const emptyText = page.getByText('No plants yet – add your first plant');
   await expect(page.getByText('This couldn’t be loaded')).toBeVisible();
   await expect(emptyText).toBeHidden();
   await saveScreenshot(page, 'failed');
-  // The end of the first sync would repeat the request.
   await expect(page.getByText('Synced', {exact: true})).toBeVisible();
   await page.waitForLoadState('networkidle');
-  await page.unroute('**/reports/**');
   await page.getByRole('button', {name: 'Retry'}).click();
   await expect(emptyText).toBeVisible();
+  await page.unrouteAll({behavior: 'wait'});
   await expect(page.getByRole('link', {name: 'Add plant'})).toBeVisible();
   await expectAccessible(page);
   await saveScreenshot(page, 'empty');

@@ -177,6 +177,8 @@ test('photos are resized to 1600 px and open in a second browser’s gallery', a
 
   await getButton(page, 'Photo 1 of 3').click();
   await expect(page.getByRole('heading', {name: 'Photo 1 of 3'})).toBeVisible();
+  // The trial waits until the gallery is stable and receives input.
+  await getButton(page, 'Next photo').click({trial: true});
   const devtools = await page.context().newCDPSession(page);
   await devtools.send('Input.dispatchTouchEvent', {
     type: 'touchStart',
