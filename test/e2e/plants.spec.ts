@@ -177,26 +177,27 @@ test('photos are resized to 1600 px and open in a second browser’s gallery', a
 
   await getButton(page, 'Photo 1 of 3').click();
   await expect(page.getByRole('heading', {name: 'Photo 1 of 3'})).toBeVisible();
-  // The trial waits until the gallery is stable and receives input.
-  await getButton(page, 'Next photo').click({trial: true});
   const devtools = await page.context().newCDPSession(page);
-  await devtools.send('Input.dispatchTouchEvent', {
-    type: 'touchStart',
-    touchPoints: [{x: 350, y: 300}],
-  });
-  for (const x of [300, 200, 100, 40]) {
+  // The compositor drops a gesture that starts before it has received the gallery's first frame.
+  await expect(async () => {
     await devtools.send('Input.dispatchTouchEvent', {
-      type: 'touchMove',
-      touchPoints: [{x, y: 300}],
+      type: 'touchStart',
+      touchPoints: [{x: 350, y: 300}],
     });
-  }
-  await devtools.send('Input.dispatchTouchEvent', {
-    type: 'touchEnd',
-    touchPoints: [],
-  });
-  await expect(
-    page.getByRole('heading', {name: /Photo [23] of 3/}),
-  ).toBeVisible();
+    for (const x of [300, 200, 100, 40]) {
+      await devtools.send('Input.dispatchTouchEvent', {
+        type: 'touchMove',
+        touchPoints: [{x, y: 300}],
+      });
+    }
+    await devtools.send('Input.dispatchTouchEvent', {
+      type: 'touchEnd',
+      touchPoints: [],
+    });
+    await expect(
+      page.getByRole('heading', {name: /Photo [23] of 3/}),
+    ).toBeVisible({timeout: 3_000});
+  }).toPass({timeout: 30_000});
 
   const officePage = await openPage(DESKTOP);
   await signIn(officePage, organisation.admin, `/app/plants/${plant.id}`);
