@@ -6,6 +6,10 @@ import {PUSH_COLLECTIONS} from '@frondlet/core/documents';
 import {anonymizeCustomer} from '@frondlet/core/erasure';
 import {parsePushItem} from '@frondlet/core/sync';
 import {expect} from 'expect';
+import {
+  createAccessTokenVerifier,
+  signAccessToken,
+} from '../../server/src/auth/tokens';
 import {runDocumentTransaction} from '../../server/src/documents';
 import {createTextResponse} from '../../server/src/http/textResponse';
 import {InMemoryDocumentStore} from '../fakes/InMemoryDocumentStore';
@@ -309,6 +313,40 @@ test('concurrent requests that share a session query each get their own organisa
         response.json().changes?.organisations[0].id ?? response.statusCode,
     ),
   ).toEqual([first.orgId, 401, second.orgId, first.orgId]);
+});
+
+test('a care visit that repeats an item id or an entry id gets the first result for it', async () => {
+  const {staff, plant} = await createContext();
+  const buildItem = (plantId = plant.id) =>
+    createUpsertItem('careEntries', buildCareEntry({plantId}));
+  const item = buildItem();
+  const [expectedResult] = await pushItems(staff.client, [item]);
+  const expectedIds = [item.docId];
+  for (const repetition of [
+    item,
+    {...item, id: randomUUID()},
+    {...buildItem(), id: item.id},
+    {...buildItem(randomUUID()), id: item.id},
+  ]) {
+    const newItem = buildItem();
+    expectedIds.push(newItem.docId);
+    expect(await pushItems(staff.client, [newItem, repetition])).toMatchObject([
+      {status: 'ok'},
+      {...expectedResult, id: repetition.id},
+    ]);
+  }
+  const {changes} = await pullAllPages(staff.client);
+  expect(changes.careEntries.map(entry => entry.id)).toEqual(expectedIds);
+});
+
+test('an access token that was verified before is refused once it expires', context => {
+  const {tokenSecret} = server.settings;
+  const verifyAccessToken = createAccessTokenVerifier(tokenSecret);
+  const accessToken = signAccessToken(tokenSecret, 'session', 60_000);
+  expect(verifyAccessToken(accessToken)).toBe('session');
+  const laterTime = Date.now() + 61_000;
+  context.mock.method(Date, 'now', () => laterTime);
+  expect(() => verifyAccessToken(accessToken)).toThrow('expired');
 });
 
 test("a late entry for an erased customer erases its photos, but not another record's", async () => {

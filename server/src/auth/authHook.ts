@@ -2,7 +2,7 @@ import {hasPermission, type Permission} from '@frondlet/core/permissions';
 import DataLoader from 'dataloader';
 import type {FastifyRequest} from 'fastify';
 import type {Pool} from 'pg';
-import {formatArrayLiteral} from '../database/database';
+import {encodeUuidArray} from '../database/arrayParameters';
 import {ApiError} from '../http/ApiError';
 import type {RequestAuth, ServerContext} from '../http/http.types';
 import {createAccessTokenVerifier} from './tokens';
@@ -79,7 +79,7 @@ async function loadSessions(
   const {rows} = await pool.query<{sessions: AuthRow[] | null}>({
     name: 'selectAuth',
     text: AUTH_QUERY,
-    values: [formatArrayLiteral(sessionIds)],
+    values: [encodeUuidArray(sessionIds)],
   });
   const rowsById = new Map(rows[0]!.sessions?.map(row => [row.sessionId, row]));
   return sessionIds.map(sessionId => rowsById.get(sessionId));

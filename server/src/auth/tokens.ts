@@ -49,11 +49,21 @@ export function createAccessTokenVerifier(
   const verifyToken = createVerifier({
     key: deriveKey(tokenSecret, 'access token'),
     algorithms: ['HS256'],
-    cache: VERIFIED_TOKEN_CACHE_SIZE,
   });
+  // fast-jwt's cache hashes the token on every call, which costs nearly as much as verifying it.
+  const claimsByToken = new Map<string, {sid: string; exp: number}>();
   return accessToken => {
+    const cachedClaims = claimsByToken.get(accessToken);
+    if (cachedClaims && Date.now() < cachedClaims.exp * 1_000) {
+      return cachedClaims.sid;
+    }
     try {
-      return verifyToken(accessToken).sid;
+      const claims = verifyToken(accessToken);
+      if (claimsByToken.size >= VERIFIED_TOKEN_CACHE_SIZE) {
+        claimsByToken.clear();
+      }
+      claimsByToken.set(accessToken, claims);
+      return claims.sid;
     } catch {
       throw new ApiError(
         'invalid_token',

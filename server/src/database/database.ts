@@ -106,11 +106,6 @@ export function createDatabase(pool: Pool): Database {
   });
 }
 
-/** Formats an array parameter several times faster than pg does. Not for free text: JSON escapes control characters differently. */
-export function formatArrayLiteral(values: readonly unknown[]): string {
-  return `{${JSON.stringify(values).slice(1, -1)}}`;
-}
-
 /**
  * Runs `text` as a prepared statement, which each connection plans once. Column names are not converted.
  * Write `unnest((SELECT $1::uuid[]))`: PostgreSQL plans every call anew when it can see that an array is short.

@@ -9,7 +9,7 @@ import {
 } from '@frondlet/core/sync';
 import {insertAuditEvents} from '../audit/audit.repository';
 import type {Database, DatabaseTransaction} from '../database/database.types';
-import {advanceClock, lockClock} from './clock.repository';
+import {advanceClock, lockClock, type ClockRange} from './clock.repository';
 import {
   loadDocument,
   loadDocuments,
@@ -52,6 +52,7 @@ export class DocumentTransaction {
   /** The first clock value that this transaction issues. */
   readonly firstClockValue: number;
   writeCount = 0;
+  private takenCount = 0;
 
   constructor(
     /** For reads, and for writes to tables that are not synced. */
@@ -135,6 +136,13 @@ export class DocumentTransaction {
     }
   }
 
+  /** Returns the clock values issued since the previous call. The caller advances the clock over them. */
+  takeClockRange(): ClockRange {
+    const {firstClockValue, takenCount, writeCount} = this;
+    this.takenCount = writeCount;
+    return [firstClockValue + takenCount, firstClockValue + writeCount - 1];
+  }
+
   async appendAuditEvents(events: readonly AuditEvent[]): Promise<void> {
     if (events.length > 0) {
       await insertAuditEvents(
@@ -181,15 +189,11 @@ export function runDocumentTransaction<Result>(
         clock,
       );
       const result = await operation(transaction);
-      const {firstClockValue, writeCount} = transaction;
-      if (writeCount > 0) {
-        await advanceClock(
-          databaseTransaction,
-          orgId,
-          firstClockValue,
-          firstClockValue + writeCount - 1,
-        );
-      }
+      await advanceClock(
+        databaseTransaction,
+        orgId,
+        transaction.takeClockRange(),
+      );
       return result;
     }),
   );

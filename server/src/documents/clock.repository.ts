@@ -15,24 +15,33 @@ export async function lockClock(
   return Number(row?.clock ?? 0);
 }
 
-/** Advances the clock to lastValue and logs firstValue..lastValue as issued. */
+/** The first and last clock value that a transaction issued. The range is empty when last < first. */
+export type ClockRange = [firstValue: number, lastValue: number];
+
+/** Advances the clock of organisation $1 to $3 and logs $2..$3 as issued. Precedes any statement. */
+export const ADVANCE_CLOCK_CLAUSE = `
+  WITH issued_range AS (
+    INSERT INTO sync_clock_ranges (org_id, first_value, last_value)
+    SELECT $1::uuid, $2::bigint, $3::bigint WHERE $2::bigint <= $3::bigint
+    RETURNING org_id, last_value
+  ), advanced_clock AS (
+    INSERT INTO sync_clocks (org_id, clock) SELECT * FROM issued_range
+    ON CONFLICT (org_id) DO UPDATE SET clock = excluded.clock
+  )`;
+
 export async function advanceClock(
   transaction: DatabaseTransaction,
   orgId: string,
-  firstValue: number,
-  lastValue: number,
+  [firstValue, lastValue]: ClockRange,
 ): Promise<void> {
-  await queryPrepared(
-    transaction,
-    'advance_clock',
-    `WITH issued_range AS (
-       INSERT INTO sync_clock_ranges (org_id, first_value, last_value)
-       VALUES ($1, $2, $3)
-     )
-     INSERT INTO sync_clocks (org_id, clock) VALUES ($1, $3)
-     ON CONFLICT (org_id) DO UPDATE SET clock = excluded.clock`,
-    [orgId, firstValue, lastValue],
-  );
+  if (firstValue <= lastValue) {
+    await queryPrepared(
+      transaction,
+      'advance_clock',
+      `${ADVANCE_CLOCK_CLAUSE} SELECT`,
+      [orgId, firstValue, lastValue],
+    );
+  }
 }
 
 export async function isClockValueIssued(

@@ -4,7 +4,8 @@ import {
   type DocumentOf,
   type SyncedDocument,
 } from '@frondlet/core/documents';
-import {formatArrayLiteral, queryPrepared} from '../database/database';
+import {encodeUuidArray, formatArrayLiteral} from '../database/arrayParameters';
+import {queryPrepared} from '../database/database';
 import type {Database} from '../database/database.types';
 import {
   COLUMNS_BY_COLLECTION,
@@ -111,6 +112,9 @@ export async function storeDocuments(
       documents.map(document => JSON.stringify(document)).join('\n'),
       ...statement.definitions.map(([sqlType, getValue]) => {
         const values = documents.map(getValue);
+        if (sqlType === 'uuid') {
+          return encodeUuidArray(values as (string | undefined)[]);
+        }
         return sqlType === 'text' ? values : formatArrayLiteral(values);
       }),
     ],

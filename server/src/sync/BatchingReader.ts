@@ -59,10 +59,14 @@ export class BatchingReader implements DocumentReader {
   >();
   private readonly itemTargets: DocumentReference[] = [];
 
-  /** Requests the items' recorded results, documents and direct references for the first load. */
+  /**
+   * Requests the items' direct references for the first load, and their recorded
+   * results and documents unless `assumesNewItems` declares that there are none.
+   */
   constructor(
     private readonly transaction: DocumentTransaction,
     items: readonly ParsedItem[],
+    private readonly assumesNewItems: boolean,
   ) {
     this.getDocument('organisations', transaction.orgId);
     for (const item of items) {
@@ -71,6 +75,9 @@ export class BatchingReader implements DocumentReader {
       }
       if (item.op !== 'malformed') {
         this.itemTargets.push(item);
+        if (assumesNewItems) {
+          this.documents.set(item.collection, item.docId, null);
+        }
         this.getDocument(item.collection, item.docId);
       }
     }
@@ -109,7 +116,9 @@ export class BatchingReader implements DocumentReader {
   }
 
   getRecordedResult(idempotencyKey: string): PushResult | undefined {
-    return this.results.get(idempotencyKey, idempotencyKey, undefined);
+    return this.assumesNewItems
+      ? undefined
+      : this.results.get(idempotencyKey, idempotencyKey, undefined);
   }
 
   findPlantIdByCode(normalizedCode: string): string | undefined {

@@ -5,8 +5,10 @@ import type {
   PushResult,
   RentalHeader,
 } from '@frondlet/core/sync';
-import {formatArrayLiteral, queryPrepared} from '../database/database';
+import {encodeUuidArray} from '../database/arrayParameters';
+import {queryPrepared} from '../database/database';
 import type {CollectionWrite, DocumentTransaction} from '../documents';
+import {ADVANCE_CLOCK_CLAUSE} from '../documents/clock.repository';
 import {buildLookupSql} from '../documents/documents.repository';
 
 export type LookupRow =
@@ -97,7 +99,7 @@ export function loadResultsAndDocuments(
     BRANCH_BUILDERS.filter((_, index) => usageFlags[index])
       .map((buildSql, index) => buildSql(`(SELECT $${index + 2}::uuid[])`))
       .join(' UNION ALL '),
-    [orgId, ...idLists.filter(ids => ids.length > 0).map(formatArrayLiteral)],
+    [orgId, ...idLists.filter(ids => ids.length > 0).map(encodeUuidArray)],
   );
 }
 
@@ -160,21 +162,20 @@ export function findReferrers(
   ]);
 }
 
+/** Also advances the clock over the staged writes, which saves a round trip. */
 export async function insertPushResults(
-  {database, orgId}: DocumentTransaction,
+  transaction: DocumentTransaction,
   resultsByKey: ReadonlyMap<string, PushResult>,
 ): Promise<void> {
-  if (resultsByKey.size === 0) {
-    return;
-  }
   await queryPrepared(
-    database,
+    transaction.database,
     'insert_push_results',
-    `INSERT INTO push_results (org_id, item_id, result)
-     SELECT $1, unnest((SELECT $2::uuid[])), json_array_elements($3)`,
+    `${ADVANCE_CLOCK_CLAUSE} INSERT INTO push_results (org_id, item_id, result)
+     SELECT $1, unnest((SELECT $4::uuid[])), json_array_elements($5)`,
     [
-      orgId,
-      formatArrayLiteral([...resultsByKey.keys()]),
+      transaction.orgId,
+      ...transaction.takeClockRange(),
+      encodeUuidArray([...resultsByKey.keys()]),
       JSON.stringify([...resultsByKey.values()]),
     ],
   );
