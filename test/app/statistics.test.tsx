@@ -2,9 +2,10 @@ import {listMonthRanges} from '@frondlet/core/statistics';
 import {expect, test} from '@jest/globals';
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {
-  createFigureLink,
   createFigureQueries,
+  FIGURE_SOURCES,
 } from '../../src/features/overview/overview.utils';
+import {createReportLink} from '../../src/features/reports/utils/reportLink.utils';
 import {FakeApiError} from '../fakes/FakeRouter';
 import {renderApp, tapControl, type RenderAppOptions} from '../support/app';
 import {
@@ -128,7 +129,9 @@ test('Overview shows no figure after a failed request, and its links filter the 
     ['poorCondition', '1 plant', /P-001/],
     ['returns', '1 rental', /P-002/],
   ] as const) {
-    await navigateTo(createFigureLink(name, queries[name]));
+    await navigateTo(
+      createReportLink(FIGURE_SOURCES[name].collection, queries[name]),
+    );
     expect(await screen.findByText(expectedCount)).toBeOnTheScreen();
     expect(await screen.findByText(expectedCode)).toBeOnTheScreen();
   }
