@@ -7,9 +7,14 @@ import type {
   ImportValues,
 } from '@frondlet/core/imports';
 import type {Database} from '../database/database.types';
-import {runDocumentTransaction, type DocumentTransaction} from '../documents';
+import {
+  runDocumentTransaction,
+  type CollectionWrite,
+  type DocumentTransaction,
+} from '../documents';
 import type {ParsedFile} from './importFile.worker';
 import {planImport, type ImportPlan} from './importPlan';
+import {discardCachedPlans} from './imports.repository';
 import type {SpreadsheetTexts} from './importTexts';
 
 const ROWS_PER_WRITE = 1_000;
@@ -68,7 +73,10 @@ async function insertDocuments(
         ...fields,
       }) as DocumentOf<ImportCollection>,
   );
-  await transaction.writeDocuments(collection, documents);
+  const stagedChunks = transaction.stageWrites(
+    documents.map(document => ({collection, document}) as CollectionWrite),
+  );
+  await transaction.storeChunks(stagedChunks, () => true);
   await transaction.appendAuditEvents(
     documents.map(({id}) => ({
       action: 'import',
@@ -99,6 +107,7 @@ async function storePlan(
     await insertDocuments(transaction, userId, collection, documentFields);
     onProgress(start + documentFields.length);
   }
+  await discardCachedPlans(transaction.database);
 }
 
 /** Duplicates are checked under the organisation's write lock, so concurrent imports create nothing twice. */
