@@ -1,80 +1,19 @@
 import {expect, test} from '@jest/globals';
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 import type {RouteTarget} from '../../src/app/navigation/route.types';
-import {getPeriodEndDate} from '../../src/features/rentals/utils/rentalDates.utils';
 import type {PositionResult} from '../../src/services/device/device.types';
 import {DEFAULT_FAKE_POSITION} from '../fakes/fakeDeviceServices';
+import {fillField} from '../support/app';
 import {
-  fillField,
-  pressAndConfirm,
-  renderApp,
-  type RenderedApp,
-} from '../support/app';
+  addEvidence,
+  drawSignature,
+  openApp,
+  pressControls,
+  pressText,
+  signAndComplete,
+  syncDocuments,
+} from '../support/app/rentalFlows';
 import {buildStock} from '../support/documents/stock';
-
-const PAD_WIDTH = 300;
-
-function openApp(stock: ReturnType<typeof buildStock>, route: RouteTarget) {
-  return renderApp({
-    role: 'staff',
-    time: '2026-03-10T09:00:00Z',
-    organisation: {rentalTerms: 'Water weekly.'},
-    seed: ({server, user}) => server.pushItems(user, stock.items),
-    route,
-  });
-}
-
-async function syncDocuments({syncNow, server, organisation}: RenderedApp) {
-  await syncNow();
-  return {
-    plants: server.listDocuments(organisation.id, 'plants'),
-    rentals: server.listDocuments(organisation.id, 'rentals'),
-  };
-}
-
-/** Presses the last control with each label; an overlay renders after its screen. */
-async function pressControls(...labels: (string | RegExp)[]) {
-  for (const label of labels) {
-    await fireEvent.press((await screen.findAllByLabelText(label)).at(-1)!);
-  }
-}
-
-async function pressText(text: string | RegExp) {
-  await fireEvent.press(await screen.findByText(text));
-}
-
-async function addEvidence(plantRating = 'Good') {
-  await pressControls('From library', plantRating, 'Intact');
-  await screen.findByLabelText('Remove photo 1');
-}
-
-async function drawSignature() {
-  await fillField('Printed name', 'Robin Signer');
-  const pad = screen.getByLabelText('Signature pad');
-  await fireEvent(pad, 'layout', {nativeEvent: {layout: {width: PAD_WIDTH}}});
-  for (const [eventName, x, y] of [
-    ['responderGrant', 10, 20],
-    ['responderMove', 200, 100],
-    ['responderRelease', 200, 100],
-  ] as const) {
-    const touch = {
-      identifier: 0,
-      locationX: x,
-      locationY: y,
-      pageX: x + 30,
-      pageY: y + 400,
-    };
-    await fireEvent(pad, eventName, {
-      nativeEvent: {...touch, changedTouches: [touch]},
-    });
-  }
-}
-
-async function signAndComplete(expectedMessage: string) {
-  await drawSignature();
-  await pressControls('Complete');
-  await screen.findByText(expectedMessage);
-}
 
 test('Rent out names what is missing, survives a restart and activates the rental', async () => {
   const stock = buildStock(1);
@@ -266,144 +205,3 @@ test('a saved delivery keeps its condition check, and cancels the drafts of remo
     ['active', 'fair'],
   ]);
 });
-
-test('Replace starts the new rental the next day, and collecting it at once charges one day', async () => {
-  const stock = buildStock(2, {defaultDailyRate: '9.00'});
-  const deliveryLocation = {address: 'Quay 1', source: 'manual'} as const;
-  const oldRental = stock.addRental('P-001', {
-    plannedReturnDate: '2026-03-05',
-    placement: 'Lobby',
-    deliveryLocation,
-  });
-  const app = await openApp(stock, {name: 'ReplacePlant'});
-  await pressControls(/^Customer:/, 'Harbour Hotel');
-  await pressText('P-001');
-  await addEvidence('Dead');
-  await pressControls(/in care$/, 'Next', 'Choose plant');
-  await pressText('P-002');
-  await addEvidence();
-  await pressControls('Next');
-  await signAndComplete('P-002 replaces P-001.');
-
-  const {plants, rentals} = await syncDocuments(app);
-  const returnedRental = rentals.find(({id}) => id === oldRental.id);
-  const newRental = rentals.find(({id}) => id !== oldRental.id);
-  expect(plants.find(({code}) => code === 'P-001')?.status).toBe('inCare');
-  expect(returnedRental?.amountDue).toBe('25.00');
-  expect(newRental).toMatchObject({
-    state: 'active',
-    replacesRentalId: oldRental.id,
-    customerId: stock.customer.id,
-    startDate: '2026-03-11',
-    plannedReturnDate: '2026-03-11',
-    dailyRate: '2.50',
-    placement: 'Lobby',
-    deliveryLocation,
-    outSignatureGroupId: returnedRental?.returnSignatureGroupId,
-  });
-
-  await pressControls(/^Collect/);
-  await addEvidence();
-  await signAndComplete('P-002 is back. Amount due: €2.50');
-});
-
-test('Extend moves several planned return dates and shortens none', async () => {
-  const stock = buildStock(3);
-  stock.addRental('P-001', {plannedReturnDate: '2026-03-05'});
-  stock.addRental('P-002', {placement: 'Lobby'});
-  stock.addRental('P-003', {plannedReturnDate: '2026-12-31'});
-  const app = await openApp(stock, {
-    name: 'ExtendRentals',
-    params: {customerId: stock.customer.id},
-  });
-  await pressControls('Select all 3');
-  await fillField('New planned return date', '2026-06-30');
-  screen.getByText('1 rental already runs that long and stays as it is.');
-  await pressControls('Save');
-  await screen.findByText('2 rentals are extended.');
-
-  const {rentals} = await syncDocuments(app);
-  expect(
-    rentals.map(rental => [rental.plannedReturnDate, rental.placement]).sort(),
-  ).toEqual([
-    ['2026-06-30', undefined],
-    ['2026-06-30', 'Lobby'],
-    ['2026-12-31', undefined],
-  ]);
-});
-
-test('Rentals filters and sorts, links a conflict, and removes unfinished work after a confirmation', async () => {
-  const stock = buildStock(3);
-  stock.addRental('P-001', {plannedReturnDate: '2026-03-09'});
-  stock.addRental('P-002', {startDate: '2026-02-10'});
-  stock.addRental('P-002', {
-    startDate: '2026-03-02',
-    plannedReturnDate: '2026-04-01',
-  });
-  const app = await openApp(stock, {name: 'RentalList'});
-  const listCodes = () =>
-    screen
-      .getAllByText(/· Ficus$/)
-      .map(({props}) => props.children.slice(0, 5));
-
-  await screen.findByText('Conflict');
-  expect(listCodes()).toEqual(['P-002', 'P-001', 'P-002']);
-  await pressControls('Overdue');
-  expect(listCodes()).toEqual(['P-001']);
-  await pressControls('All');
-  await fillField('Search rentals', 'harbour 002');
-  expect(listCodes()).toEqual(['P-002', 'P-002']);
-  await fillField('Search rentals', '');
-  await pressControls('Filter and sort', 'Return date');
-  await fillField('Lent until', '2026-03-01');
-  await pressControls('Done');
-  expect(listCodes()).toEqual(['P-001', 'P-002']);
-  await pressControls(/^Filter and sort/, 'Reset', 'Done');
-
-  await pressText('Conflict');
-  await screen.findByText(/^This handover is kept as a draft/);
-  screen.getByLabelText('Resolve');
-
-  // Four screens above the tabs unmount the list.
-  await pressText('P-002');
-  await pressText('Harbour Hotel');
-  await pressControls('Extend', 'Go back', 'Go back', 'Go back', 'Go back');
-  await screen.findByLabelText('Search rentals');
-
-  const params = {plantId: stock.getPlantId('P-003')};
-  await app.navigateTo({name: 'RentOut', params});
-  await pressControls('Save draft');
-  await screen.findByText(/^Draft saved/);
-  await app.navigateTo({name: 'RentOut', params});
-  await screen.findByText(/^A draft was saved for this plant/);
-  await pressControls(/^Customer:/, 'Harbour Hotel');
-  // A second screen continues the flow, and the first must not keep its older values.
-  await app.navigateTo({name: 'PlantDetail', params});
-  await pressControls('Rent out', 'Next');
-  await fillField('Daily rate', '4.75');
-  await pressControls('Go back', 'Go back');
-  await screen.findByDisplayValue('4.75');
-  await pressControls('Go back');
-  await screen.findByText(/^Kept on this device/);
-  await app.navigateTo({name: 'RentalList'});
-  await pressAndConfirm(/^Discard what you started/, 'Discard');
-  await pressAndConfirm(/^Cancel the draft/, 'Cancel draft');
-  await screen.findByText('The draft is cancelled.');
-  expect(screen.queryByText('To finish')).toBeNull();
-  const {rentals} = await syncDocuments(app);
-  expect(
-    rentals.filter(({plantId}) => plantId === params.plantId),
-  ).toMatchObject([{state: 'cancelled'}]);
-});
-
-test.each([
-  ['2027-01-31', {months: 1}, '2027-02-28'],
-  ['2027-01-28', {months: 1}, '2027-02-27'],
-  ['2028-02-29', {years: 1}, '2029-02-28'],
-  ['2027-01-31', {weeks: 1}, '2027-02-06'],
-])(
-  'the period from %s of %j ends on %s',
-  (firstDate, duration, expectedDate) => {
-    expect(getPeriodEndDate(firstDate, duration)).toBe(expectedDate);
-  },
-);
