@@ -4,6 +4,18 @@ import {LIMITS} from '@frondlet/core/limits';
 import {expect} from 'expect';
 import {generateDataset} from '../../dev/dataset/generateDataset';
 import {DAY_MS} from '../../src/config';
+import {ChunkedTable} from '../../src/services/documents/ChunkedTable';
+import {
+  CARE_ENTRY_CODEC,
+  PLANT_CODEC,
+  RENTAL_SUMMARY_CODEC,
+} from '../../src/services/documents/documentCodecs';
+import {
+  HISTORY_COLLECTIONS,
+  type HistoryCollection,
+} from '../../src/services/documents/documents.types';
+import {RecordDatabase} from '../../src/services/storage/RecordDatabase';
+import {InMemoryKeyValueDatabase} from '../fakes/InMemoryKeyValueDatabase';
 import {
   createTestAccount,
   getUserServices,
@@ -34,7 +46,7 @@ function getStoreEntries(device: TestDevice) {
   return [...device.controls.storage.databases.values()].at(-1)!.entries;
 }
 
-test('the typical data set resumes its first sync and restarts with its outbox intact', async context => {
+test('the typical data set resumes its first sync and restarts with sorted plants and its outbox intact', async context => {
   let serverTimeMs = 0;
   const {server, organisation, user, password} = createTestAccount({
     getTimeMs: () => serverTimeMs,
@@ -72,6 +84,9 @@ test('the typical data set resumes its first sync and restarts with its outbox i
     since: expect.any(String),
   });
   expect(device.status.firstSync).toBeUndefined();
+  const expectedCodes = [...device.state.collections.plants.values()]
+    .map(plant => plant.code)
+    .sort(new Intl.Collator('en', {numeric: true}).compare);
 
   // The largest permitted signature on the largest permitted action.
   const rentals = [...device.state.collections.openRentals.values()]
@@ -92,6 +107,9 @@ test('the typical data set resumes its first sync and restarts with its outbox i
   const outboxJson = JSON.stringify(device.state.actions);
   await device.restartApp();
   expect(JSON.stringify(device.state.actions) === outboxJson).toBe(true);
+  expect(
+    [...device.state.collections.plants.values()].map(plant => plant.code),
+  ).toEqual(expectedCodes);
   expect(device.status.pendingCount).toBe(1);
   expect(
     device.state.collections.plants.get(rentals[199]!.plantId)?.status,
@@ -104,6 +122,27 @@ test('the typical data set resumes its first sync and restarts with its outbox i
       ({id}) => server.getStore(user.orgId).getDocument('rentals', id)?.state,
     ),
   ).toEqual(Array(200).fill('returned'));
+});
+
+test('a table is reordered only if its chunks and the manifest fit one transaction', async () => {
+  for (const [rowCount, expectedKeyCount] of [
+    [499, 499],
+    [500, 0],
+  ]) {
+    const table = new ChunkedTable(
+      new RecordDatabase(new InMemoryKeyValueDatabase()),
+      'rows',
+      1,
+    );
+    const manifest = {revision: 0, chunkVersions: {}};
+    const rows = Array.from({length: rowCount}, (_, index) => ({
+      id: String(index),
+    }));
+    await table.stageRows(manifest, {}, rows);
+    const entries = {};
+    table.stageOrder(manifest, entries, rows.reverse());
+    expect(Object.keys(entries)).toHaveLength(expectedKeyCount);
+  }
 });
 
 test('only the changed documents and collections get a new identity', async context => {
@@ -133,7 +172,10 @@ test('full storage fails a save and a pull without losing the form or a document
   ]);
 
   device.controls.storage.isFull = true;
-  expect(await saveAction(action, DRAFT_KEY)).toEqual({status: 'storageFull'});
+  expect(await saveAction(action, DRAFT_KEY)).toMatchObject({
+    status: 'failed',
+    reason: 'storage_full',
+  });
   expect(await media.storePhoto({uri: 'file:///photo.jpg'})).toEqual({
     status: 'failed',
   });
@@ -155,17 +197,100 @@ test('full storage fails a save and a pull without losing the form or a document
   expect(device.state.collections.plants.size).toBe(2);
 });
 
+test('a failed save names its cause and stores nothing', async context => {
+  const {device, plant} = await setUpFakeServer(context);
+  const database = [...device.controls.storage.databases.values()].at(-1)!;
+  const expectFailure = async (
+    reason: string,
+    action = createCareAction(plant.id),
+  ) =>
+    expect(await device.services.saveAction(action)).toMatchObject({
+      status: 'failed',
+      reason,
+    });
+
+  database.failNextOperation(
+    'setMany',
+    new Error('The quota has been exceeded.'),
+  );
+  await expectFailure('storage_full');
+  database.failNextOperation('setMany', new Error('disk I/O error'));
+  await expectFailure('storage_unwritable');
+  database.failNextOperation('getMany');
+  await expectFailure('storage_unreadable');
+  await expectFailure('unknown', {kind: 'recordCare', changes: [null]});
+  database.entries.set('syncState', '{');
+  await expectFailure('storage_unreadable');
+  expect(device.dumpStorage()).not.toContain('"outbox/');
+});
+
+test('a store of formatVersion=1 opens whole, also when storage is full, and takes further changes', async context => {
+  const {device, plant, parties} = await setUpFakeServer(context);
+  await signRental(device.services, 'out', parties);
+  await saveOrThrow(device.services, createCareAction(plant.id));
+  await device.syncNow();
+  const readHistory = async (collection: HistoryCollection) =>
+    (await device.services.reader.createHistoryReader(collection, {})())
+      .documents;
+  const latestEntries = {
+    id: plant.id,
+    careEntry: (await readHistory('careEntries'))[0],
+    conditionEntry: (await readHistory('conditionEntries'))[0],
+  };
+  await saveOrThrow(device.services, createCareAction(plant.id));
+  await device.services.formDrafts.saveDraft(DRAFT_KEY, {note: 'Dry'}, []);
+  const readContent = async () => {
+    await device.services.reader.loadLatestEntries();
+    const {collections, actions, formDrafts, cursor} = device.state;
+    return {
+      state: {collections, actions, formDrafts, cursor},
+      history: await Promise.all(HISTORY_COLLECTIONS.map(readHistory)),
+      rating: device.state.latestEntries!.get(plant.id)!.conditionEntry!
+        .plantRating,
+    };
+  };
+  const expectedContent = await readContent();
+
+  // Version 1 holds JSON arrays of whole documents.
+  const entries = getStoreEntries(device);
+  entries.set('formatVersion', '1');
+  entries.set('documents/latestEntries/0', JSON.stringify([latestEntries]));
+  for (const [table, codec] of Object.entries({
+    plants: PLANT_CODEC,
+    openRentals: RENTAL_SUMMARY_CODEC,
+    rentals: RENTAL_SUMMARY_CODEC,
+    careEntries: CARE_ENTRY_CODEC,
+  })) {
+    const key = `documents/${table}/0`;
+    entries.set(key, JSON.stringify(codec.decodeRows(entries.get(key)!)));
+  }
+
+  for (const [isFull, expectedVersion] of [
+    [true, '1'],
+    [false, '2'],
+  ] as const) {
+    device.controls.storage.isFull = isFull;
+    await device.restartApp();
+    expect(await readContent()).toEqual(expectedContent);
+    expect(entries.get('formatVersion')).toBe(expectedVersion);
+  }
+  await device.syncNow();
+  await device.restartApp();
+  expect(device.state.actions).toEqual([]);
+  expect(await readHistory('careEntries')).toHaveLength(2);
+});
+
 test('an unknown format and a damaged value block entry and keep the outbox', async context => {
   const {device, plant} = await setUpFakeServer(context);
   await saveOrThrow(device.services, createCareAction(plant.id));
   const entries = getStoreEntries(device);
   const blockedState = {status: 'blocked', reason: 'storeUnreadable'};
 
-  entries.set('formatVersion', '2');
+  entries.set('formatVersion', '3');
   await device.restartApp();
   expect(device.session.state.getState()).toEqual(blockedState);
 
-  entries.set('formatVersion', '1').delete('documents/plants/0');
+  entries.set('formatVersion', '2').delete('documents/plants/0');
   await device.session.checkAccess();
   expect(device.session.state.getState()).toEqual(blockedState);
 

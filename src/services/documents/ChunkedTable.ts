@@ -1,6 +1,11 @@
 import {splitIntoBatches} from '../collection.utils';
 import type {Entries, RecordDatabase} from '../storage/RecordDatabase';
-import {DOCUMENT_KEY_PREFIX, type Manifest} from './manifest.utils';
+import {
+  DOCUMENT_KEY_PREFIX,
+  MANIFEST_KEY,
+  type Manifest,
+} from './manifest.utils';
+import {createJsonCodec, type RowCodec} from './rowCodec.utils';
 
 /** Bounds the time for which parsing blocks the thread, and the text in memory. */
 const CHUNKS_PER_READ = 10;
@@ -12,7 +17,7 @@ const CHUNKS_PER_READ = 10;
 export class ChunkedTable<Row extends {id: string}> {
   /** Replaced, never mutated. */
   rows: ReadonlyMap<string, Row> = new Map();
-  private readonly chunks: Row[][] = [];
+  private chunks: Row[][] = [];
   private loadedVersions: readonly number[] = [];
   private chunkIndexesById?: Map<string, number>;
 
@@ -20,6 +25,7 @@ export class ChunkedTable<Row extends {id: string}> {
     private readonly database: RecordDatabase,
     readonly name: string,
     private readonly rowsPerChunk: number,
+    private readonly codec: RowCodec<Row> = createJsonCodec(),
   ) {}
 
   /** Reads the chunks that differ from those in memory. */
@@ -37,7 +43,7 @@ export class ChunkedTable<Row extends {id: string}> {
           batch.map(index => this.getChunkKey(index)),
         );
         batch.forEach((chunkIndex, index) => {
-          this.chunks[chunkIndex] = JSON.parse(texts[index] ?? '');
+          this.chunks[chunkIndex] = this.codec.decodeRows(texts[index] ?? '');
         });
       }
       const rows = new Map<string, Row>();
@@ -71,14 +77,49 @@ export class ChunkedTable<Row extends {id: string}> {
     const changedIndexes = this.assignChunks(upserts, storedIds);
     const versions = [...this.loadedVersions];
     for (const index of changedIndexes) {
-      const chunk = this.chunks[index]?.flatMap(({id}) => rows.get(id) ?? []);
-      this.chunks[index] = chunk ?? [];
+      const chunk =
+        this.chunks[index]?.flatMap(({id}) => rows.get(id) ?? []) ?? [];
+      this.chunks[index] = chunk;
       versions[index] = (versions[index] ?? 0) + 1;
-      entries[this.getChunkKey(index)] = JSON.stringify(chunk);
+      entries[this.getChunkKey(index)] = this.codec.encodeRows(chunk);
     }
     this.rows = rows;
     this.loadedVersions = versions;
     manifest.chunkVersions[this.name] = versions;
+  }
+
+  /**
+   * Stages the chunks with the table's rows in the order of `sortedRows`. It stages nothing if
+   * they exceed one transaction, because an interruption would then lose the rows that move.
+   */
+  stageOrder(
+    manifest: Manifest,
+    entries: Entries,
+    sortedRows: readonly Row[],
+  ): void {
+    const batches = splitIntoBatches(sortedRows, this.rowsPerChunk);
+    const chunks = this.loadedVersions.map(
+      (_version, index) => batches[index] ?? [],
+    );
+    const chunkEntries = Object.fromEntries(
+      chunks.map((chunk, index) => [
+        this.getChunkKey(index),
+        this.codec.encodeRows(chunk),
+      ]),
+    );
+    if (
+      this.database.fitsOneTransaction({
+        ...entries,
+        ...chunkEntries,
+        [MANIFEST_KEY]: '',
+      })
+    ) {
+      Object.assign(entries, chunkEntries);
+      this.chunks = chunks;
+      this.chunkIndexesById = undefined;
+      this.loadedVersions = this.loadedVersions.map(version => version + 1);
+      manifest.chunkVersions[this.name] = [...this.loadedVersions];
+    }
   }
 
   /** Places the new rows, and returns the indexes of the chunks that change. */

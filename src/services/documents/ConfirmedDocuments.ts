@@ -3,12 +3,17 @@ import {createDocumentKey, type DocumentChanges} from '@frondlet/core/sync';
 import {createRecord} from '../collection.utils';
 import {createId} from '../id.utils';
 import type {Entries, RecordDatabase} from '../storage/RecordDatabase';
+import {parseStoredJson} from '../storage/StorageError';
 import {ChunkedTable} from './ChunkedTable';
 import {isRentalOpen, summarizeRental} from './document.utils';
+import {
+  CARE_ENTRY_CODEC,
+  PLANT_CODEC,
+  RENTAL_SUMMARY_CODEC,
+} from './documentCodecs';
 import {DocumentLog} from './DocumentLog';
 import {
   MASTER_COLLECTIONS,
-  RESIDENT_COLLECTIONS,
   type HistoryCollection,
   type HistoryRows,
   type LatestEntries,
@@ -22,6 +27,7 @@ import {
   MANIFEST_KEY,
   type Manifest,
 } from './manifest.utils';
+import type {RowCodec} from './rowCodec.utils';
 
 const ROWS_PER_VALUE = 100;
 const WHOLE_RENTALS_PER_VALUE = 16;
@@ -48,18 +54,25 @@ interface Tables {
 function createTables(database: RecordDatabase): Tables {
   const createTable = <Row extends {id: string}>(
     name: string,
-  ): ChunkedTable<Row> => new ChunkedTable(database, name, ROWS_PER_VALUE);
+    codec?: RowCodec<Row>,
+  ): ChunkedTable<Row> =>
+    new ChunkedTable(database, name, ROWS_PER_VALUE, codec);
   const createLog = <Name extends HistoryCollection>(
     name: Name,
+    codec?: RowCodec<HistoryRows[Name]>,
   ): DocumentLog<HistoryRows[Name]> =>
-    new DocumentLog(database, name, name, ROWS_PER_VALUE);
+    new DocumentLog(database, name, name, ROWS_PER_VALUE, codec);
   return {
-    resident: createRecord(RESIDENT_COLLECTIONS, createTable<never>),
+    resident: {
+      ...createRecord(MASTER_COLLECTIONS, name => createTable<never>(name)),
+      plants: createTable('plants', PLANT_CODEC),
+      openRentals: createTable('openRentals', RENTAL_SUMMARY_CODEC),
+    },
     tombstones: createTable('tombstones'),
     latestEntries: createTable('latestEntries'),
     logs: {
-      rentals: createLog('rentals'),
-      careEntries: createLog('careEntries'),
+      rentals: createLog('rentals', RENTAL_SUMMARY_CODEC),
+      careEntries: createLog('careEntries', CARE_ENTRY_CODEC),
       conditionEntries: createLog('conditionEntries'),
       wholeRentals: new DocumentLog(
         database,
@@ -89,7 +102,7 @@ export class ConfirmedDocuments {
       return;
     }
     const manifest: Manifest = manifestText
-      ? JSON.parse(manifestText)
+      ? parseStoredJson(manifestText)
       : EMPTY_MANIFEST;
     if (manifest.epoch !== this.manifest.epoch) {
       this.resetMemory();

@@ -9,6 +9,7 @@ import {
   type Segment,
 } from './LogSnapshot';
 import {DOCUMENT_KEY_PREFIX, type Manifest} from './manifest.utils';
+import {createJsonCodec, type RowCodec} from './rowCodec.utils';
 
 const SEGMENTS_PER_INDEX_CHUNK = 32;
 
@@ -25,6 +26,7 @@ export class DocumentLog<Document extends SyncedDocument> {
     private readonly name: string,
     readonly collection: HistoryCollection,
     private readonly documentsPerSegment: number,
+    private readonly codec: RowCodec<Document> = createJsonCodec(),
   ) {
     this.index = new ChunkedTable(
       database,
@@ -40,6 +42,7 @@ export class DocumentLog<Document extends SyncedDocument> {
       new LogSnapshot<Document>(
         this.database,
         this.collection,
+        this.codec,
         [...rows.values()].sort(
           (left, right) => left.position - right.position,
         ),
@@ -81,7 +84,7 @@ export class DocumentLog<Document extends SyncedDocument> {
     const emptyKeys: string[] = [];
     for (const [position, documents] of contents) {
       const key = `${DOCUMENT_KEY_PREFIX}${this.name}/${position}`;
-      entries[key] = JSON.stringify(documents);
+      entries[key] = this.codec.encodeRows(documents);
       if (documents.length === 0) {
         emptyKeys.push(key);
         continue;

@@ -1,7 +1,8 @@
 import type {LatestEntriesRow} from './ConfirmedDocuments';
 import {
+  isEntryEarlier,
   LATEST_ENTRY_FIELDS,
-  pickLaterEntry,
+  summarizeEntry,
   type Entry,
 } from './document.utils';
 import type {EntryCollection} from './documents.types';
@@ -30,7 +31,7 @@ export class LatestEntriesUpdate {
       const latest = this.getRow(entry.plantId)[field];
       if (entry.deleted && entry.id === latest?.id) {
         this.stalePlantIds[collection].add(entry.plantId);
-      } else if (pickLaterEntry(latest, entry) !== latest) {
+      } else if (!entry.deleted && !(latest && isEntryEarlier(entry, latest))) {
         this.setEntry(collection, entry.plantId, entry);
         this.plantIdsByEntryId.set(entry.id, entry.plantId);
       }
@@ -69,7 +70,7 @@ export class LatestEntriesUpdate {
   ): void {
     this.changedRows.set(plantId, {
       ...this.getRow(plantId),
-      [LATEST_ENTRY_FIELDS[collection]]: entry,
+      [LATEST_ENTRY_FIELDS[collection]]: entry && summarizeEntry(entry),
     });
   }
 }

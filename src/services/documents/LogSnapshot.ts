@@ -3,6 +3,7 @@ import {listReferences} from '@frondlet/core/sync';
 import {splitIntoBatches} from '../collection.utils';
 import type {RecordDatabase} from '../storage/RecordDatabase';
 import type {HistoryCollection} from './documents.types';
+import type {RowCodec} from './rowCodec.utils';
 
 /** A token is the end of an id. A collision only causes a needless segment read. */
 const TOKEN_LENGTH = 6;
@@ -46,6 +47,7 @@ export class LogSnapshot<Document extends SyncedDocument> {
   constructor(
     private readonly database: RecordDatabase,
     private readonly collection: HistoryCollection,
+    private readonly codec: RowCodec<Document>,
     readonly segments: readonly Segment[],
   ) {
     this.tailPosition = segments[segments.length - 1]?.position ?? 0;
@@ -61,7 +63,7 @@ export class LogSnapshot<Document extends SyncedDocument> {
         batch.map(segment => segment.id),
       );
       batch.forEach((segment, index) =>
-        cache.set(segment, JSON.parse(texts[index] ?? '')),
+        cache.set(segment, this.codec.decodeRows(texts[index] ?? '')),
       );
     }
     return segments.map(segment => cache.get(segment) ?? []);

@@ -4,7 +4,12 @@ import {
   type Collection,
   type SyncedDocument,
 } from '@frondlet/core/documents';
-import {applyPushBatch, type PushBatchOutput} from '@frondlet/core/sync';
+import {
+  applyParsedItems,
+  parsePushItem,
+  type ParsedItem,
+  type PushBatchOutput,
+} from '@frondlet/core/sync';
 import type {OutboxAction, OutboxItem} from '../outbox/outbox.types';
 import {isItemConfirmed} from '../outbox/outbox.utils';
 import type {Session} from '../session/session.types';
@@ -20,6 +25,13 @@ export class PendingOverlay {
   reader: OverlayReader;
   private readonly confirmedCodes = new PlantCodeIndex();
   private readonly viewBuilder: DocumentViewBuilder;
+  /** By payload. Every pull applies the pending items again, and validation is most of that work. */
+  private readonly parsedItems = new WeakMap<object, ParsedItem>();
+  /** A save evaluates its items, and applies them next. */
+  private lastEvaluation?: {
+    items: readonly OutboxItem[];
+    output: PushBatchOutput;
+  };
   private applied?: {
     manifest: Manifest;
     actions: readonly OutboxAction[];
@@ -42,15 +54,24 @@ export class PendingOverlay {
     await this.viewBuilder.updateView(this.reader, new Set(), true);
   }
 
-  /** Returns what `items` would do, and changes nothing. Preload their documents first. */
+  /** Returns a valid upsert with the payload that its schema yields, and any other item unchanged. */
+  normalizeItem(item: OutboxItem): OutboxItem {
+    const parsedItem = this.parseItem(item);
+    if (parsedItem.op !== 'upsert') {
+      return item;
+    }
+    this.parsedItems.set(parsedItem.payload, parsedItem);
+    return {...item, payload: parsedItem.payload};
+  }
+
+  /** Returns what `items` would do, and changes no document. Preload their documents first. */
   evaluateItems(
     items: readonly OutboxItem[],
-    currentTime: Instant,
-    reader = this.reader,
+    savedAt: Instant,
   ): PushBatchOutput {
-    const {user, organisation} = this.getSession();
-    const actor = {userId: user.id, role: user.role};
-    return applyPushBatch({items, reader, actor, organisation, currentTime});
+    const output = this.applyRules(items, savedAt, this.reader);
+    this.lastEvaluation = {items, output};
+    return output;
   }
 
   /** Updates `view`. After a save it applies only the new items; after any other change, all. */
@@ -60,6 +81,8 @@ export class PendingOverlay {
     if (applied?.manifest === manifest && applied.actions === actions) {
       return;
     }
+    const {lastEvaluation} = this;
+    this.lastEvaluation = undefined;
     const isUnconfirmed = (item: OutboxItem): boolean =>
       !isItemConfirmed(item, manifest.cursor);
     const items = actions.flatMap(action => action.items.filter(isUnconfirmed));
@@ -85,7 +108,10 @@ export class PendingOverlay {
       if (batch.length === 0) {
         continue;
       }
-      const {writes} = this.evaluateItems(batch, action.savedAt, reader);
+      const {writes} =
+        isAppended && lastEvaluation?.items === action.items
+          ? lastEvaluation.output
+          : this.applyRules(batch, action.savedAt, reader);
       writes.forEach(write => {
         reader.addWrite(write);
         if (isAppended) {
@@ -106,6 +132,31 @@ export class PendingOverlay {
     this.reader = reader;
     await this.viewBuilder.updateView(reader, changedCollections);
     this.applied = {manifest, actions, items};
+  }
+
+  private parseItem(item: OutboxItem): ParsedItem {
+    const key = item.payload ?? item;
+    let parsedItem = this.parsedItems.get(key);
+    if (parsedItem?.id !== item.id) {
+      parsedItem = parsePushItem(item);
+      this.parsedItems.set(key, parsedItem);
+    }
+    return parsedItem;
+  }
+
+  private applyRules(
+    items: readonly OutboxItem[],
+    currentTime: Instant,
+    reader: OverlayReader,
+  ): PushBatchOutput {
+    const {user, organisation} = this.getSession();
+    return applyParsedItems({
+      items: items.map(item => this.parseItem(item)),
+      reader,
+      actor: {userId: user.id, role: user.role},
+      organisation,
+      currentTime,
+    });
   }
 }
 

@@ -9,6 +9,7 @@ import type {
   HistoryCollection,
   HistoryFilter,
   HistoryRows,
+  ResidentCollections,
 } from './documents.types';
 import type {LogSnapshot, SegmentCache} from './LogSnapshot';
 import {PlantCodeIndex} from './PlantCodeIndex';
@@ -64,10 +65,16 @@ export function createDataReader(store: LocalStore): DataReader {
   function takeHistorySnapshot(
     collection: HistoryCollection,
     filter: HistoryFilter = {},
-  ): Promise<HistorySnapshot & {isComplete: boolean}> {
+  ): Promise<
+    HistorySnapshot & {
+      isComplete: boolean;
+      openRentals: ResidentCollections['openRentals'];
+    }
+  > {
     return store.runTransaction(async () => ({
       ...(await takeSnapshot(collection)),
       isComplete: isHistoryComplete(store, filter),
+      openRentals: store.overlay.view.collections.openRentals,
     }));
   }
 
@@ -105,14 +112,16 @@ export function createDataReader(store: LocalStore): DataReader {
       const cache: SegmentCache<SyncedDocument> = new WeakMap();
       const conditions = Object.entries(filter).filter(([, docId]) => docId);
       return async () => {
-        const {log, writes, isComplete} = await takeHistorySnapshot(
-          collection,
-          filter,
-        );
+        const {log, writes, isComplete, openRentals} =
+          await takeHistorySnapshot(collection, filter);
         const documentsById = await (conditions[0]
           ? log.readReferrers([conditions[0][1]], cache)
           : log.readAll(cache));
         writes.forEach((document, id) => documentsById.set(id, document));
+        if (collection === 'rentals' && conditions.length === 0) {
+          // The list shows these objects while it loads, and their cards need not render again.
+          openRentals.forEach((rental, id) => documentsById.set(id, rental));
+        }
 
         const documents: SyncedDocument[] = [];
         const deletedIds = new Set<string>();

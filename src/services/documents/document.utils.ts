@@ -4,7 +4,9 @@ import type {
   Signature,
 } from '@frondlet/core/documents';
 import type {
+  ConditionSummary,
   EntryCollection,
+  EntrySummary,
   LatestEntries,
   RentalSummary,
   SignatureSummary,
@@ -38,18 +40,24 @@ export function isRentalOpen({state, deleted}: RentalSummary): boolean {
   return !deleted && (state === 'draft' || state === 'active');
 }
 
-/** Returns the later entry; `candidate` when it is another version of `latest`. */
-export function pickLaterEntry(
-  latest: Entry | undefined,
-  candidate: Entry,
-): Entry | undefined {
-  if (candidate.deleted) {
-    return latest;
-  }
-  const isEarlier =
-    latest &&
-    (candidate.capturedAt === latest.capturedAt
-      ? candidate.id < latest.id
-      : candidate.capturedAt < latest.capturedAt);
-  return isEarlier ? latest : candidate;
+export function summarizeEntry(entry: Entry): EntrySummary | ConditionSummary {
+  const {id, capturedAt} = entry;
+  return 'plantRating' in entry
+    ? {
+        id,
+        capturedAt,
+        plantRating: entry.plantRating,
+        potRating: entry.potRating,
+      }
+    : {id, capturedAt};
+}
+
+/** Ties are ordered by id. */
+export function isEntryEarlier(
+  entry: EntrySummary,
+  other: EntrySummary,
+): boolean {
+  return entry.capturedAt === other.capturedAt
+    ? entry.id < other.id
+    : entry.capturedAt < other.capturedAt;
 }

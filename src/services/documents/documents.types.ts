@@ -50,9 +50,13 @@ export type ResidentCollections = {
   [Name in ResidentCollection]: ReadonlyMap<string, ResidentDocuments[Name]>;
 };
 
+export type EntrySummary = Pick<CareEntry, 'id' | 'capturedAt'>;
+export type ConditionSummary = EntrySummary &
+  Pick<ConditionEntry, 'plantRating' | 'potRating'>;
+
 export interface LatestEntries {
-  careEntry?: CareEntry;
-  conditionEntry?: ConditionEntry;
+  careEntry?: EntrySummary;
+  conditionEntry?: ConditionSummary;
 }
 
 export type LatestEntriesByPlantId = Pick<

@@ -33,6 +33,8 @@ export interface Manifest extends PullPosition {
   unindexedSegments?: Record<EntryCollection, number>;
   /** Plants whose latestEntries rows may hold entries that have moved to another plant. */
   vacatedPlantIds?: string[];
+  /** The size of the plants table when it was last sorted by code. */
+  sortedPlantCount?: number;
   /** Erased customers and users whose data may remain in actions, drafts and files. */
   erasedSubjectIds?: string[];
   /** True when superseded versions in the logs may hold erased data. */

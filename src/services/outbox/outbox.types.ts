@@ -8,6 +8,7 @@ import type {
 } from '@frondlet/core/documents';
 import type {PushItem, PushResult} from '@frondlet/core/sync';
 import type {ApiErrorCode} from '../api/ApiError';
+import type {StorageErrorCode} from '../storage/StorageError';
 
 /** What the user did; the Sync status screen names the action by it. */
 export type ActionKind =
@@ -57,7 +58,7 @@ export interface UserAction {
 export type RefusalReason = ConflictReason | InvalidReason | 'limit_exceeded';
 
 export type SaveFailure =
-  | {status: 'storageFull'}
+  | {status: 'failed'; reason: StorageErrorCode | 'unknown'; message: string}
   | {status: 'refused'; reason: RefusalReason; docId?: string; message: string};
 
 export type SaveResult =

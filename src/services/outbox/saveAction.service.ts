@@ -1,11 +1,12 @@
 import type {Instant} from '@frondlet/core/dates';
-import {PAYLOAD_SCHEMAS, type ConflictReason} from '@frondlet/core/documents';
+import type {ConflictReason} from '@frondlet/core/documents';
 import {LIMITS} from '@frondlet/core/limits';
 import {createDocumentKey} from '@frondlet/core/sync';
 import {createId} from '../id.utils';
 import {getDraftId} from '../storage/formDraft.service';
 import type {LocalStore} from '../storage/LocalStore';
 import type {FormDraftKey} from '../storage/localStore.types';
+import {StorageError} from '../storage/StorageError';
 import {applyPendingLocations} from './locationHold.service';
 import type {
   DocumentChange,
@@ -71,10 +72,7 @@ async function createItems(
       updatedAt,
     };
     versionsByKey.set(key, version);
-    // An invalid version stays unparsed, so that applyPushBatch names its errors.
-    const {data = version} =
-      PAYLOAD_SCHEMAS[item.collection].safeParse(version);
-    return {...item, payload: data};
+    return store.overlay.normalizeItem({...item, payload: version});
   });
   return {items, savedAt: new Date(latestTimeMs).toISOString()};
 }
@@ -155,13 +153,15 @@ export async function saveAction(
   action: UserAction,
   draftKey?: FormDraftKey,
 ): Promise<SaveResult> {
-  let result: SaveResult = {status: 'storageFull'};
+  let result: SaveResult | undefined;
   try {
-    await store.runTransaction(async () => {
+    return await store.runTransaction(async () => {
       result = await commitAction(store, action, draftKey);
+      return result;
     });
-  } catch {
+  } catch (error) {
+    const reason = error instanceof StorageError ? error.code : 'unknown';
     // A failure after the commit leaves `result` at "saved".
+    return result ?? {status: 'failed', reason, message: String(error)};
   }
-  return result;
 }

@@ -16,8 +16,9 @@ import type {Session} from '../session/session.types';
 import type {FormDraft, LocalState, SyncState} from './localStore.types';
 import {RecordDatabase} from './RecordDatabase';
 import {RecordSet, type PreparedWrite} from './RecordSet';
+import {parseStoredJson} from './StorageError';
 
-const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 2;
 const FORMAT_VERSION_KEY = 'formatVersion';
 const SYNC_STATE_KEY = 'syncState';
 
@@ -56,10 +57,12 @@ export class LocalStore {
   /** Rejects when the store is unreadable or has another format. */
   async openStore(): Promise<void> {
     const formatVersion = await this.database.readJson(FORMAT_VERSION_KEY);
+    const versionEntry = {[FORMAT_VERSION_KEY]: String(FORMAT_VERSION)};
     if (formatVersion === undefined) {
-      await this.database.writeEntries({
-        [FORMAT_VERSION_KEY]: String(FORMAT_VERSION),
-      });
+      await this.database.writeEntries(versionEntry);
+    } else if (formatVersion === 1) {
+      // Every value of version 1 is valid in version 2, so the store also opens when storage is full.
+      await this.database.writeEntries(versionEntry).catch(() => {});
     } else if (formatVersion !== FORMAT_VERSION) {
       throw new Error(
         `formatVersion=${formatVersion} differs from the supported ${FORMAT_VERSION}`,
@@ -175,10 +178,14 @@ export class LocalStore {
         SYNC_STATE_KEY,
         ...recordSets.map(recordSet => recordSet.revisionKey),
       ]);
-    this.syncState = JSON.parse(syncState);
+    this.syncState = parseStoredJson(syncState);
     await this.documents.loadDocuments(manifest);
+    // A large store has thousands of keys, so the sets share one listing.
+    let keys: Promise<string[]> | undefined;
+    const listKeys = (): Promise<string[]> =>
+      (keys ??= this.database.listKeys());
     for (const [index, recordSet] of recordSets.entries()) {
-      await recordSet.loadRecords(revisions[index]);
+      await recordSet.loadRecords(revisions[index], listKeys);
     }
   }
 

@@ -1,5 +1,11 @@
 import {splitIntoBatches} from '../collection.utils';
 import type {KeyValueDatabase} from '../device/device.types';
+import {
+  parseStoredJson,
+  StorageError,
+  throwReadError,
+  throwWriteError,
+} from './StorageError';
 
 // Android's SQLite limits: 500 keys a call and 500 KB a value, at up to 3 bytes per code unit.
 const MAX_KEYS_PER_CALL = 500;
@@ -41,7 +47,9 @@ export class RecordDatabase {
   async readValues(keys: readonly string[]): Promise<(string | undefined)[]> {
     const values: (string | undefined)[] = [];
     for (const batch of splitIntoBatches(keys, MAX_KEYS_PER_CALL)) {
-      const valuesByKey = await this.database.getMany(batch);
+      const valuesByKey = await this.database
+        .getMany(batch)
+        .catch(throwReadError);
       for (const key of batch) {
         const value = valuesByKey[key] ?? undefined;
         values.push(
@@ -57,7 +65,10 @@ export class RecordDatabase {
   async readRequiredValues(keys: readonly string[]): Promise<string[]> {
     return (await this.readValues(keys)).map((value, index) => {
       if (value === undefined) {
-        throw new Error(`the local store lacks key=${keys[index]}`);
+        throw new StorageError(
+          'storage_unreadable',
+          `the local store lacks key=${keys[index]}`,
+        );
       }
       return value;
     });
@@ -65,7 +76,7 @@ export class RecordDatabase {
 
   async readJson<Value>(key: string): Promise<Value | undefined> {
     const [value = 'null'] = await this.readValues([key]);
-    return JSON.parse(value) ?? undefined;
+    return parseStoredJson<Value | null>(value) ?? undefined;
   }
 
   /**
@@ -76,21 +87,25 @@ export class RecordDatabase {
     entries: Entries,
     interruptionMarker?: Entries,
   ): Promise<void> {
-    const batches = splitIntoBatches(
-      Object.entries(entries).flatMap(entry => this.encodeEntry(entry)),
-      MAX_KEYS_PER_CALL,
-    );
+    const batches = this.createBatches(entries);
     if (batches.length > 1 && interruptionMarker) {
-      await this.database.setMany(interruptionMarker);
+      await this.database.setMany(interruptionMarker).catch(throwWriteError);
     }
     for (const batch of batches) {
-      await this.database.setMany(Object.fromEntries(batch));
+      await this.database
+        .setMany(Object.fromEntries(batch))
+        .catch(throwWriteError);
     }
   }
 
-  async listKeys(prefix: string): Promise<string[]> {
-    return (await this.database.getAllKeys()).filter(
-      key => key.startsWith(prefix) && !key.includes(PART_MARKER),
+  /** True when writeEntries would write `entries` in one transaction. */
+  fitsOneTransaction(entries: Entries): boolean {
+    return this.createBatches(entries).length <= 1;
+  }
+
+  async listKeys(): Promise<string[]> {
+    return (await this.database.getAllKeys().catch(throwReadError)).filter(
+      key => !key.includes(PART_MARKER),
     );
   }
 
@@ -119,6 +134,13 @@ export class RecordDatabase {
     if (partCount > (this.partCounts.get(key) ?? 0)) {
       this.partCounts.set(key, partCount);
     }
+  }
+
+  private createBatches(entries: Entries): string[][][] {
+    return splitIntoBatches(
+      Object.entries(entries).flatMap(entry => this.encodeEntry(entry)),
+      MAX_KEYS_PER_CALL,
+    );
   }
 
   /** Blanks the surplus parts of an earlier, longer value. */

@@ -1,5 +1,6 @@
 import {createId} from '../id.utils';
 import type {Entries, RecordDatabase} from './RecordDatabase';
+import {parseStoredJson} from './StorageError';
 
 const TOMBSTONE = 'null';
 
@@ -25,12 +26,16 @@ export class RecordSet<Value extends {id: string}> {
     this.revisionKey = `revision/${name}`;
   }
 
-  async loadRecords(revision = ''): Promise<ReadonlyMap<string, Value>> {
+  async loadRecords(
+    revision = '',
+    listKeys = (): Promise<string[]> => this.database.listKeys(),
+  ): Promise<ReadonlyMap<string, Value>> {
     if (revision !== this.loadedRevision) {
-      const keys = await this.database.listKeys(this.getKey(''));
+      const prefix = this.getKey('');
+      const keys = (await listKeys()).filter(key => key.startsWith(prefix));
       const records = new Map<string, Value>();
       for (const text of await this.database.readValues(keys)) {
-        const record: Value | null = JSON.parse(text ?? TOMBSTONE);
+        const record = parseStoredJson<Value | null>(text ?? TOMBSTONE);
         if (record) {
           records.set(record.id, record);
         }

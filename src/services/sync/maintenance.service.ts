@@ -1,5 +1,6 @@
 import type {Instant} from '@frondlet/core/dates';
 import type {SyncedDocument} from '@frondlet/core/documents';
+import {compareKeys, createSortKey} from '@frondlet/core/text';
 import {DAY_MS, RETENTION_MS} from '../../config';
 import {splitIntoBatches} from '../collection.utils';
 import type {LogName} from '../documents/ConfirmedDocuments';
@@ -13,6 +14,7 @@ import {
 } from './sync.utils';
 
 const PRUNING_INTERVAL_MS = 7 * DAY_MS;
+const MAX_UNSORTED_PLANT_COUNT = 1_000;
 
 /** Removes the superseded versions, and the latest ones that fail `isKept`. */
 async function compactLog(
@@ -99,6 +101,30 @@ export async function pruneHistory(
   await store.runTransaction(() =>
     documents.commitChanges({needsCompaction: undefined}),
   );
+}
+
+/** Stores the plants in the order of their codes, which more than halves the time to index them at start. */
+export async function sortStoredPlants(store: LocalStore): Promise<void> {
+  const {documents} = store;
+  const {sortedPlantCount = 0} = documents.manifest;
+  const plantCount = documents.tables.resident.plants.rows.size;
+  if (plantCount - sortedPlantCount <= MAX_UNSORTED_PLANT_COUNT) {
+    return;
+  }
+  await store.runTransaction(async () => {
+    const {plants} = documents.tables.resident;
+    const sortedPlants = [...plants.rows.values()]
+      .map(plant => ({plant, sortKey: createSortKey(plant.code)}))
+      .sort((left, right) => compareKeys(left.sortKey, right.sortKey))
+      .map(({plant}) => plant);
+    // A sign-out may have cleared the documents.
+    if (sortedPlants.length > 0) {
+      await documents.commitChanges(
+        {sortedPlantCount: sortedPlants.length},
+        async (...staging) => plants.stageOrder(...staging, sortedPlants),
+      );
+    }
+  });
 }
 
 /** Once a day, removes the expired retained actions and the image files that nothing references. */

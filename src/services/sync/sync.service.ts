@@ -10,7 +10,11 @@ import {
 } from '../outbox/outbox.service';
 import type {LocalStore} from '../storage/LocalStore';
 import {applyErasures} from './erasure.service';
-import {collectGarbage, pruneHistory} from './maintenance.service';
+import {
+  collectGarbage,
+  pruneHistory,
+  sortStoredPlants,
+} from './maintenance.service';
 import {pullChanges} from './pull.service';
 import {pushActions} from './push.service';
 import {recoverFromRestore} from './recovery.service';
@@ -46,6 +50,7 @@ export function createSyncService(
       await completeActions(store, serverTime);
       await collectGarbage(store, serverTime);
       await pruneHistory(store, serverTime);
+      await sortStoredPlants(store);
     }
   }
 

@@ -14,9 +14,11 @@ export function useSaveOrThrow(): (
       if (result.status === 'saved') {
         return result;
       }
-      const code = result.status === 'refused' ? result.reason : 'storage_full';
+      const {reason: code, message} = result;
       throw Object.assign(
-        new Error(`action kind=${action.kind} failed with code=${code}`),
+        new Error(
+          `action kind=${action.kind} failed with code=${code}: ${message}`,
+        ),
         {code},
       );
     },

@@ -1,7 +1,10 @@
 import type {SyncedDocument} from '@frondlet/core/documents';
 import type {DocumentChanges} from '@frondlet/core/sync';
 import {expect} from 'expect';
-import {summarizeRental} from '../../../src/services/documents/document.utils';
+import {
+  summarizeEntry,
+  summarizeRental,
+} from '../../../src/services/documents/document.utils';
 import type {UserServices} from '../../../src/services/session/session.types';
 
 function indexDocuments(documents: Iterable<SyncedDocument>) {
@@ -56,7 +59,7 @@ export async function expectConvergence(
           left.capturedAt + left.id < right.capturedAt + right.id ? -1 : 1,
         );
       expectDocuments(await readHistory(name, plantId), entries);
-      expect(latestEntry).toEqual(entries.at(-1));
+      expect(latestEntry).toEqual(entries.map(summarizeEntry).at(-1));
     }
   }
 }

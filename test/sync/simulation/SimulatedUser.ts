@@ -149,7 +149,7 @@ export class SimulatedUser {
     const time = new Date(instance.device.clock.getTimeMs()).toISOString();
     const action = await createRandomAction(services, this.random, time);
     const result = action && (await services.saveAction(action));
-    expect(result?.status).not.toBe('storageFull');
+    expect(result?.status).not.toBe('failed');
     if (action && result?.status === 'saved') {
       this.savedActions.push(action);
     }

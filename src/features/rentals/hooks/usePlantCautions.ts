@@ -1,13 +1,13 @@
 import {useMemo} from 'react';
-import type {ConditionEntry} from '@frondlet/core/documents';
 import {isPoorCondition} from '@frondlet/core/plants';
+import type {ConditionSummary} from '../../../services/documents/documents.types';
 import {useCollection, useLatestEntries} from '../../../shared/hooks/data';
 import {groupPreparedDrafts} from '../utils/savedDraft.utils';
 
 /** Warnings that do not prevent renting out an available plant. */
 export interface PlantCautions {
   /** The plant's latest condition entry, when its rating is poor. */
-  findPoorCondition: (plantId: string) => ConditionEntry | undefined;
+  findPoorCondition: (plantId: string) => ConditionSummary | undefined;
   /** True when a saved draft other than `ownGroupId` includes the plant. */
   isInOtherDraft: (plantId: string) => boolean;
 }

@@ -127,7 +127,7 @@ export function useRentalFlow(start: FlowStart): RentalFlow {
     );
     if (image.status === 'failed') {
       throw Object.assign(new Error('storeSignature returned status=failed'), {
-        code: 'storage_full',
+        code: 'storage_unwritable',
       });
     }
     const capturedAt = clock.getCurrentInstant();

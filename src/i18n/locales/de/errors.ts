@@ -30,6 +30,10 @@ export const errors: Translation['errors'] = {
   service_unavailable:
     'Der Server ist gerade nicht verfügbar. Versuchen Sie es gleich noch einmal.',
   storage_full:
+    'Der Gerätespeicher ist voll. Schaffen Sie Platz und versuchen Sie es erneut. Ihre Eingaben sind noch da.',
+  storage_unreadable:
+    'Das Speichern ist fehlgeschlagen, weil die Daten auf diesem Gerät nicht lesbar sind. Versuchen Sie es erneut. Hilft das nicht, melden Sie sich ab und wieder an; nicht gesendete Arbeit bleibt erhalten.',
+  storage_unwritable:
     'Das Speichern auf dem Gerät ist fehlgeschlagen. Falls der Speicher voll ist, schaffen Sie Platz und versuchen Sie es erneut. Ihre Eingaben sind noch da.',
   validation_failed:
     'Das konnte nicht gespeichert werden. Prüfen Sie Ihre Eingaben.',

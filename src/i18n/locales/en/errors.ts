@@ -20,6 +20,10 @@ export const errors = {
   service_unavailable:
     'The server isn’t available right now. Try again in a moment.',
   storage_full:
+    'This device’s storage is full. Free some space, then try again. What you entered is still here.',
+  storage_unreadable:
+    'This couldn’t be saved, because the data on this device can’t be read. Try again. If that doesn’t help, sign out and in again; unsent work is kept.',
+  storage_unwritable:
     'This couldn’t be saved on the device. If its storage is full, free some space, then try again. What you entered is still here.',
   validation_failed: 'This couldn’t be saved. Check what you entered.',
   missing_documentation:

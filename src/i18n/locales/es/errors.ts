@@ -23,6 +23,10 @@ export const errors: Translation['errors'] = {
   service_unavailable:
     'El servidor no está disponible ahora. Inténtelo de nuevo en un momento.',
   storage_full:
+    'El almacenamiento del dispositivo está lleno. Libere espacio e inténtelo de nuevo. Lo que ha introducido sigue aquí.',
+  storage_unreadable:
+    'No se ha podido guardar porque no se pueden leer los datos del dispositivo. Inténtelo de nuevo. Si no funciona, cierre la sesión y vuelva a iniciarla; el trabajo sin enviar se conserva.',
+  storage_unwritable:
     'No se ha podido guardar en el dispositivo. Si está lleno, libere espacio e inténtelo de nuevo. Lo que ha introducido sigue aquí.',
   validation_failed: 'No se ha podido guardar. Revise los datos.',
   missing_documentation: 'Falta una foto, la revisión de estado o la firma.',

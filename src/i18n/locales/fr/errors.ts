@@ -25,6 +25,10 @@ export const errors: Translation['errors'] = {
   service_unavailable:
     'Le serveur est indisponible pour le moment. Réessayez dans un instant.',
   storage_full:
+    'Le stockage de l’appareil est plein. Libérez de l’espace et réessayez. Votre saisie est toujours là.',
+  storage_unreadable:
+    'L’enregistrement a échoué, car les données de l’appareil sont illisibles. Réessayez. Sinon, déconnectez-vous puis reconnectez-vous\u00a0; le travail non envoyé est conservé.',
+  storage_unwritable:
     'L’enregistrement sur l’appareil a échoué. Si son stockage est plein, libérez de l’espace et réessayez. Votre saisie est toujours là.',
   validation_failed: 'L’enregistrement a échoué. Vérifiez votre saisie.',
   missing_documentation:
