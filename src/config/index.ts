@@ -18,3 +18,5 @@ export const PLAN_OFFLINE_LIMIT_DAYS = 7;
 
 /** The entry list reads at least this many entries from the device at a time. */
 export const RECENT_ENTRY_COUNT = 1_000;
+/** Offline, it reads this many for a sort other than newest first. The limit bounds memory and sorting time. */
+export const SORTED_ENTRY_COUNT = 40_000;

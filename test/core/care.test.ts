@@ -44,6 +44,21 @@ function createRental(overrides: Partial<CareRental> = {}): CareRental {
   };
 }
 
+test('lastCareDate changes at local midnight for the offset +05:45', () => {
+  const getCareSchedule = createCareScheduler({
+    ...createSources({
+      fern: '2027-03-04T18:14:59.999Z',
+      palm: '2027-03-04T18:15:00.000Z',
+    }),
+    organisation: {timeZone: 'Asia/Kathmandu', careIntervalDays: 14},
+  });
+  expect(
+    ['fern', 'palm'].map(
+      plantId => getCareSchedule(createRental({plantId})).lastCareDate,
+    ),
+  ).toEqual(['2027-03-04', '2027-03-05']);
+});
+
 const DUE_DATE_CASES: [
   string,
   Partial<CareRental>,

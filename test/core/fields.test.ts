@@ -82,6 +82,18 @@ test('createSortKey orders digit runs by value and ignores case and accents', ()
   ).toEqual(expectedOrder);
 });
 
+test('createSortKey encodes a final number like any other', () => {
+  const textArbitrary = fc.string({
+    unit: fc.constantFrom(...'0019aZ-Ä', '7'.repeat(98)),
+  });
+  fc.assert(
+    fc.property(textArbitrary, text => {
+      expect(`${createSortKey(text)}.`).toBe(createSortKey(`${text}.`));
+    }),
+    {seed: 1, numRuns: 1_000},
+  );
+});
+
 test('createSortKey has the same order in UTF-16 and UTF-8', () => {
   const keyArbitrary = fc.string({unit: 'binary'}).map(createSortKey);
   fc.assert(

@@ -42,13 +42,13 @@ import {
   queryPlants,
 } from '../../src/features/plants/utils/plantQuery.utils';
 import {
-  filterRentals,
+  filterRentalRows,
   searchRentals,
 } from '../../src/features/rentals/utils/rentalFilter.utils';
-import {RentalIndex} from '../../src/features/rentals/utils/RentalIndex';
+import {createRentalIndex} from '../../src/features/rentals/utils/rentalIndex.utils';
 import {
   RENTAL_SORT_KEYS,
-  sortIndexedRentals,
+  sortRentalRows,
 } from '../../src/features/rentals/utils/rentalSort.utils';
 import {
   getSpeciesName,
@@ -228,14 +228,13 @@ test('paging through any rental query gives the rows of the phone list in its or
     }),
     RENTAL_SORT_KEYS,
     ({search = '', ...filters}, sort) => {
-      const rows = sortIndexedRentals(
-        new RentalIndex().getRows([...fixture.rentals.values()], fixture),
-        sort,
-      );
+      const index = createRentalIndex([...fixture.rentals.values()], fixture);
+      const rowIndexes = sortRentalRows(index, sort);
       return searchRentals(
-        filterRentals(rows, filters, fixture, fixture.today),
+        index,
+        filterRentalRows(index, rowIndexes, filters, fixture.today),
         search,
-      ).map(row => row.rental);
+      );
     },
   ));
 

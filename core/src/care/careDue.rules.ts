@@ -6,6 +6,9 @@ import {
 } from '../dates';
 import type {Organisation, Plant, Rental, Species} from '../documents';
 
+/** Time zone offsets are multiples of this, so no local date changes within a quarter of a UTC hour. */
+const QUARTER_HOUR_MS = 15 * 60_000;
+
 export interface CareRental extends Pick<
   Rental,
   'state' | 'plantId' | 'customerId' | 'startDate'
@@ -39,14 +42,18 @@ export interface CustomerCareSchedule {
   dueDate: CalendarDate;
 }
 
-function getCachedDate(
-  cache: Map<string, CalendarDate>,
-  cacheKey: string,
-  computeDate: () => CalendarDate,
-): CalendarDate {
-  const date = cache.get(cacheKey) ?? computeDate();
-  cache.set(cacheKey, date);
-  return date;
+function memoizeByKey<Key, Value>(
+  computeValue: (key: Key) => Value,
+): (key: Key) => Value {
+  const valuesByKey = new Map<Key, Value>();
+  return key => {
+    let value = valuesByKey.get(key);
+    if (value === undefined) {
+      value = computeValue(key);
+      valuesByKey.set(key, value);
+    }
+    return value;
+  };
 }
 
 /**
@@ -59,12 +66,18 @@ export function createCareScheduler({
   species,
   latestEntries,
 }: CareDueSources): (rental: CareRental) => CareSchedule {
-  // Date conversions are slow, and the plants of one visit or delivery share their times.
-  const cache = new Map<string, CalendarDate>();
+  // Date conversions are slow, so each is made once.
+  const getQuarterHourDate = memoizeByKey((quarterHourCount: number) =>
+    getDateInTimeZone(
+      quarterHourCount * QUARTER_HOUR_MS,
+      organisation.timeZone,
+    ),
+  );
   const getLocalDate = (time: Instant): CalendarDate =>
-    getCachedDate(cache, time, () =>
-      getDateInTimeZone(time, organisation.timeZone),
-    );
+    getQuarterHourDate(Math.floor(Date.parse(time) / QUARTER_HOUR_MS));
+  const getDayAdder = memoizeByKey((dayCount: number) =>
+    memoizeByKey((date: CalendarDate) => addCalendarDays(date, dayCount)),
+  );
 
   return ({plantId, startDate = '', outSignature}) => {
     const careEntry = latestEntries.get(plantId)?.careEntry;
@@ -78,12 +91,7 @@ export function createCareScheduler({
     const intervalDays =
       species.get(plants.get(plantId)?.speciesId ?? '')?.careIntervalDays ??
       organisation.careIntervalDays;
-    return {
-      lastCareDate,
-      dueDate: getCachedDate(cache, `${baseDate}+${intervalDays}`, () =>
-        addCalendarDays(baseDate, intervalDays),
-      ),
-    };
+    return {lastCareDate, dueDate: getDayAdder(intervalDays)(baseDate)};
   };
 }
 

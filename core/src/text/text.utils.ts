@@ -2,6 +2,8 @@ const NON_ASCII_PATTERN = /[^ -~]/;
 const COMBINING_MARK_PATTERN = /[\u0300-\u036f]/g;
 const SURROGATE_PATTERN = /[\ud800-\udfff]/g;
 const DIGIT_RUN_PATTERN = /0*(\d{1,99})/g;
+/** Printable ASCII whose only number is at its end, as in most plant codes. */
+const NUMBERED_TEXT_PATTERN = /^([ -/:-~]*)0*(\d{1,99})$/;
 
 /** Returns the identity of a plant code: codes are unique without regard to case. */
 export function normalizePlantCode(code: string): string {
@@ -27,17 +29,24 @@ export function createSearchKey(text: string): string {
     : text.toLowerCase();
 }
 
+function prefixWithLength(digits: string): string {
+  return (digits.length < 10 ? '0' : '') + digits.length + digits;
+}
+
 /**
  * Returns a key whose binary order is natural order (P-2 before P-10), ignoring
  * case and accents. JavaScript's `<` and PostgreSQL's COLLATE "C" agree on it.
  */
 export function createSortKey(text: string): string {
+  // The general case costs three times as much in an interpreter.
+  const match = NUMBERED_TEXT_PATTERN.exec(text);
+  if (match) {
+    return match[1]!.toLowerCase() + prefixWithLength(match[2]!);
+  }
   return (
     createSearchKey(text)
-      .replace(
-        DIGIT_RUN_PATTERN,
-        (_match, digits: string) =>
-          String(digits.length).padStart(2, '0') + digits,
+      .replace(DIGIT_RUN_PATTERN, (_match, digits: string) =>
+        prefixWithLength(digits),
       )
       // UTF-16 and UTF-8 order differ for surrogate pairs, so they are escaped.
       .replace(

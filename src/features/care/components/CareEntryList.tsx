@@ -56,7 +56,9 @@ export function CareEntryList(): ReactNode {
         />
       ))}
       countText={t(
-        history.isComplete ? 'care.entries.count' : 'care.entries.recentCount',
+        history.isComplete
+          ? 'care.entries.count'
+          : `care.entries.${history.reportedIds ? 'firstCount' : 'recentCount'}`,
         {count: entries.length},
       )}
       filterSheet={{
@@ -78,7 +80,11 @@ export function CareEntryList(): ReactNode {
       footer={
         <HistoryStatus
           history={history}
-          loadOlderLabel={t('care.entries.loadOlder')}
+          loadOlderLabel={t(
+            history.reportedIds
+              ? 'care.entries.loadMore'
+              : 'care.entries.loadOlder',
+          )}
         />
       }
     />

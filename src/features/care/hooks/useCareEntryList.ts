@@ -1,16 +1,17 @@
-import {useMemo} from 'react';
+import {useCallback, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   calendarDateSchema,
   CARE_TYPES,
   idSchema,
   type CareEntry,
+  type CareType,
 } from '@frondlet/core/documents';
 import type {SortState} from '../../../shared/components';
 import {
   useCollection,
-  useRecentEntries,
-  type HistoryResult,
+  useEntryHistory,
+  type EntryHistoryResult,
 } from '../../../shared/hooks/data';
 import {useRouteParams} from '../../../shared/hooks/useAppNavigation';
 import {useFocusedValue} from '../../../shared/hooks/useFocusedValue';
@@ -18,14 +19,16 @@ import {useSearchText} from '../../../shared/hooks/useSearchText';
 import {
   CARE_SORT_KEYS,
   createCareEntryPredicate,
+  createTypeOrder,
   sortCareEntries,
   sortNewestFirst,
+  trimToReport,
   type CareEntryFilter,
   type CareSortKey,
 } from '../utils/careEntryQuery.utils';
 
 export interface CareEntryListState {
-  history: HistoryResult<CareEntry>;
+  history: EntryHistoryResult<CareEntry>;
   entries: readonly CareEntry[];
   searchText: string;
   setSearchText: (searchText: string) => void;
@@ -66,19 +69,34 @@ export function useCareEntryList(): CareEntryListState {
     () => createCareEntryPredicate(collections, filter, search),
     [collections, filter, search],
   );
-  const history = useRecentEntries('careEntries', isMatch, {...filter, search});
+  const getTypeLabel = useCallback(
+    (type: CareType) => t(`domain.careType.${type}`),
+    [t],
+  );
+  const isNewestFirst = key === 'capturedAt' && order === 'desc';
+  const history = useEntryHistory('careEntries', isMatch, {
+    ...filter,
+    search,
+    ...(!isNewestFirst && {sort: key, order}),
+    ...(key === 'type' && {typeOrder: createTypeOrder(getTypeLabel)}),
+  });
+  const reportedIds = useFocusedValue(history.reportedIds);
   const documents = useFocusedValue(history.documents);
   const newestEntries = useMemo(
     () => sortNewestFirst(documents.filter(isMatch)),
     [documents, isMatch],
   );
-  const entries = useMemo(
-    () =>
-      sortCareEntries(newestEntries, collections, {key, order}, type =>
-        t(`domain.careType.${type}`),
-      ),
-    [newestEntries, collections, key, order, t],
-  );
+  const entries = useMemo(() => {
+    const sortedEntries = sortCareEntries(
+      newestEntries,
+      collections,
+      {key, order},
+      getTypeLabel,
+    );
+    return reportedIds
+      ? trimToReport(sortedEntries, reportedIds)
+      : sortedEntries;
+  }, [newestEntries, collections, key, order, getTypeLabel, reportedIds]);
 
   return {
     history,

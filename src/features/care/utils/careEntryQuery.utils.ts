@@ -4,11 +4,23 @@ import {
   type CalendarDate,
   type Instant,
 } from '@frondlet/core/dates';
-import type {CareEntry, CareType, Plant} from '@frondlet/core/documents';
+import {
+  CARE_TYPES,
+  type CareEntry,
+  type CareType,
+  type Plant,
+} from '@frondlet/core/documents';
 import {compareKeys, createSortKey} from '@frondlet/core/text';
 import type {ResidentCollections} from '../../../services/documents/documents.types';
 import {
+  createColumn,
+  groupBySortKey,
+  mapColumn,
+  type Column,
+} from '../../../shared/utils/column.utils';
+import {
   createTextMatcher,
+  sortByName,
   splitSearchTerms,
 } from '../../../shared/utils/textIndex.utils';
 import {matchSpecies} from '../../species/utils/species.utils';
@@ -84,40 +96,72 @@ export function createCareEntryPredicate(
     terms.every(term => matchEntry(entry, collections, term));
 }
 
+function createNameColumn(
+  entries: readonly CareEntry[],
+  {plants, species, users}: EntryCollections,
+  key: Exclude<CareSortKey, 'capturedAt'>,
+  getTypeLabel: (type: CareType) => string,
+): Column<string> {
+  switch (key) {
+    case 'type':
+      return mapColumn(
+        createColumn(entries, entry => entry.type),
+        getTypeLabel,
+      );
+    case 'speciesName':
+      return mapColumn(
+        createColumn(
+          entries,
+          entry => plants.get(entry.plantId)?.speciesId ?? '',
+        ),
+        speciesId => species.get(speciesId)?.commonName ?? '',
+      );
+    case 'userName':
+      return mapColumn(
+        createColumn(entries, entry => entry.userId),
+        userId => users.get(userId)?.displayName ?? '',
+      );
+  }
+}
+
 /** Reorders the result of sortNewestFirst in linear time. Entries with one name stay newest first. */
 export function sortCareEntries(
   entries: readonly CareEntry[],
-  {plants, species, users}: EntryCollections,
+  collections: EntryCollections,
   {key, order}: {key: CareSortKey; order: 'asc' | 'desc'},
   getTypeLabel: (type: CareType) => string,
 ): readonly CareEntry[] {
   if (key === 'capturedAt') {
     return order === 'desc' ? entries : [...entries].reverse();
   }
-  const getValue = {
-    type: ({type}: CareEntry) => type,
-    speciesName: ({plantId}: CareEntry) =>
-      species.get(plants.get(plantId)?.speciesId ?? '')?.commonName ?? '',
-    userName: ({userId}: CareEntry) => users.get(userId)?.displayName ?? '',
-  }[key];
-  // Values with equal sort keys, such as "Ficus" and "ficus", share one group.
-  const groupsByValue = new Map<string, CareEntry[]>();
-  const groupsBySortKey = new Map<string, CareEntry[]>();
-  for (const entry of entries) {
-    const value = getValue(entry);
-    let group = groupsByValue.get(value);
-    if (!group) {
-      const sortKey = createSortKey(
-        key === 'type' ? getTypeLabel(entry.type) : value,
-      );
-      group = groupsBySortKey.get(sortKey) ?? [];
-      groupsBySortKey.set(sortKey, group);
-      groupsByValue.set(value, group);
-    }
-    group.push(entry);
-  }
-  const direction = order === 'asc' ? 1 : -1;
-  return [...groupsBySortKey]
-    .sort(([leftKey], [rightKey]) => direction * compareKeys(leftKey, rightKey))
-    .flatMap(([, group]) => group);
+  const groups = groupBySortKey(
+    mapColumn(
+      createNameColumn(entries, collections, key, getTypeLabel),
+      createSortKey,
+    ),
+  );
+  return (order === 'asc' ? groups : groups.reverse())
+    .flat()
+    .map(rowIndex => entries[rowIndex]!);
+}
+
+/** Returns the report's `typeOrder`, with which it sorts treatments as sortCareEntries does. */
+export function createTypeOrder(
+  getTypeLabel: (type: CareType) => string,
+): string {
+  return sortByName(
+    new Map(CARE_TYPES.map(type => [type, type])),
+    getTypeLabel,
+  ).join();
+}
+
+/** Drops the device's entries after the last reported one, because a later page may hold entries before them. */
+export function trimToReport(
+  entries: readonly CareEntry[],
+  reportedIds: ReadonlySet<string>,
+): readonly CareEntry[] {
+  const lastIndex = entries
+    .map(({id}) => reportedIds.has(id))
+    .lastIndexOf(true);
+  return entries.slice(0, lastIndex + 1);
 }

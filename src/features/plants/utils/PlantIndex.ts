@@ -24,7 +24,9 @@ export interface PlantIndexEntry {
   customerGroup: PlantGroup | undefined;
 }
 
-function compareEntries(left: PlantIndexEntry, right: PlantIndexEntry): number {
+type KeyedPlant = Pick<PlantIndexEntry, 'plant' | 'sortKey'>;
+
+function compareEntries(left: KeyedPlant, right: KeyedPlant): number {
   if (left.sortKey < right.sortKey) {
     return -1;
   }
@@ -93,22 +95,26 @@ export class PlantIndex {
   }
 
   private updateEntries(plants: PlantCollections['plants']): void {
-    const changedEntries: PlantIndexEntry[] = [];
+    const changedPlants: KeyedPlant[] = [];
     plants.forEach((plant, plantId) => {
       if (this.plants.get(plantId) !== plant) {
-        changedEntries.push({
-          plant,
-          sortKey: createSortKey(plant.code),
-          searchKey: createSearchKey(plant.code),
-          speciesGroup: this.getGroup(plant.speciesId),
-          customerGroup: this.findCustomerGroup(plant),
-        });
+        changedPlants.push({plant, sortKey: createSortKey(plant.code)});
       }
     });
-    this.entries = mergeEntries(
-      this.entries.filter(({plant}) => plants.get(plant.id) === plant),
-      changedEntries.sort(compareEntries),
+    // Entries that are allocated in list order are adjacent in memory, which makes a search several times faster.
+    const changedEntries = changedPlants
+      .sort(compareEntries)
+      .map(({plant, sortKey}) => ({
+        plant,
+        sortKey,
+        searchKey: createSearchKey(plant.code),
+        speciesGroup: this.getGroup(plant.speciesId),
+        customerGroup: this.findCustomerGroup(plant),
+      }));
+    const keptEntries = this.entries.filter(
+      ({plant}) => plants.get(plant.id) === plant,
     );
+    this.entries = mergeEntries(keptEntries, changedEntries);
     this.plants = plants;
   }
 }

@@ -1,4 +1,4 @@
-import {useDeferredValue, useMemo, useState} from 'react';
+import {useDeferredValue, useMemo} from 'react';
 import {
   useCollection,
   useHistory,
@@ -11,22 +11,24 @@ import {useRouteParams} from '../../../shared/hooks/useAppNavigation';
 import {useFocusedValue} from '../../../shared/hooks/useFocusedValue';
 import {useSearchText} from '../../../shared/hooks/useSearchText';
 import {
-  filterRentals,
+  filterRentalRows,
   parseRentalFilters,
   searchRentals,
   type RentalFilters,
 } from '../utils/rentalFilter.utils';
-import {RentalIndex, type IndexedRental} from '../utils/RentalIndex';
+import {createRentalIndex} from '../utils/rentalIndex.utils';
 import {
   RENTAL_SORT_KEYS,
-  sortIndexedRentals,
+  sortRentalRows,
   type RentalSort,
 } from '../utils/rentalSort.utils';
 
 const NO_FILTERS = parseRentalFilters({});
 
 export interface RentalList {
-  rentals: readonly IndexedRental[];
+  rentals: readonly RentalSummary[];
+  /** Before filters and search. */
+  totalCount: number;
   history: HistoryResult<RentalSummary>;
   isLoading: boolean;
   isFiltered: boolean;
@@ -67,34 +69,42 @@ export function useRentalList(): RentalList {
       ? {fromDate: today}
       : {...filters, search: params.search, sort: key, order},
   );
-  const documents = useFocusedValue(history.documents);
+  // The open rentals are in memory, and so fill the list while the others load.
+  const openRentals = useCollection('openRentals');
+  const isReading = history.status === 'loading';
+  const documents = useFocusedValue(
+    useMemo(
+      () => (isReading ? [...openRentals.values()] : history.documents),
+      [isReading, openRentals, history.documents],
+    ),
+  );
   const references = useFocusedValue(
     useMemo(
       () => ({plants, species, customers, users}),
       [plants, species, customers, users],
     ),
   );
-  const [index] = useState(() => new RentalIndex());
-  const indexedRentals = useMemo(
-    () => index.getRows(documents, references),
-    [index, documents, references],
+  const index = useMemo(
+    () => createRentalIndex(documents, references),
+    [documents, references],
   );
-  const sortedRentals = useMemo(
-    () => sortIndexedRentals(indexedRentals, {key, order}),
-    [indexedRentals, key, order],
+  const sortedRows = useMemo(
+    () => sortRentalRows(index, {key, order}),
+    [index, key, order],
   );
-  const filteredRentals = useMemo(
-    () => filterRentals(sortedRentals, filters, references, today),
-    [sortedRentals, filters, references, today],
+  const filteredRows = useMemo(
+    () => filterRentalRows(index, sortedRows, filters, today),
+    [index, sortedRows, filters, today],
   );
 
   return {
     rentals: useMemo(
-      () => searchRentals(filteredRentals, deferredSearchText),
-      [filteredRentals, deferredSearchText],
+      () => searchRentals(index, filteredRows, deferredSearchText),
+      [index, filteredRows, deferredSearchText],
     ),
+    totalCount: documents.length,
     history,
-    isLoading: isFirstSync || history.status === 'loading',
+    isLoading: isFirstSync || isReading,
     isFiltered: searchText !== '' || Object.values(filters).some(Boolean),
     searchText,
     filters,

@@ -104,14 +104,14 @@ export function RentalListScreen(): ReactNode {
       isScrollable={false}>
       <CardList
         items={list.rentals}
-        getItemKey={({rental}) => rental.id}
-        renderItem={({rental}) => <RentalCard rental={rental} />}
+        getItemKey={rental => rental.id}
+        renderItem={rental => <RentalCard rental={rental} />}
         itemHeight={RENTAL_CARD_HEIGHT}
         header={
           <>
             {list.isLoading && <FirstSyncProgress />}
             <UnfinishedFlows />
-            {(list.isFiltered || history.documents.length > 0) && (
+            {(list.isFiltered || list.totalCount > 0) && (
               <RentalToolbar list={list} />
             )}
           </>

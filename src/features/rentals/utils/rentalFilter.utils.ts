@@ -2,9 +2,11 @@ import type {CalendarDate} from '@frondlet/core/dates';
 import {calendarDateSchema, RENTAL_STATES} from '@frondlet/core/documents';
 import {getEffectiveReturnDate, isRentalOverdue} from '@frondlet/core/rentals';
 import type {ListParams} from '../../../app/navigation/route.types';
+import type {RentalSummary} from '../../../services/documents/documents.types';
+import {getColumnValue, type Column} from '../../../shared/utils/column.utils';
 import {splitSearchTerms} from '../../../shared/utils/textIndex.utils';
 import {parseValueList} from '../../../shared/utils/valueList.utils';
-import type {IndexedRental, RentalReferences} from './RentalIndex';
+import type {RentalIndex} from './rentalIndex.utils';
 
 /** Named as the filters of GET /reports/rentals. Date ranges are inclusive; fromDate and toDate bound startDate. */
 export interface RentalFilters {
@@ -48,25 +50,25 @@ function isInDateRange(
     : date >= (fromDate ?? date) && date <= (toDate ?? date);
 }
 
-export function filterRentals(
-  rows: readonly IndexedRental[],
+export function filterRentalRows(
+  {rentals, speciesIds}: RentalIndex,
+  rowIndexes: readonly number[],
   filters: RentalFilters,
-  {plants}: RentalReferences,
   today: CalendarDate,
-): readonly IndexedRental[] {
+): readonly number[] {
   if (!Object.values(filters).some(Boolean)) {
-    return rows;
+    return rowIndexes;
   }
   const {state, lenderUserId, customerId, speciesId, plantId} = filters;
   const {overdue, fromDate, toDate, returnFromDate, returnToDate} = filters;
-  return rows.filter(
-    ({rental}) =>
+  const matches = rentals.map(
+    (rental, rowIndex) =>
       (!state || state.includes(rental.state)) &&
       (!overdue || isRentalOverdue(rental, today)) &&
       (!lenderUserId || rental.lenderUserId === lenderUserId) &&
       (!customerId || rental.customerId === customerId) &&
       (!plantId || rental.plantId === plantId) &&
-      (!speciesId || plants?.get(rental.plantId)?.speciesId === speciesId) &&
+      (!speciesId || getColumnValue(speciesIds, rowIndex) === speciesId) &&
       isInDateRange(rental.startDate, fromDate, toDate) &&
       isInDateRange(
         getEffectiveReturnDate(rental),
@@ -74,16 +76,44 @@ export function filterRentals(
         returnToDate,
       ),
   );
+  return rowIndexes.filter(rowIndex => matches[rowIndex]);
+}
+
+/** `matches` is undefined when no value matches, which spares a lookup per row. */
+function matchColumn(
+  {values, valueIndexes}: Column<string>,
+  term: string,
+): [matches: boolean[] | undefined, valueIndexes: readonly number[]] {
+  const matches = values.map(searchKey => searchKey.includes(term));
+  return [matches.includes(true) ? matches : undefined, valueIndexes];
+}
+
+function filterByTerm(
+  {searchKeys}: RentalIndex,
+  rowIndexes: readonly number[],
+  term: string,
+): readonly number[] {
+  const [plantMatches, plants] = matchColumn(searchKeys.plant, term);
+  const [speciesMatches, species] = matchColumn(searchKeys.species, term);
+  const [customerMatches, customers] = matchColumn(searchKeys.customer, term);
+  const [lenderMatches, lenders] = matchColumn(searchKeys.lender, term);
+  return rowIndexes.filter(
+    rowIndex =>
+      plantMatches?.[plants[rowIndex]!] ||
+      speciesMatches?.[species[rowIndex]!] ||
+      customerMatches?.[customers[rowIndex]!] ||
+      lenderMatches?.[lenders[rowIndex]!],
+  );
 }
 
 /** Every word must occur in the plant's code or in the name of the species, customer or lender. */
 export function searchRentals(
-  rows: readonly IndexedRental[],
+  index: RentalIndex,
+  rowIndexes: readonly number[],
   searchText: string,
-): readonly IndexedRental[] {
-  return splitSearchTerms(searchText).reduce(
-    (matchingRows, term) =>
-      matchingRows.filter(row => row.searchKey.includes(term)),
-    rows,
-  );
+): RentalSummary[] {
+  const {rentals} = index;
+  return splitSearchTerms(searchText)
+    .reduce((matches, term) => filterByTerm(index, matches, term), rowIndexes)
+    .map(rowIndex => rentals[rowIndex]!);
 }

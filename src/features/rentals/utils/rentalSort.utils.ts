@@ -1,11 +1,18 @@
 import {getEffectiveReturnDate} from '@frondlet/core/rentals';
+import {createSortKey} from '@frondlet/core/text';
 import type {RentalSummary} from '../../../services/documents/documents.types';
-import {groupBySortKey} from '../../../shared/utils/group.utils';
 import {
-  RentalIndex,
-  type IndexedRental,
+  createColumn,
+  getColumnValue,
+  groupBySortKey,
+  mapColumn,
+  type Column,
+} from '../../../shared/utils/column.utils';
+import {
+  createRentalIndex,
+  type RentalIndex,
   type RentalReferences,
-} from './RentalIndex';
+} from './rentalIndex.utils';
 
 /** Named as the `sort` values of GET /reports/rentals. */
 export const RENTAL_SORT_KEYS = [
@@ -23,47 +30,46 @@ export interface RentalSort {
   order: 'asc' | 'desc';
 }
 
-function getSortKey(row: IndexedRental, key: RentalSortKey): string {
+function createSortColumn(
+  {rentals, names}: RentalIndex,
+  key: RentalSortKey,
+): Column<string> {
   switch (key) {
     case 'startDate':
-      return row.rental.startDate ?? '';
+      return createColumn(rentals, rental => rental.startDate ?? '');
     case 'returnDate':
-      return getEffectiveReturnDate(row.rental) ?? '';
+      return createColumn(
+        rentals,
+        rental => getEffectiveReturnDate(rental) ?? '',
+      );
     default:
-      return row.sortKeys[key];
+      return mapColumn(names[key], createSortKey);
   }
 }
 
-/** Returns a sorted copy. Missing values come last in both orders; ties are ordered by id, in the same order. */
-export function sortIndexedRentals(
-  rows: readonly IndexedRental[],
+/** Returns row indexes. Missing values come last in both orders; ties are ordered by id, in the same order. */
+export function sortRentalRows(
+  index: RentalIndex,
   {key, order}: RentalSort,
-): IndexedRental[] {
-  const groups = groupBySortKey(rows, row => getSortKey(row, key));
-  groups.forEach(group =>
-    group.sort(
-      (left, right) =>
-        left.idPrefix - right.idPrefix ||
-        (left.rental.id < right.rental.id ? -1 : 1),
-    ),
-  );
+): number[] {
+  const column = createSortColumn(index, key);
+  const groups = groupBySortKey(column, index.rowIndexes);
   if (order === 'desc') {
     return groups.flat().reverse();
   }
-  const [firstGroup, ...otherGroups] = groups;
-  return firstGroup && getSortKey(firstGroup[0], key) === ''
-    ? [...otherGroups, firstGroup].flat()
+  const [firstGroup] = groups;
+  return firstGroup && getColumnValue(column, firstGroup[0]) === ''
+    ? groups.slice(1).flat().concat(firstGroup)
     : groups.flat();
 }
 
-/** sortIndexedRentals for a list that is sorted once. */
+/** Returns a sorted copy of a list that is sorted once. */
 export function sortRentals(
   rentals: readonly RentalSummary[],
   sort: RentalSort,
   references: RentalReferences = {},
 ): RentalSummary[] {
-  return sortIndexedRentals(
-    new RentalIndex().getRows(rentals, references),
-    sort,
-  ).map(row => row.rental);
+  return sortRentalRows(createRentalIndex(rentals, references), sort).map(
+    rowIndex => rentals[rowIndex]!,
+  );
 }

@@ -1,6 +1,5 @@
 import {useEffect, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {CARE_TYPES} from '@frondlet/core/documents';
 import {
   createReportQuerySchema,
   REPORTS,
@@ -18,7 +17,7 @@ import {
   useToday,
   useUserServices,
 } from '../../../shared/hooks/data';
-import {sortByName} from '../../../shared/utils/textIndex.utils';
+import {createTypeOrder} from '../../care/utils/careEntryQuery.utils';
 import {applyLocalChanges} from '../utils/pageOverlay.utils';
 import {useLocalChanges} from './useLocalChanges';
 import {useTablePage, type TablePageState} from './useTablePage';
@@ -53,10 +52,7 @@ export function useReport<Name extends ReportCollection>(
   );
   const query: ReportQuery = pickValidParams(params, schema);
   if (query.sort === 'type') {
-    const types = new Map(CARE_TYPES.map(type => [type, type]));
-    query.typeOrder = sortByName(types, type =>
-      t(`domain.careType.${type}`),
-    ).join();
+    query.typeOrder = createTypeOrder(type => t(`domain.careType.${type}`));
   }
   const {page: response, ...pageState} = useTablePage(
     collection,

@@ -103,6 +103,8 @@ export const care: Translation['care'] = {
     search: 'Code, Art oder Notiz',
     count_one: '{{count, number}} Eintrag',
     count_other: '{{count, number}} Einträge',
+    firstCount_one: '{{count, number}} erster Eintrag',
+    firstCount_other: 'Die ersten {{count, number}} Einträge',
     recentCount_one: '{{count, number}} aktueller Eintrag',
     recentCount_other: '{{count, number}} aktuelle Einträge',
     fromDate: 'Von',
@@ -113,6 +115,7 @@ export const care: Translation['care'] = {
       speciesName: 'Art',
       userName: 'Benutzer',
     },
+    loadMore: 'Weitere Einträge laden',
     loadOlder: 'Ältere Einträge laden',
     empty: {
       title: 'Noch keine Pflege erfasst',

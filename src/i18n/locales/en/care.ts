@@ -98,6 +98,8 @@ export const care = {
     search: 'Search code, species or note',
     count_one: '{{count, number}} entry',
     count_other: '{{count, number}} entries',
+    firstCount_one: 'First {{count, number}} entry',
+    firstCount_other: 'First {{count, number}} entries',
     recentCount_one: '{{count, number}} recent entry',
     recentCount_other: '{{count, number}} recent entries',
     fromDate: 'From',
@@ -108,6 +110,7 @@ export const care = {
       speciesName: 'Species',
       userName: 'User',
     },
+    loadMore: 'Load more entries',
     loadOlder: 'Load older entries',
     empty: {
       title: 'No care recorded yet',

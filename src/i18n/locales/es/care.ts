@@ -100,6 +100,8 @@ export const care: Translation['care'] = {
     search: 'Código, especie o nota',
     count_one: '{{count, number}} registro',
     count_other: '{{count, number}} registros',
+    firstCount_one: '{{count, number}} primer registro',
+    firstCount_other: 'Primeros {{count, number}} registros',
     recentCount_one: '{{count, number}} registro reciente',
     recentCount_other: '{{count, number}} registros recientes',
     fromDate: 'Desde',
@@ -110,6 +112,7 @@ export const care: Translation['care'] = {
       speciesName: 'Especie',
       userName: 'Usuario',
     },
+    loadMore: 'Cargar más registros',
     loadOlder: 'Cargar registros anteriores',
     empty: {
       title: 'Aún no hay cuidados registrados',

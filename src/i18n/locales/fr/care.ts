@@ -103,6 +103,8 @@ export const care: Translation['care'] = {
     search: 'Code, espèce ou note',
     count_one: '{{count, number}} saisie',
     count_other: '{{count, number}} saisies',
+    firstCount_one: '{{count, number}} première saisie',
+    firstCount_other: '{{count, number}} premières saisies',
     recentCount_one: '{{count, number}} saisie récente',
     recentCount_other: '{{count, number}} saisies récentes',
     fromDate: 'Du',
@@ -113,6 +115,7 @@ export const care: Translation['care'] = {
       speciesName: 'Espèce',
       userName: 'Utilisateur',
     },
+    loadMore: 'Charger plus de saisies',
     loadOlder: 'Charger les saisies antérieures',
     empty: {
       title: 'Aucun entretien enregistré',

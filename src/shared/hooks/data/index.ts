@@ -12,6 +12,7 @@ export * from './DataProvider';
 export * from './useAppServices';
 export * from './useClock';
 export * from './useCollection';
+export * from './useEntryHistory';
 export * from './useFormDraft';
 export * from './useHistory';
 export * from './useHistoryDocument';

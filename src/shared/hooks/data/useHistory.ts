@@ -1,20 +1,15 @@
-import {useInfiniteQuery} from '@tanstack/react-query';
-import {useCallback, useEffect, useMemo, useState} from 'react';
+import {useCallback, useEffect, useMemo} from 'react';
 import {addCalendarDays} from '@frondlet/core/dates';
 import type {CareEntry, ConditionEntry} from '@frondlet/core/documents';
-import {LIMITS} from '@frondlet/core/limits';
-import {HISTORY_WINDOW_DAYS, RECENT_ENTRY_COUNT} from '../../../config';
+import {HISTORY_WINDOW_DAYS} from '../../../config';
 import type {QueryParameters} from '../../../services/api/api.types';
-import {fetchReport} from '../../../services/api/endpoints/reports.api';
 import type {
   DeviceHistory,
-  EntryCollection,
   HistoryCollection,
   HistoryFilter,
   HistoryRows,
   RentalSummary,
 } from '../../../services/documents/documents.types';
-import {useApi} from './useAppServices';
 import {useToday} from './useClock';
 import {useDataReader} from './useCollection';
 import {
@@ -22,6 +17,7 @@ import {
   type HistoryRead,
   type ReadStatus,
 } from './useHistoryRead';
+import {addReportRows, useReportPages} from './useReportPages';
 import {useSyncStatus} from './useSyncStatus';
 
 const NO_DOCUMENTS: never[] = [];
@@ -47,13 +43,13 @@ export interface PlantHistoryResult extends HistoryState {
 }
 
 /** Completes `local` with the server's older documents that match the filter and `reportQuery`. */
-function useOlderPages<Name extends HistoryCollection>(
+export function useOlderPages<Name extends HistoryCollection>(
   collection: Name,
   local: HistoryRead<DeviceHistory<HistoryRows[Name]>>,
   {plantId, customerId, rentalId, visitId}: HistoryFilter,
   reportQuery: QueryParameters,
+  isEnabled = true,
 ): HistoryResult<HistoryRows[Name]> {
-  const api = useApi();
   const isFiltered = Boolean(plantId ?? customerId ?? rentalId ?? visitId);
   const windowStartDate = addCalendarDays(useToday(), 1 - HISTORY_WINDOW_DAYS);
   const query: QueryParameters = {
@@ -62,7 +58,6 @@ function useOlderPages<Name extends HistoryCollection>(
     ...(customerId && {customerId}),
     ...(rentalId && {rentalId}),
     ...(visitId && {visitId}),
-    limit: LIMITS.reportRowCount,
   };
   // An unfiltered list skips the pages that the device already holds.
   if (!isFiltered && !(query.toDate && query.toDate < windowStartDate)) {
@@ -82,19 +77,7 @@ function useOlderPages<Name extends HistoryCollection>(
     !isWithinWindow &&
     !isWindowMissing;
   const {data, hasNextPage, isFetching, isError, fetchNextPage, refetch} =
-    useInfiniteQuery({
-      queryKey: ['history', collection, query],
-      queryFn: ({pageParam, signal}) =>
-        fetchReport<HistoryRows[Name]>(
-          api,
-          collection,
-          {...query, cursor: pageParam},
-          signal,
-        ),
-      initialPageParam: undefined as string | undefined,
-      getNextPageParam: page => page.nextCursor,
-      enabled: needsOlder,
-    });
+    useReportPages(collection, query, needsOlder && isEnabled);
 
   const loadOlder = useCallback(() => {
     void fetchNextPage({cancelRefetch: false});
@@ -110,13 +93,7 @@ function useOlderPages<Name extends HistoryCollection>(
     if (!local.value || local.value.isTruncated || !data) {
       return local.value?.documents ?? NO_DOCUMENTS;
     }
-    const {documents: localDocuments, deletedIds} = local.value;
-    const localIds = new Set(localDocuments.map(({id}) => id));
-    return localDocuments.concat(
-      data.pages
-        .flatMap(page => page.rows)
-        .filter(({id}) => !localIds.has(id) && !deletedIds.has(id)),
-    );
+    return addReportRows(local.value, data);
   }, [local.value, data]);
 
   const isComplete =
@@ -133,7 +110,7 @@ function useOlderPages<Name extends HistoryCollection>(
     loadOlder: hasNextPage ? loadOlder : undefined,
     retry: () => {
       local.retry();
-      if (needsOlder) {
+      if (needsOlder && isEnabled) {
         void refetch();
       }
     },
@@ -159,39 +136,6 @@ export function useHistory<Name extends HistoryCollection>(
     ),
   );
   return useOlderPages(collection, local, filter, reportQuery);
-}
-
-/**
- * Returns the most recent entries that satisfy the memoised `isMatch`. `loadOlder` pages through the
- * device and then the server. The result can include other entries, so the caller applies `isMatch` too.
- */
-export function useRecentEntries<Name extends EntryCollection>(
-  collection: Name,
-  isMatch: (entry: HistoryRows[Name]) => boolean,
-  reportQuery: QueryParameters,
-): HistoryResult<HistoryRows[Name]> {
-  const reader = useDataReader();
-  const [minCount, setMinCount] = useState(RECENT_ENTRY_COUNT);
-  const readEntries = useMemo(
-    () => reader.createRecentEntryReader(collection, isMatch),
-    [reader, collection, isMatch],
-  );
-  const local = useHistoryRead(
-    collection,
-    useCallback(
-      (signal: AbortSignal) => readEntries(minCount, signal),
-      [readEntries, minCount],
-    ),
-  );
-  const {previousValue, value = previousValue} = local;
-  const history = useOlderPages(collection, {...local, value}, {}, reportQuery);
-  return {
-    ...history,
-    isLoadingOlder: history.isLoadingOlder || previousValue !== undefined,
-    loadOlder: value?.isTruncated
-      ? () => setMinCount(value.documents.length + RECENT_ENTRY_COUNT)
-      : history.loadOlder,
-  };
 }
 
 export function usePlantHistory(plantId: string): PlantHistoryResult {
