@@ -234,6 +234,7 @@ test('a table works by keyboard with visible focus, and fits from 1024 to 1920 w
 
   await getSortButton(page, 'Code').press('Enter');
   await expect(getRowLinks(page).first()).toHaveText('P-60');
+  await expect(getRowLinks(page)).toHaveCount(50);
   await getRowLinks(page).last().focus();
   await expect(getSortButton(page, 'Code')).toBeInViewport();
   await pressKeys('ArrowUp', 'Shift+Tab', 'Space', 'Tab');

@@ -1,14 +1,13 @@
 import {
   DefaultTheme,
   NavigationContainer,
-  type DocumentTitleOptions,
   type NavigationContainerRef,
   type ParamListBase,
 } from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import type {ReactElement, ReactNode, Ref} from 'react';
+import {Platform} from 'react-native';
 import {hasPermission} from '@frondlet/core/permissions';
-import {APP_NAME} from '../../config/app.config';
 import {NotFoundScreen} from '../../shared/components';
 import {useSessionState} from '../../shared/hooks/data';
 import {colors} from '../../theme';
@@ -32,12 +31,14 @@ const NAVIGATION_THEME = {
   },
 };
 
-const DOCUMENT_TITLE_OPTIONS: DocumentTitleOptions = {
-  formatter: options =>
-    options?.title && options.title !== APP_NAME
-      ? `${options.title} · ${APP_NAME}`
-      : APP_NAME,
-};
+// Screen sets the title.
+const DOCUMENT_TITLE_OPTIONS = {enabled: false};
+
+const SCREEN_OPTIONS = {
+  headerShown: false,
+  // Leaves the hiding of covered screens to ScreenVisibility.
+  presentation: Platform.OS === 'web' ? 'transparentModal' : 'card',
+} as const;
 
 export interface RootNavigatorProps {
   navigationRef?: Ref<NavigationContainerRef<ParamListBase>>;
@@ -76,7 +77,7 @@ export function RootNavigator({navigationRef}: RootNavigatorProps): ReactNode {
       <Stack.Navigator
         layout={renderShell}
         screenLayout={renderStackEntry}
-        screenOptions={{headerShown: false}}
+        screenOptions={SCREEN_OPTIONS}
         UNSTABLE_routeNamesChangeBehavior="lastUnhandled">
         {role && (
           <Stack.Screen name={TABS_ROUTE_NAME} component={TabNavigator} />

@@ -1,6 +1,6 @@
-import {useIsFocused, useRoute} from '@react-navigation/native';
+import {useRoute} from '@react-navigation/native';
 import {useContext, useMemo, type ReactNode} from 'react';
-import {Platform, StyleSheet, View} from 'react-native';
+import {Platform} from 'react-native';
 import {OFFICE_SCREENS} from '../../features/reports/reports.routes';
 import {BackgroundMount} from '../../shared/components/layout/BackgroundMount';
 import {useIsDesktop} from '../../shared/hooks/useIsDesktop';
@@ -13,22 +13,11 @@ const IS_BROWSER = Platform.OS === 'web';
 /** Renders the current route's component, or its office screen at desktop width in a browser. */
 export function RouteScreen(): ReactNode {
   const routeName = useRoute().name as RouteName;
-  const isFocused = useIsFocused();
   const isUnmounted = useContext(IsUnmountedContext);
   const isOffice = useIsDesktop() && IS_BROWSER;
   const Component =
     (isOffice && OFFICE_SCREENS[routeName]) ||
     ROUTES.find(([name]) => name === routeName)?.[1].component;
   const content = useMemo(() => Component && <Component />, [Component]);
-  // Browsers would otherwise keep the controls of an inactive tab in the keyboard order.
-  return (
-    <View style={[styles.screen, IS_BROWSER && !isFocused && styles.hidden]}>
-      {!isUnmounted && <BackgroundMount>{content}</BackgroundMount>}
-    </View>
-  );
+  return !isUnmounted && <BackgroundMount>{content}</BackgroundMount>;
 }
-
-const styles = StyleSheet.create({
-  screen: {flex: 1},
-  hidden: {display: 'none'},
-});

@@ -1,5 +1,6 @@
 import {useNavigationState} from '@react-navigation/native';
 import {createContext, type ReactNode} from 'react';
+import {ScreenVisibility} from './ScreenVisibility';
 
 const MAX_MOUNTED_SCREEN_COUNT = 4;
 
@@ -21,6 +22,8 @@ export function StackEntry({route, children}: StackEntryProps): ReactNode {
       .some(({key}) => key === route.key),
   );
   return (
-    <IsUnmountedContext value={isUnmounted}>{children}</IsUnmountedContext>
+    <IsUnmountedContext value={isUnmounted}>
+      <ScreenVisibility>{children}</ScreenVisibility>
+    </IsUnmountedContext>
   );
 }

@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import {memo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -9,6 +9,7 @@ import {
   BrandMark,
   Button,
   Icon,
+  memoizeControl,
   Touchable,
 } from '../../shared/components';
 import {useDisclosure} from '../../shared/hooks/useDisclosure';
@@ -22,7 +23,7 @@ import {
 import {AccountMenu} from './AccountMenu';
 import {CreateSheet} from './CreateSheet';
 import {ROUTES} from './routeTable';
-import {useMenuItems} from './useMenuItems';
+import {useMenuItems, type MenuItem} from './useMenuItems';
 
 const TOP_BAR_ROUTE_NAMES = [
   'Overview',
@@ -39,12 +40,42 @@ interface TopBarProps {
   focusedRouteName: string | undefined;
 }
 
+interface TopBarLinkProps extends MenuItem {
+  isActive: boolean;
+  isWide: boolean;
+}
+
 /** Returns the first URL segment of a route, which identifies its section. */
 function getSection(routeName: string | undefined): string | undefined {
   return ROUTES.find(([name]) => name === routeName)?.[1].path.split('/')[0];
 }
 
-export function TopBar({focusedRouteName}: TopBarProps): ReactNode {
+const TopBarLink = memoizeControl(function TopBarLinkView({
+  label,
+  icon,
+  link,
+  isActive,
+  isWide,
+}: TopBarLinkProps): ReactNode {
+  const color = isActive ? colors.onPrimary : colors.text;
+  return (
+    <Touchable
+      link={link}
+      aria-label={label}
+      aria-current={isActive ? 'page' : undefined}
+      style={[styles.item, isActive && styles.activeItem]}
+      activeStyle={!isActive && styles.hoveredItem}>
+      {isWide && <Icon name={icon} size={19} color={color} />}
+      <AppText variant={isWide ? 'bodyStrong' : 'label'} color={color}>
+        {label}
+      </AppText>
+    </Touchable>
+  );
+});
+
+export const TopBar = memo(function TopBarView({
+  focusedRouteName,
+}: TopBarProps): ReactNode {
   const {t} = useTranslation();
   const insets = useSafeAreaInsets();
   const items = useMenuItems(TOP_BAR_ROUTE_NAMES);
@@ -64,24 +95,14 @@ export function TopBar({focusedRouteName}: TopBarProps): ReactNode {
         role="navigation"
         aria-label={t('navigation.main')}
         contentContainerStyle={[styles.items, isWide && styles.wideItems]}>
-        {items.map(({label, icon, link}) => {
-          const isActive = link.name === activeName;
-          const color = isActive ? colors.onPrimary : colors.text;
-          return (
-            <Touchable
-              key={link.name}
-              link={link}
-              aria-label={label}
-              aria-current={isActive ? 'page' : undefined}
-              style={[styles.item, isActive && styles.activeItem]}
-              activeStyle={!isActive && styles.hoveredItem}>
-              {isWide && <Icon name={icon} size={19} color={color} />}
-              <AppText variant={isWide ? 'bodyStrong' : 'label'} color={color}>
-                {label}
-              </AppText>
-            </Touchable>
-          );
-        })}
+        {items.map(item => (
+          <TopBarLink
+            key={item.link.name}
+            {...item}
+            isActive={item.link.name === activeName}
+            isWide={isWide}
+          />
+        ))}
       </ScrollView>
       <Button
         variant="tinted"
@@ -95,7 +116,7 @@ export function TopBar({focusedRouteName}: TopBarProps): ReactNode {
       <CreateSheet isOpen={createSheet.isOpen} onClose={createSheet.onClose} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   bar: {

@@ -1,9 +1,9 @@
-import {useIsFocused} from '@react-navigation/native';
 import {useState} from 'react';
+import {useDeferredFocus} from './useDeferredFocus';
 
 /** Returns `value` as of the last focused render, so that a covered list does not recompute at every save. */
 export function useFocusedValue<Value>(value: Value): Value {
-  const isFocused = useIsFocused();
+  const isFocused = useDeferredFocus();
   const [focusedValue, setFocusedValue] = useState(value);
   if (isFocused && value !== focusedValue) {
     setFocusedValue(value);

@@ -1,18 +1,19 @@
-import {memo, type ReactNode} from 'react';
+import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import type {Plant} from '@frondlet/core/documents';
 import {LIMITS} from '@frondlet/core/limits';
 import {
   AppText,
+  Box,
   CheckboxIcon,
   Icon,
   IconButton,
+  memoizeControl,
   StatusChip,
   Touchable,
 } from '../../../shared/components';
 import {useDocument} from '../../../shared/hooks/data';
-import {useStableCallback} from '../../../shared/hooks/useStableCallback';
 import {joinMetadata} from '../../../shared/utils/metadata.utils';
 import {colors, radii, spacing} from '../../../theme';
 import {formatLocation} from '../../location/location.utils';
@@ -75,7 +76,7 @@ export function VisitGroupRow({
       ) : (
         <CheckboxIcon isChecked={isChecked} />
       )}
-      <View style={styles.text}>
+      <Box style={styles.text}>
         <AppText variant="sectionLabel" numberOfLines={1}>
           {title}
         </AppText>
@@ -85,12 +86,12 @@ export function VisitGroupRow({
             rental?.placement && address,
           ])}
         </AppText>
-      </View>
+      </Box>
     </Touchable>
   );
 }
 
-const VisitPlantCard = memo(function VisitPlantCardView({
+const VisitPlantCard = memoizeControl(function VisitPlantCardView({
   plant,
   detailsText,
   isChecked,
@@ -102,7 +103,7 @@ const VisitPlantCard = memo(function VisitPlantCardView({
   const {t} = useTranslation();
   const species = useDocument('species', plant.speciesId);
   return (
-    <View style={styles.card}>
+    <Box style={styles.card}>
       <Touchable
         role="checkbox"
         aria-checked={isChecked}
@@ -110,7 +111,7 @@ const VisitPlantCard = memo(function VisitPlantCardView({
         style={styles.toggle}>
         <CheckboxIcon isChecked={isChecked} />
         <PlantThumbnail plant={plant} />
-        <View style={styles.text}>
+        <Box style={styles.text}>
           <AppText variant="itemTitle" numberOfLines={1}>
             {plant.code}
           </AppText>
@@ -120,7 +121,7 @@ const VisitPlantCard = memo(function VisitPlantCardView({
             numberOfLines={1}>
             {detailsText || species?.commonName}
           </AppText>
-        </View>
+        </Box>
         {isDue && <StatusChip tone="warning" label={t('care.visit.due')} />}
         {isDoneToday && (
           <StatusChip tone="success" label={t('care.visit.doneToday')} />
@@ -131,7 +132,7 @@ const VisitPlantCard = memo(function VisitPlantCardView({
         label={t('care.visit.openDetails', {code: plant.code})}
         onPress={onOpenDetails}
       />
-    </View>
+    </Box>
   );
 });
 
@@ -162,12 +163,12 @@ export function VisitPlantRow({
       isChecked={isChecked}
       isDue={schedule !== undefined && schedule.dueDate <= today}
       isDoneToday={schedule?.lastCareDate === today}
-      onToggle={useStableCallback(() =>
+      onToggle={() =>
         isChecked
           ? visit.deselectPlants([visitPlant])
-          : visit.selectPlants([visitPlant]),
-      )}
-      onOpenDetails={useStableCallback(onOpenDetails)}
+          : visit.selectPlants([visitPlant])
+      }
+      onOpenDetails={onOpenDetails}
     />
   );
 }

@@ -4,12 +4,15 @@ import {
   ActivityIndicator,
   Image,
   StyleSheet,
-  View,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import {AppText, Icon} from '../../../shared/components';
-import {useMediaSource, type ImageSize} from '../../../shared/hooks/data';
+import {AppText, Box, Icon, memoizeControl} from '../../../shared/components';
+import {
+  useMediaSource,
+  type ImageSize,
+  type MediaSource,
+} from '../../../shared/hooks/data';
 import {colors, spacing} from '../../../theme';
 
 const MISSING_IMAGE_ICONS = {
@@ -30,26 +33,16 @@ interface MediaImageProps {
   style: StyleProp<ViewStyle>;
 }
 
-/** A stored photo or signature image, from this device or the server. */
-export function MediaImage({
-  mediaId,
+function SourceImage({
+  source,
   size = 'thumbnail',
   resizeMode = 'cover',
   accessibilityLabel,
   isOnDark,
   placeholder,
   style,
-}: MediaImageProps): ReactNode {
+}: MediaImageProps & {source: MediaSource}): ReactNode {
   const {t} = useTranslation();
-  const requestedSource = useMediaSource(mediaId, size);
-  // Offline, the device often has the thumbnail of a photo that was never opened.
-  const thumbnailSource = useMediaSource(
-    size === 'full' && requestedSource.status === 'unavailable'
-      ? mediaId
-      : undefined,
-    'thumbnail',
-  );
-  const source = thumbnailSource.uri ? thumbnailSource : requestedSource;
   const contentColor = isOnDark ? colors.onPrimary : colors.textOnTint;
   const isFullSize = size === 'full';
 
@@ -99,11 +92,46 @@ export function MediaImage({
   }
 
   return (
-    <View style={[styles.frame, !isOnDark && styles.lightFrame, style]}>
+    <Box style={[styles.frame, !isOnDark && styles.lightFrame, style]}>
       {renderContent()}
-    </View>
+    </Box>
   );
 }
+
+/** Offline, the device often has the thumbnail of a photo that was never opened. */
+function FullImage(props: MediaImageProps): ReactNode {
+  const fullSource = useMediaSource(props.mediaId, 'full');
+  const thumbnailSource = useMediaSource(
+    fullSource.status === 'unavailable' ? props.mediaId : undefined,
+    'thumbnail',
+  );
+  return (
+    <SourceImage
+      {...props}
+      source={thumbnailSource.uri ? thumbnailSource : fullSource}
+    />
+  );
+}
+
+function Thumbnail(props: MediaImageProps): ReactNode {
+  return (
+    <SourceImage
+      {...props}
+      source={useMediaSource(props.mediaId, 'thumbnail')}
+    />
+  );
+}
+
+/** A stored photo or signature image, from this device or the server. */
+export const MediaImage = memoizeControl(function MediaImageView(
+  props: MediaImageProps,
+): ReactNode {
+  return props.size === 'full' ? (
+    <FullImage {...props} />
+  ) : (
+    <Thumbnail {...props} />
+  );
+});
 
 const styles = StyleSheet.create({
   frame: {

@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {getEffectiveReturnDate, isRentalOverdue} from '@frondlet/core/rentals';
-import {PlantStatusChip} from '../../../shared/components';
+import {memoizeControl, PlantStatusChip} from '../../../shared/components';
 import {useDocument, useSession, useToday} from '../../../shared/hooks/data';
 import {useFormatters} from '../../../shared/hooks/useFormatters';
 import {CARE_TYPE_ICONS} from '../../../shared/utils/appearance.utils';
@@ -73,7 +73,7 @@ function RentalEventRow({
   );
 }
 
-export function TimelineEventRow({
+export const TimelineEventRow = memoizeControl(function TimelineEventRowView({
   event,
   isLast,
 }: TimelineEventRowProps): ReactNode {
@@ -108,4 +108,4 @@ export function TimelineEventRow({
       <ConditionChips entry={event.entry} />
     </TimelineRow>
   );
-}
+});

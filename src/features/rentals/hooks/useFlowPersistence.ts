@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {useEffect, useRef, useState} from 'react';
+import {useDeferredValue, useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Location} from '@frondlet/core/documents';
 import {useFormDraft, type FormDraftHandle} from '../../../shared/hooks/data';
@@ -66,11 +66,13 @@ export function useFlowPersistence(
     }
   }, [isStarted, saveDraft, values, stepIndex, location]);
 
+  // The new URL renders the navigator and the form again, so it waits until the edit is painted.
+  const needsFormUrl = useDeferredValue(isStarted);
   useEffect(() => {
-    if (isStarted) {
+    if (needsFormUrl) {
       setParams({formId});
     }
-  }, [isStarted, setParams, formId]);
+  }, [needsFormUrl, setParams, formId]);
 
   useEffect(
     () =>

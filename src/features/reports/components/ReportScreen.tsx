@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import {useMemo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {ReportCollection, ReportRow} from '@frondlet/core/reports';
@@ -9,6 +9,7 @@ import {
   type TableColumn,
 } from '../../../shared/components/table';
 import {usePermission} from '../../../shared/hooks/data';
+import {useFocusedValue} from '../../../shared/hooks/useFocusedValue';
 import {tones} from '../../../theme';
 import {ExportButton} from '../../exports/components/ExportButton';
 import type {Report} from '../hooks/useReport';
@@ -27,6 +28,30 @@ interface ReportScreenProps<Name extends ReportCollection>
   /** Defaults to the collection's name. */
   title?: string;
   isImportable?: boolean;
+}
+
+function markUnsentRows<Row extends {id: string}>(
+  column: TableColumn<Row>,
+  unsentIds: ReadonlySet<string>,
+  label: string,
+): TableColumn<Row> {
+  const renderUnsentCell = (row: Row): ReactNode => (
+    <>
+      <CellValue column={column} row={row} isPrimary />
+      <View role="img" aria-label={label}>
+        <Icon
+          name="cloud-upload-outline"
+          size={16}
+          color={tones.warning.text}
+        />
+      </View>
+    </>
+  );
+  return {
+    ...column,
+    renderCell: row =>
+      unsentIds.has(row.id) ? renderUnsentCell(row) : column.renderCell(row),
+  };
 }
 
 /** The table of one report, with its import and export buttons. */
@@ -48,27 +73,16 @@ export function ReportScreen<Name extends ReportCollection>({
   const canImport = usePermission('data.import');
   const label = t(`domain.collection.${collection}`);
 
-  function markUnsentRows(column: TableColumn<ReportRow<Name>>): typeof column {
-    const renderUnsentCell = (row: ReportRow<Name>): ReactNode => (
-      <>
-        <CellValue column={column} row={row} isPrimary />
-        <View role="img" aria-label={t('reports.table.unsent')}>
-          <Icon
-            name="cloud-upload-outline"
-            size={16}
-            color={tones.warning.text}
-          />
-        </View>
-      </>
-    );
-    return {
-      ...column,
-      renderCell: row =>
-        report.unsentIds?.has(row.id)
-          ? renderUnsentCell(row)
-          : column.renderCell(row),
-    };
-  }
+  const unsentIds = useFocusedValue(report.unsentIds);
+  const markedColumns = useMemo(
+    () =>
+      columns.map((column, index) =>
+        index === 0 && unsentIds?.size
+          ? markUnsentRows(column, unsentIds, t('reports.table.unsent'))
+          : column,
+      ),
+    [columns, unsentIds, t],
+  );
 
   return (
     <TableScreen
@@ -101,9 +115,7 @@ export function ReportScreen<Name extends ReportCollection>({
       }
       table={{
         label,
-        columns: columns.map((column, index) =>
-          index === 0 ? markUnsentRows(column) : column,
-        ),
+        columns: markedColumns,
         getRowAction,
         getRowTone,
         selection,

@@ -1,4 +1,5 @@
-import type {ReactNode} from 'react';
+import type {TFunction} from 'i18next';
+import {useMemo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {
   CareType,
@@ -26,6 +27,7 @@ import {TableText, type TableColumn} from '../../../shared/components/table';
 import {useSession} from '../../../shared/hooks/data';
 import {useFormatters} from '../../../shared/hooks/useFormatters';
 import {CARE_TYPE_ICONS} from '../../../shared/utils/appearance.utils';
+import type {Formatters} from '../../../shared/utils/format.utils';
 import {colors} from '../../../theme';
 
 /** Places a column that core declares. Its type selects the default `renderCell`. */
@@ -36,14 +38,13 @@ export interface ColumnLayout<Name extends ReportCollection> extends Partial<
   width: number;
 }
 
-export function useReportColumns<Name extends ReportCollection>(
+function createColumns<Name extends ReportCollection>(
   collection: Name,
   layouts: readonly ColumnLayout<Name>[],
+  t: TFunction,
+  {formatDate, formatDateTime, formatMoney, formatNumber}: Formatters,
+  currency: string,
 ): TableColumn<ReportRow<Name>>[] {
-  const {t} = useTranslation();
-  const {currency} = useSession().organisation;
-  const {formatDate, formatDateTime, formatMoney, formatNumber} =
-    useFormatters();
   const renderers: Partial<
     Record<ReportValueType, (value: never) => ReactNode>
   > = {
@@ -104,4 +105,18 @@ export function useReportColumns<Name extends ReportCollection>(
       ...layout,
     };
   });
+}
+
+/** `layouts` is constant or memoised, because new columns render every row again. */
+export function useReportColumns<Name extends ReportCollection>(
+  collection: Name,
+  layouts: readonly ColumnLayout<Name>[],
+): TableColumn<ReportRow<Name>>[] {
+  const {t} = useTranslation();
+  const {currency} = useSession().organisation;
+  const formatters = useFormatters();
+  return useMemo(
+    () => createColumns(collection, layouts, t, formatters, currency),
+    [collection, layouts, t, formatters, currency],
+  );
 }

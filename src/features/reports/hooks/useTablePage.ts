@@ -1,4 +1,3 @@
-import {useIsFocused} from '@react-navigation/native';
 import {keepPreviousData, useQuery} from '@tanstack/react-query';
 import {useEffect} from 'react';
 import {
@@ -13,6 +12,7 @@ import {
   type QueryParameters,
 } from '../../../shared/hooks/data';
 import {useRouteParams} from '../../../shared/hooks/useAppNavigation';
+import {useDeferredFocus} from '../../../shared/hooks/useDeferredFocus';
 import {FIRST_PAGE_PARAMS} from './useTableParams';
 
 export interface TablePageState<Page = ReportPage<unknown>> {
@@ -49,7 +49,7 @@ export function useTablePage<
     queryKey: ['table', tableName, pageQuery],
     queryFn: ({signal}) => fetchPage(api, tableName, pageQuery, signal),
     placeholderData: keepPreviousData,
-    enabled: useIsFocused(),
+    enabled: useDeferredFocus(),
   });
   const page = data as Page | undefined;
   const isLoading = isPending || isPlaceholderData;

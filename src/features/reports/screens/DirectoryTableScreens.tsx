@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import {useMemo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StatusChip} from '../../../shared/components';
 import {ReportScreen} from '../components/ReportScreen';
@@ -49,20 +49,23 @@ export function CustomerTableScreen(): ReactNode {
 
 export function SpeciesTableScreen(): ReactNode {
   const {t} = useTranslation();
-  const columns: ColumnLayout<'species'>[] = [
-    {key: 'commonName', width: 170},
-    {key: 'botanicalName', width: 190},
-    {key: 'careNotes', width: 260, flexGrow: 6, isOptional: true},
-    {key: 'defaultDailyRate', width: 120},
-    {
-      key: 'careIntervalDays',
-      width: 125,
-      renderCell: ({careIntervalDays: count}) =>
-        count && t('domain.dayCount', {count}),
-    },
-    {key: 'plantCount', width: 100},
-    {key: 'availablePlantCount', width: 120},
-  ];
+  const columns = useMemo(
+    (): ColumnLayout<'species'>[] => [
+      {key: 'commonName', width: 170},
+      {key: 'botanicalName', width: 190},
+      {key: 'careNotes', width: 260, flexGrow: 6, isOptional: true},
+      {key: 'defaultDailyRate', width: 120},
+      {
+        key: 'careIntervalDays',
+        width: 125,
+        renderCell: ({careIntervalDays: count}) =>
+          count && t('domain.dayCount', {count}),
+      },
+      {key: 'plantCount', width: 100},
+      {key: 'availablePlantCount', width: 120},
+    ],
+    [t],
+  );
   return (
     <ReportScreen
       report={useReport('species')}

@@ -1,6 +1,8 @@
 import type {ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {colors, MIN_TARGET_SIZE, radii, spacing} from '../../../theme';
+import {Box} from '../layout/Box';
+import {memoizeControl} from '../memoizeControl';
 import {AppText} from '../ui/AppText';
 import {Icon} from '../ui/Icon';
 import {Touchable} from '../ui/Touchable';
@@ -22,7 +24,7 @@ export function CheckboxIcon({isChecked}: {isChecked: boolean}): ReactNode {
   );
 }
 
-export function Checkbox({
+export const Checkbox = memoizeControl(function CheckboxView({
   label,
   description,
   isChecked,
@@ -36,13 +38,13 @@ export function Checkbox({
       onPress={() => onChange(!isChecked)}
       style={styles.row}>
       <CheckboxIcon isChecked={isChecked} />
-      <View style={styles.text}>
+      <Box style={styles.text}>
         <AppText>{label}</AppText>
         {description ? <AppText variant="hint">{description}</AppText> : null}
-      </View>
+      </Box>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: {

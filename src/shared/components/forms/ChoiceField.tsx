@@ -1,6 +1,8 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {spacing} from '../../../theme';
+import {Box} from '../layout/Box';
+import {memoizeControl} from '../memoizeControl';
 import type {IconName} from '../ui/Icon';
 import {Pill} from '../ui/Pill';
 import {Field, type FieldProps} from './Field';
@@ -20,7 +22,9 @@ export interface ChoiceFieldProps<Value extends string> extends FieldProps {
 }
 
 /** A short choice, shown as pills. */
-export function ChoiceField<Value extends string>({
+export const ChoiceField = memoizeControl(function ChoiceFieldView<
+  Value extends string,
+>({
   options,
   value,
   onSelect,
@@ -29,7 +33,7 @@ export function ChoiceField<Value extends string>({
   const isMultiple = Array.isArray(value);
   return (
     <Field {...fieldProps}>
-      <View
+      <Box
         role={isMultiple ? 'group' : 'radiogroup'}
         aria-label={fieldProps.label}
         style={styles.options}>
@@ -45,10 +49,10 @@ export function ChoiceField<Value extends string>({
             onPress={() => onSelect(option.value)}
           />
         ))}
-      </View>
+      </Box>
     </Field>
   );
-}
+});
 
 const styles = StyleSheet.create({
   options: {

@@ -1,9 +1,11 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import type {DateInputProps} from '../../../services/device/device.types';
 import {useDeviceServices} from '../../hooks/useDeviceServices';
 import {useFormatters} from '../../hooks/useFormatters';
+import {Box} from '../layout/Box';
+import {memoizeControl} from '../memoizeControl';
 import {IconButton} from '../ui/IconButton';
 import {controlStyles} from './control.styles';
 import {Field, type FieldProps} from './Field';
@@ -16,7 +18,7 @@ export interface DateFieldProps
   isClearable?: boolean;
 }
 
-export function DateField({
+export const DateField = memoizeControl(function DateFieldView({
   label,
   isOptional,
   hint,
@@ -30,15 +32,14 @@ export function DateField({
   const {value, onChange} = inputProps;
   return (
     <Field label={label} isOptional={isOptional} hint={hint} error={error}>
-      <View
-        style={[controlStyles.box, Boolean(error) && controlStyles.invalid]}>
-        <View style={styles.input}>
+      <Box style={[controlStyles.box, Boolean(error) && controlStyles.invalid]}>
+        <Box style={styles.input}>
           <DateInput
             accessibilityLabel={label}
             displayText={value ? formatDate(value) : t('common.chooseDate')}
             {...inputProps}
           />
-        </View>
+        </Box>
         {isClearable && value ? (
           <IconButton
             icon="close"
@@ -46,10 +47,10 @@ export function DateField({
             onPress={() => onChange(undefined)}
           />
         ) : null}
-      </View>
+      </Box>
     </Field>
   );
-}
+});
 
 const styles = StyleSheet.create({
   input: {flex: 1},

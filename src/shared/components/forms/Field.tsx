@@ -2,6 +2,7 @@ import {useContext, useEffect, useRef, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View, type ViewInstance} from 'react-native';
 import {colors} from '../../../theme';
+import {Box} from '../layout/Box';
 import {ScrollToFieldContext} from '../layout/screenContexts';
 import {AppText} from '../ui/AppText';
 
@@ -32,10 +33,10 @@ export function Field({
 
   return (
     <View ref={fieldRef} collapsable={false} style={styles.field}>
-      <View style={styles.labelRow}>
+      <Box style={styles.labelRow}>
         <AppText variant="label">{label}</AppText>
         {isOptional && <AppText variant="hint">{t('common.optional')}</AppText>}
-      </View>
+      </Box>
       {children}
       {error ? (
         <AppText role="alert" variant="hint" color={colors.danger}>

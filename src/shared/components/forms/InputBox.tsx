@@ -2,12 +2,12 @@ import {useState, type ReactNode, type Ref} from 'react';
 import {
   StyleSheet,
   TextInput,
-  View,
   type TextInputInstance,
   type TextInputProps,
 } from 'react-native';
 import {colors, MIN_TARGET_SIZE, spacing, typography} from '../../../theme';
 import {useFormatters} from '../../hooks/useFormatters';
+import {Box} from '../layout/Box';
 import {AppText} from '../ui/AppText';
 import {Icon, type IconName} from '../ui/Icon';
 import {controlStyles} from './control.styles';
@@ -48,7 +48,7 @@ export function InputBox({
   const {getDecimalSeparator} = useFormatters();
   const [isFocused, setIsFocused] = useState(false);
   return (
-    <View
+    <Box
       style={[
         controlStyles.box,
         isCompact && styles.compactBox,
@@ -57,9 +57,9 @@ export function InputBox({
         inputProps.readOnly && controlStyles.readOnly,
       ]}>
       {icon && (
-        <View style={styles.icon}>
+        <Box style={styles.icon}>
           <Icon name={icon} />
-        </View>
+        </Box>
       )}
       <TextInput
         placeholderTextColor={colors.textSecondary}
@@ -87,7 +87,7 @@ export function InputBox({
         </AppText>
       ) : null}
       {trailing}
-    </View>
+    </Box>
   );
 }
 

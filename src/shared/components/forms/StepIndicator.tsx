@@ -1,7 +1,8 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {colors, radii, spacing} from '../../../theme';
+import {Box} from '../layout/Box';
 import {AppText} from '../ui/AppText';
 import {Icon} from '../ui/Icon';
 
@@ -16,7 +17,7 @@ export function StepIndicator({
 }: StepIndicatorProps): ReactNode {
   const {t} = useTranslation();
   return (
-    <View
+    <Box
       accessible
       role="group"
       aria-label={t('common.stepProgress', {
@@ -29,16 +30,16 @@ export function StepIndicator({
         const isReached = index <= currentIndex;
         const isComplete = index < currentIndex;
         return (
-          <View key={title} style={styles.step}>
-            <View style={styles.track}>
-              <View
+          <Box key={title} style={styles.step}>
+            <Box style={styles.track}>
+              <Box
                 style={[
                   styles.line,
                   isReached && styles.reached,
                   index === 0 && styles.hidden,
                 ]}
               />
-              <View style={[styles.circle, isReached && styles.reached]}>
+              <Box style={[styles.circle, isReached && styles.reached]}>
                 {isComplete ? (
                   <Icon name="check" size={16} color={colors.onPrimary} />
                 ) : (
@@ -49,24 +50,24 @@ export function StepIndicator({
                     {index + 1}
                   </AppText>
                 )}
-              </View>
-              <View
+              </Box>
+              <Box
                 style={[
                   styles.line,
                   isComplete && styles.reached,
                   index === titles.length - 1 && styles.hidden,
                 ]}
               />
-            </View>
+            </Box>
             <AppText
               variant={index === currentIndex ? 'chip' : 'metadata'}
               align="center">
               {title}
             </AppText>
-          </View>
+          </Box>
         );
       })}
-    </View>
+    </Box>
   );
 }
 

@@ -1,5 +1,6 @@
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {memoizeControl} from '../memoizeControl';
 import {IconButton} from '../ui/IconButton';
 import {Field, type FieldProps} from './Field';
 import {InputBox, type InputBoxProps} from './InputBox';
@@ -23,7 +24,7 @@ export interface TextFieldProps extends FieldProps, InputBoxProps {
   inputType?: keyof typeof INPUT_PRESETS;
 }
 
-export function TextField({
+export const TextField = memoizeControl(function TextFieldView({
   label,
   isOptional,
   hint,
@@ -56,4 +57,4 @@ export function TextField({
       />
     </Field>
   );
-}
+});

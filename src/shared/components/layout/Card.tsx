@@ -1,9 +1,10 @@
 import type {ReactNode} from 'react';
-import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
+import {StyleSheet, type StyleProp, type ViewStyle} from 'react-native';
 import {colors, radii, spacing} from '../../../theme';
 import {AppText} from '../ui/AppText';
 import type {IconName} from '../ui/Icon';
 import {IconTile} from '../ui/IconTile';
+import {Box} from './Box';
 import {Row} from './Flex';
 
 interface CardProps {
@@ -23,7 +24,7 @@ export function Card({
   children,
 }: CardProps): ReactNode {
   return (
-    <View style={[styles.card, style]}>
+    <Box style={[styles.card, style]}>
       {title ? (
         <Row>
           {icon && <IconTile icon={icon} size={32} />}
@@ -37,7 +38,7 @@ export function Card({
         </Row>
       ) : null}
       {children}
-    </View>
+    </Box>
   );
 }
 

@@ -1,8 +1,13 @@
 import {Children, type ReactNode} from 'react';
-import {StyleSheet, View, type ViewProps, type ViewStyle} from 'react-native';
+import {StyleSheet, type ViewStyle} from 'react-native';
 import {spacing, type SpacingName} from '../../../theme';
+import {createStyleLookup} from '../../utils/style.utils';
+import {Box, type BoxProps} from './Box';
 
-interface StackProps extends ViewProps {
+const getGapStyle = createStyleLookup('gap', Object.values(spacing));
+const getAlignStyle = createStyleLookup('alignItems', ['center', 'stretch']);
+
+interface StackProps extends BoxProps {
   gap?: SpacingName;
   /** Takes the remaining space of the parent. */
   isFlexible?: boolean;
@@ -25,12 +30,12 @@ export function Stack({
   gap = 'md',
   isFlexible,
   style,
-  ...viewProps
+  ...boxProps
 }: StackProps): ReactNode {
   return (
-    <View
-      {...viewProps}
-      style={[{gap: spacing[gap]}, isFlexible && styles.flexible, style]}
+    <Box
+      {...boxProps}
+      style={[getGapStyle(spacing[gap]), isFlexible && styles.flexible, style]}
     />
   );
 }
@@ -50,7 +55,8 @@ export function Row({
       style={[
         styles.row,
         isWrapping && styles.wrapping,
-        {alignItems: align, justifyContent: justify},
+        getAlignStyle(align),
+        justify && {justifyContent: justify},
         style,
       ]}
     />
@@ -68,9 +74,9 @@ export function Columns({
         children,
         column =>
           column && (
-            <View style={[styles.column, {flexBasis: minColumnWidth}]}>
+            <Box style={[styles.column, {flexBasis: minColumnWidth}]}>
               {column}
-            </View>
+            </Box>
           ),
       )}
     </Row>

@@ -1,16 +1,7 @@
-import {useNavigation} from '@react-navigation/native';
-import {
-  useContext,
-  useEffect,
-  useMemo,
-  useState,
-  type ReactNode,
-  type Ref,
-} from 'react';
+import {useContext, useMemo, useState, type ReactNode, type Ref} from 'react';
 import {
   KeyboardAvoidingView,
   StyleSheet,
-  View,
   type ScrollViewInstance,
   type ViewStyle,
 } from 'react-native';
@@ -23,6 +14,8 @@ import {
   type ContentWidth,
 } from '../../../theme';
 import {useIsDesktop} from '../../hooks/useIsDesktop';
+import {Box} from './Box';
+import {DocumentTitle} from './DocumentTitle';
 import {FormScrollView} from './FormScrollView';
 import {ScreenHeader, type ScreenHeaderProps} from './ScreenHeader';
 import {
@@ -53,13 +46,11 @@ export function Screen({
   children,
   ...headerProps
 }: ScreenProps): ReactNode {
-  const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const [isScrollLocked, setIsScrollLocked] = useState(false);
   const isDesktop = useIsDesktop();
   const padding = isDesktop ? spacing.xxl : spacing.lg;
   const bottomInset = useContext(TabHeaderContext) ? 0 : insets.bottom;
-  const {title} = headerProps;
   const contentStyle = useMemo<ViewStyle>(
     () => ({
       width: '100%',
@@ -70,10 +61,9 @@ export function Screen({
     [width, padding],
   );
 
-  useEffect(() => navigation.setOptions({title}), [navigation, title]);
-
   return (
     <ContentStyleContext value={contentStyle}>
+      <DocumentTitle title={headerProps.title} />
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={
@@ -98,15 +88,14 @@ export function Screen({
             </ScrollLockContext>
           </FormScrollView>
         ) : (
-          <View
-            style={[styles.screen, !footer && {paddingBottom: bottomInset}]}>
+          <Box style={[styles.screen, !footer && {paddingBottom: bottomInset}]}>
             {children}
-          </View>
+          </Box>
         )}
         {footer ? (
-          <View style={[styles.footer, {paddingBottom: bottomInset}]}>
-            <View style={[contentStyle, styles.footerContent]}>{footer}</View>
-          </View>
+          <Box style={[styles.footer, {paddingBottom: bottomInset}]}>
+            <Box style={[contentStyle, styles.footerContent]}>{footer}</Box>
+          </Box>
         ) : null}
       </KeyboardAvoidingView>
     </ContentStyleContext>

@@ -1,13 +1,15 @@
 import {useContext, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {colors, radii, spacing} from '../../../theme';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
 import {useIsDesktop} from '../../hooks/useIsDesktop';
+import {memoizeControl} from '../memoizeControl';
 import {AppText} from '../ui/AppText';
 import {Button, type ButtonProps} from '../ui/Button';
 import {IconButton} from '../ui/IconButton';
+import {Box} from './Box';
 import {ContentStyleContext, TabHeaderContext} from './screenContexts';
 
 export interface ScreenHeaderProps {
@@ -21,7 +23,7 @@ export interface ScreenHeaderProps {
   isTopLevel?: boolean;
 }
 
-export function ScreenHeader({
+export const ScreenHeader = memoizeControl(function ScreenHeaderView({
   title,
   subtitle,
   action,
@@ -38,22 +40,22 @@ export function ScreenHeader({
   const phoneTitleVariant = tabHeader ? 'tabTitle' : 'title';
 
   return (
-    <View style={!isDesktop && [styles.phoneBar, {paddingTop: insets.top}]}>
-      <View
+    <Box style={!isDesktop && [styles.phoneBar, {paddingTop: insets.top}]}>
+      <Box
         style={[
           styles.row,
           isDesktop ? [contentStyle, styles.desktopRow] : styles.phoneRow,
         ]}>
         {hasBackButton && (
-          <View style={styles.backButton}>
+          <Box style={styles.backButton}>
             <IconButton
               icon="arrow-left"
               label={t('common.goBack')}
               onPress={goBack}
             />
-          </View>
+          </Box>
         )}
-        <View style={styles.titles}>
+        <Box style={styles.titles}>
           <AppText
             variant={isDesktop ? 'pageTitle' : phoneTitleVariant}
             headingLevel={1}
@@ -67,7 +69,7 @@ export function ScreenHeader({
               {subtitle}
             </AppText>
           ) : null}
-        </View>
+        </Box>
         {!isDesktop && tabHeader?.accessory}
         {accessory}
         {action && (
@@ -78,10 +80,10 @@ export function ScreenHeader({
             {...action}
           />
         )}
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
-}
+});
 
 const styles = StyleSheet.create({
   phoneBar: {

@@ -14,6 +14,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import {spacing} from '../../../theme';
+import {Box} from '../layout/Box';
 import {ContentStyleContext} from '../layout/screenContexts';
 import {LIST_CARD_HEIGHTS} from './ListCard';
 
@@ -75,7 +76,7 @@ export function CardList<Item>({
       data={hasSameRows ? items : deferredItems}
       keyExtractor={getItemKey}
       renderItem={({item, index}) => (
-        <View style={rowStyle}>{renderItem(item, index)}</View>
+        <Box style={rowStyle}>{renderItem(item, index)}</Box>
       )}
       getItemLayout={(_items, index) => ({
         index,
@@ -89,25 +90,25 @@ export function CardList<Item>({
             layout.height > 0 && setHeaderHeight(layout.height)
           }>
           {banner}
-          <View
+          <Box
             style={[
               contentStyle,
               styles.header,
               !header && styles.emptyHeader,
             ]}>
             {header}
-          </View>
+          </Box>
         </View>
       }
       ListEmptyComponent={
         <View style={contentStyle}>{items.length === 0 && emptyState}</View>
       }
       ListFooterComponent={
-        <View style={[contentStyle, styles.footer]}>{footer}</View>
+        <Box style={[contentStyle, styles.footer]}>{footer}</Box>
       }
       onEndReached={onEndReached}
       initialNumToRender={INITIAL_ROW_COUNT}
-      windowSize={5}
+      windowSize={3}
       keyboardShouldPersistTaps="handled"
     />
   );

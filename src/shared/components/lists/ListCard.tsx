@@ -1,8 +1,9 @@
 import type {ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {colors, radii, spacing, tones} from '../../../theme';
 import {joinMetadata, type MetadataPart} from '../../utils/metadata.utils';
 import {CheckboxIcon} from '../forms/Checkbox';
+import {Box} from '../layout/Box';
 import {AppText} from '../ui/AppText';
 import type {Action} from '../ui/Button';
 import {Touchable} from '../ui/Touchable';
@@ -49,7 +50,7 @@ export function ListCard({
     <>
       {isChecked !== undefined && <CheckboxIcon isChecked={isChecked} />}
       {leading}
-      <View style={styles.text}>
+      <Box style={styles.text}>
         <AppText variant="itemTitle" numberOfLines={1}>
           {title}
         </AppText>
@@ -65,13 +66,13 @@ export function ListCard({
             </AppText>
           ) : null;
         })}
-      </View>
-      {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
+      </Box>
+      {trailing ? <Box style={styles.trailing}>{trailing}</Box> : null}
     </>
   );
 
   if (!link && !onPress) {
-    return <View style={cardStyle}>{content}</View>;
+    return <Box style={cardStyle}>{content}</Box>;
   }
   return (
     <Touchable

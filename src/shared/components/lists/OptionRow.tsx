@@ -1,6 +1,8 @@
 import type {ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {colors, radii, spacing} from '../../../theme';
+import {Box} from '../layout/Box';
+import {memoizeControl} from '../memoizeControl';
 import {AppText} from '../ui/AppText';
 import {Icon} from '../ui/Icon';
 import {Touchable} from '../ui/Touchable';
@@ -14,7 +16,7 @@ interface OptionRowProps {
   onPress: () => void;
 }
 
-export function OptionRow({
+export const OptionRow = memoizeControl(function OptionRowView({
   label,
   description,
   isSelected,
@@ -28,7 +30,7 @@ export function OptionRow({
       onPress={() => onPress()}
       style={[styles.row, isSelected && styles.selected]}
       activeStyle={styles.selected}>
-      <View style={styles.text}>
+      <Box style={styles.text}>
         <AppText variant="bodyStrong" numberOfLines={1}>
           {label}
         </AppText>
@@ -40,11 +42,11 @@ export function OptionRow({
             {description}
           </AppText>
         ) : null}
-      </View>
+      </Box>
       {isSelected && <Icon name="check" color={colors.primary} />}
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: {

@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {InputBox, type InputBoxProps} from '../forms/InputBox';
+import {memoizeControl} from '../memoizeControl';
 import {IconButton} from '../ui/IconButton';
 
 export interface SearchFieldProps extends Pick<
@@ -15,7 +16,7 @@ export interface SearchFieldProps extends Pick<
   trailing?: ReactNode;
 }
 
-export function SearchField({
+export const SearchField = memoizeControl(function SearchFieldView({
   label,
   trailing,
   ...inputProps
@@ -45,4 +46,4 @@ export function SearchField({
       }
     />
   );
-}
+});

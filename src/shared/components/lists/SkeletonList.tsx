@@ -1,7 +1,8 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {colors, radii, spacing} from '../../../theme';
+import {Box} from '../layout/Box';
 import {Row, Stack} from '../layout/Flex';
 import {LIST_CARD_HEIGHTS} from './ListCard';
 
@@ -19,10 +20,10 @@ export function SkeletonList({rowCount = 6}: SkeletonListProps): ReactNode {
       aria-label={t('common.loading')}>
       {Array.from({length: rowCount}, (_value, index) => (
         <Row key={index} gap="md" style={styles.card}>
-          <View style={styles.tile} />
+          <Box style={styles.tile} />
           <Stack gap="sm" isFlexible>
-            <View style={[styles.line, styles.shortLine]} />
-            <View style={styles.line} />
+            <Box style={[styles.line, styles.shortLine]} />
+            <Box style={styles.line} />
           </Stack>
         </Row>
       ))}

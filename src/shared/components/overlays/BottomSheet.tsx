@@ -1,12 +1,22 @@
-import {useEffect, useRef, type ReactNode} from 'react';
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useRef,
+  type ReactNode,
+} from 'react';
 import {Platform, StyleSheet, useWindowDimensions, View} from 'react-native';
 import ActionSheet, {type ActionSheetRef} from 'react-native-actions-sheet';
 import {colors, radii} from '../../../theme';
+import {BackgroundMount} from '../layout/BackgroundMount';
+import {memoizeControl} from '../memoizeControl';
 import type {OverlayProps} from './ModalPanel';
 import {OverlayFooter} from './OverlayFooter';
 import {OverlayHeader} from './OverlayHeader';
 
 const MAX_HEIGHT_RATIO = 0.88;
+
+const ContentContext = createContext<ReactNode>(null);
 
 /** ActionSheet has no prop for its Modal's accessible name, which browsers require of a dialog. */
 function labelEnclosingDialog(content: unknown, title: string): void {
@@ -15,6 +25,30 @@ function labelEnclosingDialog(content: unknown, title: string): void {
   }
 }
 
+function SheetContent(): ReactNode {
+  return useContext(ContentContext);
+}
+
+/** ActionSheet is slow to render, so its content reaches it through a context. */
+const SheetFrame = memoizeControl(function SheetFrameView({
+  onClose,
+}: Pick<OverlayProps, 'onClose'>): ReactNode {
+  const sheetRef = useRef<ActionSheetRef>(null);
+  useEffect(() => sheetRef.current?.show(), []);
+  return (
+    <ActionSheet
+      ref={sheetRef}
+      disableElevation
+      drawUnderStatusBar={false}
+      defaultOverlayOpacity={1}
+      overlayColor={colors.backdrop}
+      containerStyle={SHEET_STYLE}
+      onClose={onClose}>
+      <SheetContent />
+    </ActionSheet>
+  );
+});
+
 /** Opens when it mounts. */
 export function BottomSheet({
   title,
@@ -22,29 +56,22 @@ export function BottomSheet({
   footer,
   children,
 }: Omit<OverlayProps, 'isOpen'>): ReactNode {
-  const sheetRef = useRef<ActionSheetRef>(null);
   const {height} = useWindowDimensions();
-
-  useEffect(() => sheetRef.current?.show(), []);
-
+  const content = (
+    <View
+      ref={view => labelEnclosingDialog(view, title)}
+      style={[styles.content, {maxHeight: height * MAX_HEIGHT_RATIO}]}>
+      <OverlayHeader title={title} onClose={onClose} />
+      {children}
+      <OverlayFooter>{footer}</OverlayFooter>
+    </View>
+  );
   return (
-    <ActionSheet
-      ref={sheetRef}
-
-      disableElevation
-      drawUnderStatusBar={false}
-      defaultOverlayOpacity={1}
-      overlayColor={colors.backdrop}
-      containerStyle={SHEET_STYLE}
-      onClose={onClose}>
-      <View
-        ref={content => labelEnclosingDialog(content, title)}
-        style={[styles.content, {maxHeight: height * MAX_HEIGHT_RATIO}]}>
-        <OverlayHeader title={title} onClose={onClose} />
-        {children}
-        <OverlayFooter>{footer}</OverlayFooter>
-      </View>
-    </ActionSheet>
+    <ContentContext value={content}>
+      <BackgroundMount>
+        <SheetFrame onClose={onClose} />
+      </BackgroundMount>
+    </ContentContext>
   );
 }
 

@@ -1,4 +1,3 @@
-import {useIsFocused} from '@react-navigation/native';
 import {
   useDeferredValue,
   useEffect,
@@ -30,7 +29,6 @@ import {TableCard} from './TableCard';
 import {TableHeader} from './TableHeader';
 import {TableRow} from './TableRow';
 
-const NO_ROWS: ReactNode[] = [];
 const SKELETON_ROW_COUNT = 8;
 const SCROLLBAR_WIDTH = 18;
 
@@ -73,16 +71,14 @@ export function DataTable<Row>(props: DataTableProps<Row>): ReactNode {
   const {label, rows, getRowKey, getRowAction, getRowTone, selection} = props;
   const {isLoading, placeholder, bar, scrollKey} = props;
   const isDesktop = useIsDesktop();
-  const isFocused = useIsFocused();
   const [frameWidth, setFrameWidth] = useState(0);
   const scrollRef = useRef<ScrollViewInstance>(null);
-  const actionRefs = useRef<(ViewInstance | null)[]>([]);
+  const actionRefs = useRef(new Map<string, ViewInstance>());
   const {columns, minWidth} = fitColumns(props, isDesktop ? frameWidth : 0);
   // A page has thousands of elements, so it renders in the background.
-  const rowElements = useDeferredValue(rows.map(renderRow), NO_ROWS);
+  const body = useDeferredValue(rows.length > 0 && renderBody(), false);
   const emptyContent =
-    rowElements.length === 0 &&
-    (isLoading || rows.length > 0 ? <SkeletonRows /> : placeholder);
+    !body && (isLoading || rows.length > 0 ? <SkeletonRows /> : placeholder);
 
   useEffect(() => {
     scrollRef.current?.scrollTo({y: 0, animated: false});
@@ -90,10 +86,10 @@ export function DataTable<Row>(props: DataTableProps<Row>): ReactNode {
 
   function renderRow(row: Row, index: number): ReactNode {
     const rowKey = getRowKey(row);
+    const action = getRowAction?.(row);
     const rowProps = {
       row,
       columns,
-      action: getRowAction?.(row),
       tone: getRowTone?.(row),
       isStriped: index % 2 === 1,
     };
@@ -102,16 +98,37 @@ export function DataTable<Row>(props: DataTableProps<Row>): ReactNode {
         key={rowKey}
         {...rowProps}
         rowKey={rowKey}
-        selection={selection}
-        actionRef={instance => {
-          actionRefs.current[index] = instance;
+        {...action}
+        selectionName={selection?.getRowName(row)}
+        isSelected={selection?.selectedKeys.has(rowKey)}
+        onActionRef={instance => {
+          if (instance) {
+            actionRefs.current.set(rowKey, instance);
+          } else {
+            actionRefs.current.delete(rowKey);
+          }
         }}
-        onMoveFocus={rowOffset =>
-          actionRefs.current[index + rowOffset]?.focus()
-        }
+        onMoveFocus={rowOffset => {
+          const targetRow = rows[index + rowOffset];
+          if (targetRow) {
+            actionRefs.current.get(getRowKey(targetRow))?.focus();
+          }
+        }}
       />
     ) : (
-      <TableCard key={rowKey} {...rowProps} />
+      <TableCard key={rowKey} {...rowProps} action={action} />
+    );
+  }
+
+  function renderBody(): ReactNode {
+    return isDesktop ? (
+      <RowGroup pageKey={scrollKey} isFrozen={isLoading}>
+        {rows.map(renderRow)}
+      </RowGroup>
+    ) : (
+      <View role="list" aria-label={label}>
+        {rows.map(renderRow)}
+      </View>
     );
   }
 
@@ -134,26 +151,14 @@ export function DataTable<Row>(props: DataTableProps<Row>): ReactNode {
             <View role="table" aria-label={label} aria-busy={isLoading}>
               <SelectionContext value={selection}>
                 <TableHeader {...props} columns={columns} />
-                {rowElements.length > 0 && (
-                  <RowGroup
-                    pageKey={scrollKey}
-                    isFrozen={!isFocused || isLoading}>
-                    {rowElements}
-                  </RowGroup>
-                )}
+                {body}
               </SelectionContext>
             </View>
             {emptyContent}
           </ScrollView>
         </ScrollView>
       ) : (
-        <ScrollView ref={scrollRef}>
-          {emptyContent || (
-            <View role="list" aria-label={label}>
-              {rowElements}
-            </View>
-          )}
-        </ScrollView>
+        <ScrollView ref={scrollRef}>{emptyContent || body}</ScrollView>
       )}
     </View>
   );

@@ -5,14 +5,14 @@ import {
   useState,
   type ReactNode,
 } from 'react';
-import {View} from 'react-native';
+import {Box} from '../layout/Box';
 
 const INITIAL_ROW_COUNT = 20;
 
 interface RowGroupProps {
   /** After a change, the rows at the top are shown before the others render. */
   pageKey?: string;
-  /** Skips renders, for rows that are covered or about to be replaced. */
+  /** Skips renders, for rows that are about to be replaced. */
   isFrozen?: boolean;
   children: ReactNode[];
 }
@@ -25,11 +25,11 @@ export const RowGroup = memo(
       [pageKey],
     );
     return (
-      <View role="rowgroup">
+      <Box role="rowgroup">
         {pageKey === completePageKey
           ? children
           : children.slice(0, INITIAL_ROW_COUNT)}
-      </View>
+      </Box>
     );
   },
   (_previousProps, {isFrozen = false}) => isFrozen,

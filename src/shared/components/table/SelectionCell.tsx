@@ -1,6 +1,8 @@
 import {createContext, useContext, type ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {colors} from '../../../theme';
+import {Box} from '../layout/Box';
+import {memoizeControl} from '../memoizeControl';
 import {Icon} from '../ui/Icon';
 import {Touchable} from '../ui/Touchable';
 import {SELECTION_COLUMN_WIDTH, tableStyles} from './table.styles';
@@ -18,6 +20,37 @@ interface SelectionCellProps {
   rowKeys: readonly string[];
 }
 
+interface CheckboxCellProps extends Omit<SelectionCellProps, 'rowKeys'> {
+  isChecked: boolean;
+  isDisabled: boolean;
+  onPress: () => void;
+}
+
+const CheckboxCell = memoizeControl(function CheckboxCellView({
+  role,
+  label,
+  isChecked,
+  isDisabled,
+  onPress,
+}: CheckboxCellProps): ReactNode {
+  return (
+    <Box role={role} style={styles.cell}>
+      <Touchable
+        role="checkbox"
+        aria-label={label}
+        aria-checked={isChecked}
+        disabled={isDisabled}
+        onPress={onPress}
+        style={tableStyles.cellContent}>
+        <Icon
+          name={isChecked ? 'checkbox-marked' : 'checkbox-blank-outline'}
+          color={isChecked ? colors.primary : colors.textSecondary}
+        />
+      </Touchable>
+    </Box>
+  );
+});
+
 export function SelectionCell({
   role,
   label,
@@ -34,20 +67,13 @@ export function SelectionCell({
   }
 
   return (
-    <View role={role} style={styles.cell}>
-      <Touchable
-        role="checkbox"
-        aria-label={label}
-        aria-checked={isChecked}
-        disabled={rowKeys.length === 0}
-        onPress={toggleSelection}
-        style={tableStyles.cellContent}>
-        <Icon
-          name={isChecked ? 'checkbox-marked' : 'checkbox-blank-outline'}
-          color={isChecked ? colors.primary : colors.textSecondary}
-        />
-      </Touchable>
-    </View>
+    <CheckboxCell
+      role={role}
+      label={label}
+      isChecked={isChecked}
+      isDisabled={rowKeys.length === 0}
+      onPress={toggleSelection}
+    />
   );
 }
 

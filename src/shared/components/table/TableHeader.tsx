@@ -1,7 +1,9 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Platform, StyleSheet, View, type ViewStyle} from 'react-native';
+import {Platform, StyleSheet, type ViewStyle} from 'react-native';
 import {colors} from '../../../theme';
+import {Box} from '../layout/Box';
+import {memoizeControl} from '../memoizeControl';
 import {AppText} from '../ui/AppText';
 import {Icon} from '../ui/Icon';
 import {Touchable} from '../ui/Touchable';
@@ -20,6 +22,60 @@ type TableHeaderProps<Row> = Pick<
   'columns' | 'rows' | 'getRowKey' | 'sort' | 'onSortChange' | 'selection'
 >;
 
+interface HeaderCellProps<Row> extends Pick<
+  DataTableProps<Row>,
+  'onSortChange'
+> {
+  column: TableColumn<Row>;
+  order?: 'asc' | 'desc';
+}
+
+const HeaderCell = memoizeControl(function HeaderCellView<Row>({
+  column,
+  order,
+  onSortChange,
+}: HeaderCellProps<Row>): ReactNode {
+  const {key, title, align, isSortable} = column;
+  const {icon, ariaSort} = SORT_INDICATORS[order ?? 'none'];
+  const color = order ? colors.primary : colors.textOnTint;
+  const contentStyle = [
+    tableStyles.cellContent,
+    styles.content,
+    align && styles.reversed,
+  ];
+  const text = (
+    <AppText
+      variant="sectionLabel"
+      color={color}
+      align={align}
+      numberOfLines={2}
+      style={styles.title}>
+      {title}
+    </AppText>
+  );
+  return (
+    <Box
+      role="columnheader"
+      aria-sort={ariaSort}
+      style={getColumnStyle(column)}>
+      {isSortable && onSortChange ? (
+        <Touchable
+          aria-label={title}
+          onPress={() =>
+            onSortChange({key, order: order === 'asc' ? 'desc' : 'asc'})
+          }
+          style={contentStyle}
+          activeStyle={styles.hovered}>
+          {text}
+          <Icon name={icon} size={14} color={order && color} />
+        </Touchable>
+      ) : (
+        <Box style={contentStyle}>{text}</Box>
+      )}
+    </Box>
+  );
+});
+
 export function TableHeader<Row>({
   columns,
   rows,
@@ -30,53 +86,9 @@ export function TableHeader<Row>({
 }: TableHeaderProps<Row>): ReactNode {
   const {t} = useTranslation();
 
-  function renderHeaderCell(column: TableColumn<Row>): ReactNode {
-    const {key, title, align, isSortable} = column;
-    const order = sort?.key === key ? sort.order : undefined;
-    const {icon, ariaSort} = SORT_INDICATORS[order ?? 'none'];
-    const color = order ? colors.primary : colors.textOnTint;
-    const contentStyle = [
-      tableStyles.cellContent,
-      styles.content,
-      align && styles.reversed,
-    ];
-    const text = (
-      <AppText
-        variant="sectionLabel"
-        color={color}
-        align={align}
-        numberOfLines={2}
-        style={styles.title}>
-        {title}
-      </AppText>
-    );
-    return (
-      <View
-        key={key}
-        role="columnheader"
-        aria-sort={ariaSort}
-        style={getColumnStyle(column)}>
-        {isSortable && onSortChange ? (
-          <Touchable
-            aria-label={title}
-            onPress={() =>
-              onSortChange({key, order: order === 'asc' ? 'desc' : 'asc'})
-            }
-            style={contentStyle}
-            activeStyle={styles.hovered}>
-            {text}
-            <Icon name={icon} size={14} color={order && color} />
-          </Touchable>
-        ) : (
-          <View style={contentStyle}>{text}</View>
-        )}
-      </View>
-    );
-  }
-
   return (
-    <View role="rowgroup" style={styles.header}>
-      <View role="row" style={tableStyles.row}>
+    <Box role="rowgroup" style={styles.header}>
+      <Box role="row" style={tableStyles.row}>
         {selection && (
           <SelectionCell
             role="columnheader"
@@ -84,9 +96,16 @@ export function TableHeader<Row>({
             rowKeys={rows.map(getRowKey)}
           />
         )}
-        {columns.map(renderHeaderCell)}
-      </View>
-    </View>
+        {columns.map(column => (
+          <HeaderCell
+            key={column.key}
+            column={column}
+            order={sort?.key === column.key ? sort.order : undefined}
+            onSortChange={onSortChange}
+          />
+        ))}
+      </Box>
+    </Box>
   );
 }
 

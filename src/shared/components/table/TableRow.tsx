@@ -1,41 +1,51 @@
-import {useState, type ReactNode, type Ref} from 'react';
+import {useMemo, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
+  Platform,
   StyleSheet,
   View,
   type KeyDownEvent,
   type ViewInstance,
+  type ViewStyle,
 } from 'react-native';
-import {colors, tones, type Tone} from '../../../theme';
+import {colors, MIN_TARGET_SIZE, tones, type Tone} from '../../../theme';
+import {Box} from '../layout/Box';
+import {memoizeControl} from '../memoizeControl';
+import {getBackgroundStyle} from '../ui/color.styles';
 import {Touchable} from '../ui/Touchable';
 import {SelectionCell} from './SelectionCell';
 import {getColumnStyle, tableStyles} from './table.styles';
-import type {RowAction, TableColumn, TableSelection} from './table.types';
+import type {RowAction, TableColumn} from './table.types';
 import {CellValue} from './TableText';
 
 const ROW_OFFSETS_BY_KEY: Record<string, number> = {ArrowUp: -1, ArrowDown: 1};
 
-interface TableRowProps<Row> {
+interface TableRowProps<Row> extends RowAction {
   row: Row;
   rowKey: string;
   columns: readonly TableColumn<Row>[];
-  action?: RowAction;
-  actionRef: Ref<ViewInstance>;
   tone?: Tone;
   isStriped: boolean;
-  selection?: TableSelection<Row>;
+  /** The row's name, when it has a checkbox. */
+  selectionName?: string;
+  isSelected?: boolean;
+  /** Receives the row's link or button. */
+  onActionRef: (instance: ViewInstance | null) => void;
   onMoveFocus: (rowOffset: number) => void;
 }
 
-export function TableRow<Row>({
+export const TableRow = memoizeControl(function TableRowView<Row>({
   row,
   rowKey,
   columns,
-  action,
-  actionRef,
+  link,
+  onPress,
+  accessibilityLabel,
   tone,
   isStriped,
-  selection,
+  selectionName,
+  isSelected,
+  onActionRef,
   onMoveFocus,
 }: TableRowProps<Row>): ReactNode {
   const {t} = useTranslation();
@@ -49,46 +59,51 @@ export function TableRow<Row>({
     }
   }
 
-  function renderCell(column: TableColumn<Row>, index: number): ReactNode {
-    const value = (
-      <CellValue column={column} row={row} isPrimary={index === 0} />
-    );
-    const contentStyle = [
-      tableStyles.cellContent,
-      column.align && tableStyles.right,
-    ];
-    if (index > 0 || !action) {
-      return (
-        <View
-          key={column.key}
-          role="cell"
-          style={[contentStyle, getColumnStyle(column)]}>
-          {value}
-        </View>
-      );
-    }
-    // A row cannot be a link. The cell and its link are unpositioned, so that the link's last child covers the row.
-    return (
-      <View
-        key={column.key}
-        role="cell"
-        style={[getColumnStyle(column), styles.action]}>
-        <Touchable
-          ref={actionRef}
-          aria-label={action.accessibilityLabel}
-          link={action.link}
-          onPress={() => action.onPress?.()}
-          onHoverIn={() => setIsHighlighted(true)}
-          onHoverOut={() => setIsHighlighted(false)}
-          onFocus={() => setIsHighlighted(true)}
-          onBlur={() => setIsHighlighted(false)}
-          style={[contentStyle, styles.action]}>
-          {value}
-          <View style={StyleSheet.absoluteFill} />
-        </Touchable>
-      </View>
-    );
-  }
+  // A highlight changes only the row's own style.
+  const cells = useMemo(
+    () =>
+      columns.map((column, index) => {
+        const value = (
+          <CellValue column={column} row={row} isPrimary={index === 0} />
+        );
+        const contentStyle = [
+          tableStyles.cellContent,
+          column.align && tableStyles.right,
+        ];
+        if (index > 0 || !(link || onPress)) {
+          return (
+            <Box
+              key={column.key}
+              role="cell"
+              style={[contentStyle, getColumnStyle(column)]}>
+              {value}
+            </Box>
+          );
+        }
+        // A row cannot be a link. The cell and its link are unpositioned, so that the link's last child covers the row.
+        return (
+          <Box
+            key={column.key}
+            role="cell"
+            style={[getColumnStyle(column), styles.action]}>
+            <Touchable
+              ref={onActionRef}
+              aria-label={accessibilityLabel}
+              link={link}
+              onPress={() => onPress?.()}
+              onHoverIn={() => setIsHighlighted(true)}
+              onHoverOut={() => setIsHighlighted(false)}
+              onFocus={() => setIsHighlighted(true)}
+              onBlur={() => setIsHighlighted(false)}
+              style={[contentStyle, styles.action]}>
+              {value}
+              <Box style={StyleSheet.absoluteFill} />
+            </Touchable>
+          </Box>
+        );
+      }),
+    [columns, row, link, onPress, accessibilityLabel, onActionRef],
+  );
 
   return (
     <View
@@ -96,26 +111,33 @@ export function TableRow<Row>({
       onKeyDown={handleKeyDown}
       style={[
         tableStyles.row,
+        styles.row,
         isStriped && styles.striped,
-        tone && {backgroundColor: tones[tone].background},
-        (isHighlighted || selection?.selectedKeys.has(rowKey)) &&
-          styles.highlighted,
+        tone && getBackgroundStyle(tones[tone].background),
+        (isHighlighted || isSelected) && styles.highlighted,
       ]}>
-      {selection && (
+      {selectionName !== undefined && (
         <SelectionCell
           role="cell"
-          label={t('reports.table.selectRow', {
-            name: selection.getRowName(row),
-          })}
+          label={t('reports.table.selectRow', {name: selectionName})}
           rowKeys={[rowKey]}
         />
       )}
-      {columns.map(renderCell)}
+      {cells}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
+  row: {
+    // Skips the layout and paint of the rows outside the viewport.
+    ...Platform.select({
+      web: {
+        contentVisibility: 'auto',
+        containIntrinsicHeight: `auto ${MIN_TARGET_SIZE}px`,
+      } as ViewStyle,
+    }),
+  },
   striped: {backgroundColor: colors.page},
   highlighted: {backgroundColor: colors.primaryTint},
   action: {

@@ -7,6 +7,7 @@ import {
 } from 'react-native';
 import type {RouteTarget} from '../../../app/navigation/route.types';
 import {colors, MIN_TARGET_SIZE, radii, spacing, tones} from '../../../theme';
+import {memoizeControl} from '../memoizeControl';
 import {AppText} from './AppText';
 import {Icon, type IconName} from './Icon';
 import {Touchable} from './Touchable';
@@ -74,7 +75,7 @@ export interface ButtonProps extends Action {
   style?: StyleProp<ViewStyle>;
 }
 
-export function Button({
+export const Button = memoizeControl(function ButtonView({
   label,
   icon,
   link,
@@ -115,7 +116,7 @@ export function Button({
       </AppText>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: {

@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import {colors, MIN_TARGET_SIZE, radii} from '../../../theme';
+import {memoizeControl} from '../memoizeControl';
 import type {Action} from './Button';
 import {Icon, type IconName} from './Icon';
 import {Touchable} from './Touchable';
@@ -14,7 +15,7 @@ interface IconButtonProps extends Pick<
   isOnDark?: boolean;
 }
 
-export function IconButton({
+export const IconButton = memoizeControl(function IconButtonView({
   icon,
   label,
   link,
@@ -37,7 +38,7 @@ export function IconButton({
       />
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: {

@@ -1,6 +1,7 @@
-import type {ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {memo, type ReactNode} from 'react';
+import {StyleSheet} from 'react-native';
 import {radii, tones, type Tone} from '../../../theme';
+import {Box} from '../layout/Box';
 import {Icon, type IconName} from './Icon';
 
 interface IconTileProps {
@@ -10,7 +11,7 @@ interface IconTileProps {
   isRound?: boolean;
 }
 
-export function IconTile({
+export const IconTile = memo(function IconTileView({
   icon,
   tone = 'primary',
   size = 40,
@@ -18,7 +19,7 @@ export function IconTile({
 }: IconTileProps): ReactNode {
   const borderRadius = isRound ? radii.pill : radii.card;
   return (
-    <View
+    <Box
       style={[
         styles.tile,
         {
@@ -33,9 +34,9 @@ export function IconTile({
         size={Math.round(size * 0.52)}
         color={tones[tone].text}
       />
-    </View>
+    </Box>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tile: {alignItems: 'center', justifyContent: 'center'},

@@ -1,6 +1,7 @@
 import {Children, type ReactNode} from 'react';
-import {ActivityIndicator, StyleSheet, View} from 'react-native';
+import {ActivityIndicator, StyleSheet} from 'react-native';
 import {colors, radii, spacing, type Tone} from '../../../theme';
+import {Box} from '../layout/Box';
 import {AppText} from './AppText';
 import type {Action} from './Button';
 import {Icon, type IconName} from './Icon';
@@ -22,20 +23,20 @@ export interface MenuRowProps extends Action {
 
 export function MenuGroup({title, children}: MenuGroupProps): ReactNode {
   return (
-    <View style={styles.section}>
+    <Box style={styles.section}>
       {title ? (
         <AppText variant="sectionLabel" headingLevel={2} style={styles.title}>
           {title}
         </AppText>
       ) : null}
-      <View style={styles.group}>
+      <Box style={styles.group}>
         {Children.toArray(children).map((row, index) => (
-          <View key={index} style={index > 0 && styles.divider}>
+          <Box key={index} style={index > 0 && styles.divider}>
             {row}
-          </View>
+          </Box>
         ))}
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 
@@ -61,14 +62,14 @@ export function MenuRow({
       style={styles.row}
       activeStyle={styles.activeRow}>
       <IconTile icon={icon} tone={isDisabled ? 'neutral' : tone} />
-      <View style={styles.text}>
+      <Box style={styles.text}>
         <AppText
           variant="bodyStrong"
           color={isDisabled ? colors.textSecondary : labelColor}>
           {label}
         </AppText>
         {description ? <AppText variant="hint">{description}</AppText> : null}
-      </View>
+      </Box>
       {isLoading ? (
         <ActivityIndicator aria-hidden color={colors.primary} />
       ) : (

@@ -1,6 +1,8 @@
 import type {ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {colors, MIN_TARGET_SIZE, radii, spacing} from '../../../theme';
+import {Box} from '../layout/Box';
+import {memoizeControl} from '../memoizeControl';
 import {AppText} from './AppText';
 import {Icon, type IconName} from './Icon';
 import {Touchable} from './Touchable';
@@ -15,7 +17,7 @@ interface PillProps {
   onPress: () => void;
 }
 
-export function Pill({
+export const Pill = memoizeControl(function PillView({
   label,
   icon,
   trailingIcon,
@@ -32,7 +34,7 @@ export function Pill({
       aria-checked={role === 'button' ? undefined : isSelected}
       onPress={() => onPress()}
       style={styles.target}>
-      <View style={[styles.pill, isSelected && styles.selected]}>
+      <Box style={[styles.pill, isSelected && styles.selected]}>
         {icon && <Icon name={icon} size={16} color={contentColor} />}
         <AppText
           variant="label"
@@ -44,10 +46,10 @@ export function Pill({
         {trailingIcon && (
           <Icon name={trailingIcon} size={16} color={contentColor} />
         )}
-      </View>
+      </Box>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   target: {

@@ -1,7 +1,9 @@
 import type {ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {radii, tones, type Tone} from '../../../theme';
+import {Box} from '../layout/Box';
 import {AppText} from './AppText';
+import {getBackgroundStyle} from './color.styles';
 
 export interface StatusChipProps {
   label: string;
@@ -11,12 +13,12 @@ export interface StatusChipProps {
 export function StatusChip({label, tone}: StatusChipProps): ReactNode {
   const {background, text, accent} = tones[tone];
   return (
-    <View style={[styles.chip, {backgroundColor: background}]}>
-      <View style={[styles.dot, {backgroundColor: accent}]} />
+    <Box style={[styles.chip, getBackgroundStyle(background)]}>
+      <Box style={[styles.dot, getBackgroundStyle(accent)]} />
       <AppText variant="chip" color={text} numberOfLines={1}>
         {label}
       </AppText>
-    </View>
+    </Box>
   );
 }
 

@@ -1,4 +1,4 @@
-import {useState, type ReactNode, type Ref} from 'react';
+import type {ReactNode, Ref} from 'react';
 import {
   Pressable,
   StyleSheet,
@@ -23,21 +23,24 @@ export interface TouchableProps extends Omit<
   children?: ReactNode;
 }
 
+interface PressableState {
+  pressed: boolean;
+  /** Present in browsers. */
+  hovered?: boolean;
+}
+
 function FeedbackPressable({
   style,
   activeStyle,
   ...pressableProps
 }: Omit<TouchableProps, 'link'>): ReactNode {
-  const [isHovered, setIsHovered] = useState(false);
   return (
     <Pressable
       role="button"
-      onHoverIn={() => setIsHovered(true)}
-      onHoverOut={() => setIsHovered(false)}
       {...pressableProps}
-      style={({pressed}) => [
+      style={({pressed, hovered}: PressableState) => [
         style,
-        (pressed || isHovered) && !pressableProps.disabled && activeStyle,
+        (pressed || hovered) && !pressableProps.disabled && activeStyle,
         pressed && styles.pressed,
       ]}
     />

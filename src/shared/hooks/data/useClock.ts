@@ -22,6 +22,24 @@ export function useClock(): DeviceClock {
   );
 }
 
+let latestDate = {minuteIndex: NaN, timeZone: '', date: ''};
+
+/** Every render of a list row asks for the date, which can change only at a full minute. */
+function getCachedDate(timeMs: number, timeZone: string): CalendarDate {
+  const minuteIndex = Math.floor(timeMs / MINUTE_MS);
+  if (
+    minuteIndex !== latestDate.minuteIndex ||
+    timeZone !== latestDate.timeZone
+  ) {
+    latestDate = {
+      minuteIndex,
+      timeZone,
+      date: getDateInTimeZone(timeMs, timeZone),
+    };
+  }
+  return latestDate.date;
+}
+
 /** Returns today's date in the organisation's time zone. */
 export function useToday(): CalendarDate {
   const {clock, lifecycle} = useAppServices().device;
@@ -40,6 +58,6 @@ export function useToday(): CalendarDate {
     [lifecycle],
   );
   return useSyncExternalStore(subscribeToTime, () =>
-    getDateInTimeZone(clock.getTimeMs(), timeZone),
+    getCachedDate(clock.getTimeMs(), timeZone),
   );
 }

@@ -1,11 +1,7 @@
-import {useMemo, type ReactNode} from 'react';
+import type {ReactNode} from 'react';
 import type {Plant} from '@frondlet/core/documents';
-import {Icon} from '../../../../shared/components';
-import {useStableCallback} from '../../../../shared/hooks/useStableCallback';
-import {
-  joinMetadata,
-  type MetadataPart,
-} from '../../../../shared/utils/metadata.utils';
+import {Icon, memoizeControl} from '../../../../shared/components';
+import type {MetadataPart} from '../../../../shared/utils/metadata.utils';
 import {tones} from '../../../../theme';
 import {PlantCard} from '../../../plants/components/PlantCard';
 
@@ -21,31 +17,26 @@ interface SelectablePlantCardProps extends PlantDescription {
   onPress: () => void;
 }
 
-/** A tick renders the whole checklist, so an unchanged card reuses its element. */
-export function SelectablePlantCard({
-  plant,
-  detail,
-  alertTone,
-  isChecked,
-  onPress,
-}: SelectablePlantCardProps): ReactNode {
-  const detailText = joinMetadata(detail);
-  const handlePress = useStableCallback(onPress);
-  return useMemo(
-    () => (
+export const SelectablePlantCard = memoizeControl(
+  function SelectablePlantCardView({
+    plant,
+    detail,
+    alertTone,
+    isChecked,
+    onPress,
+  }: SelectablePlantCardProps): ReactNode {
+    return (
       <PlantCard
         plant={plant}
-        metadata={[]}
-        detail={[detailText]}
+        detail={detail}
         isChecked={isChecked}
-        onPress={handlePress}
+        onPress={onPress}
         trailing={
           alertTone ? (
             <Icon name="alert" color={tones[alertTone].accent} />
           ) : null
         }
       />
-    ),
-    [plant, detailText, alertTone, isChecked, handlePress],
-  );
-}
+    );
+  },
+);

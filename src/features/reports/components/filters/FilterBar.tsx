@@ -6,7 +6,7 @@ import {Button, Pill, Row, SearchField} from '../../../../shared/components';
 import {useIsDesktop} from '../../../../shared/hooks/useIsDesktop';
 import {useSearchText} from '../../../../shared/hooks/useSearchText';
 import {spacing} from '../../../../theme';
-import {useTableParams} from '../../hooks/useTableParams';
+import {FIRST_PAGE_PARAMS, useTableParams} from '../../hooks/useTableParams';
 import {RecordFilter} from './RecordFilter';
 
 /** The filters that only a link sets. */
@@ -32,8 +32,7 @@ interface FilterBarProps {
 
 function TableSearchField({label, onSubmit}: TableSearch): ReactNode {
   const isDesktop = useIsDesktop();
-  const [{cursor}, changeParams] = useTableParams();
-  const [searchText, setSearchText] = useSearchText();
+  const [searchText, setSearchText] = useSearchText(FIRST_PAGE_PARAMS);
   return (
     <View style={isDesktop && styles.search}>
       <SearchField
@@ -41,12 +40,7 @@ function TableSearchField({label, onSubmit}: TableSearch): ReactNode {
         isCompact={isDesktop}
         value={searchText}
         submitBehavior="submit"
-        onChangeText={text => {
-          setSearchText(text.slice(0, LIMITS.nameLength));
-          if (cursor) {
-            changeParams({});
-          }
-        }}
+        onChangeText={text => setSearchText(text.slice(0, LIMITS.nameLength))}
         onSubmitEditing={() => onSubmit?.(searchText) && setSearchText('')}
       />
     </View>
