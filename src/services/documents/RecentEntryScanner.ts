@@ -50,7 +50,7 @@ export class RecentEntryScanner<Row extends Entry> {
       }
     } while (
       batches.length > 0 &&
-      listMatches().length < minCount &&
+      (entries.length < minCount || listMatches().length < minCount) &&
       !signal?.aborted
     );
     return {

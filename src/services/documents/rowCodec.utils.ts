@@ -55,7 +55,7 @@ function encodeColumn(
 
 function decodeColumn(
   rowCount: number,
-  [values, valueNumbers]: StoredColumn = [[undefined]],
+  [values, valueNumbers]: StoredColumn,
 ): unknown[] {
   if (valueNumbers) {
     values.unshift(undefined);
@@ -94,8 +94,11 @@ export function createColumnCodec<Row extends object>(
         return stored;
       }
       const {rowCount} = stored;
-      const getColumn = (field: string): unknown[] =>
-        decodeColumn(rowCount, stored.columns[field]);
+      const absentValues = Array(rowCount).fill(undefined);
+      const getColumn = (field: string): unknown[] => {
+        const column = stored.columns[field];
+        return column ? decodeColumn(rowCount, column) : absentValues;
+      };
       const columns = createRecord(knownFields, getColumn) as Columns<Row>;
       const rows: Row[] = [];
       for (let index = 0; index < rowCount; index++) {

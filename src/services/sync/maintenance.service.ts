@@ -103,7 +103,7 @@ export async function pruneHistory(
   );
 }
 
-/** Stores the plants in the order of their codes, which more than halves the time to index them at start. */
+/** Stores the plants in the order of their codes, which nearly halves the time to index them at start. */
 export async function sortStoredPlants(store: LocalStore): Promise<void> {
   const {documents} = store;
   const {sortedPlantCount = 0} = documents.manifest;

@@ -1,6 +1,10 @@
 import type {Plant} from '@frondlet/core/documents';
 import {createSearchKey, createSortKey} from '@frondlet/core/text';
 import type {ResidentCollections} from '../../../services/documents/documents.types';
+import {
+  mergeSortedItems,
+  sortNearlySortedItems,
+} from '../../../shared/utils/sort.utils';
 
 export type PlantCollections = Pick<
   ResidentCollections,
@@ -33,24 +37,6 @@ function compareEntries(left: KeyedPlant, right: KeyedPlant): number {
   return left.sortKey === right.sortKey && left.plant.id < right.plant.id
     ? -1
     : 1;
-}
-
-function mergeEntries(
-  leftEntries: readonly PlantIndexEntry[],
-  rightEntries: readonly PlantIndexEntry[],
-): PlantIndexEntry[] {
-  const mergedEntries: PlantIndexEntry[] = [];
-  let rightIndex = 0;
-  let rightEntry = rightEntries[0];
-  leftEntries.forEach(leftEntry => {
-    while (rightEntry && compareEntries(rightEntry, leftEntry) < 0) {
-      mergedEntries.push(rightEntry);
-      rightIndex += 1;
-      rightEntry = rightEntries[rightIndex];
-    }
-    mergedEntries.push(leftEntry);
-  });
-  return mergedEntries.concat(rightEntries.slice(rightIndex));
 }
 
 /** Keeps plants in natural order of their codes, and sorts only those that changed since the last call. */
@@ -102,19 +88,24 @@ export class PlantIndex {
       }
     });
     // Entries that are allocated in list order are adjacent in memory, which makes a search several times faster.
-    const changedEntries = changedPlants
-      .sort(compareEntries)
-      .map(({plant, sortKey}) => ({
-        plant,
-        sortKey,
-        searchKey: createSearchKey(plant.code),
-        speciesGroup: this.getGroup(plant.speciesId),
-        customerGroup: this.findCustomerGroup(plant),
-      }));
+    const changedEntries = sortNearlySortedItems(
+      changedPlants,
+      compareEntries,
+    ).map(({plant, sortKey}) => ({
+      plant,
+      sortKey,
+      searchKey: createSearchKey(plant.code),
+      speciesGroup: this.getGroup(plant.speciesId),
+      customerGroup: this.findCustomerGroup(plant),
+    }));
     const keptEntries = this.entries.filter(
       ({plant}) => plants.get(plant.id) === plant,
     );
-    this.entries = mergeEntries(keptEntries, changedEntries);
+    this.entries = mergeSortedItems(
+      keptEntries,
+      changedEntries,
+      compareEntries,
+    );
     this.plants = plants;
   }
 }

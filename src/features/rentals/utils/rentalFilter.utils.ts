@@ -94,6 +94,10 @@ function filterByTerm(
   term: string,
 ): readonly number[] {
   const [plantMatches, plants] = matchColumn(searchKeys.plant, term);
+  // A search for a code starts with the prefix that all codes share.
+  if (plantMatches && !plantMatches.includes(false)) {
+    return rowIndexes;
+  }
   const [speciesMatches, species] = matchColumn(searchKeys.species, term);
   const [customerMatches, customers] = matchColumn(searchKeys.customer, term);
   const [lenderMatches, lenders] = matchColumn(searchKeys.lender, term);

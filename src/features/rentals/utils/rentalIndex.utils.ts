@@ -9,6 +9,7 @@ import {
   reduceColumn,
   type Column,
 } from '../../../shared/utils/column.utils';
+import {sortNearlySortedItems} from '../../../shared/utils/sort.utils';
 import {listSpeciesNames} from '../../species/utils/species.utils';
 
 // 32 bits of an id and 21 bits of a row index fit one double.
@@ -45,13 +46,14 @@ function sortRowsById(rentals: readonly RentalSummary[]): number[] {
   const packedRows = new Float64Array(
     prefixes.map((prefix, rowIndex) => prefix * MAX_ROW_COUNT + rowIndex),
   ).sort();
-  return prefixes
-    .map((_prefix, index) => Math.trunc(packedRows[index]! % MAX_ROW_COUNT))
-    .sort(
-      (left, right) =>
-        prefixes[left]! - prefixes[right]! ||
-        compareKeys(rentals[left]!.id, rentals[right]!.id),
-    );
+  return sortNearlySortedItems(
+    prefixes.map((_prefix, index) =>
+      Math.trunc(packedRows[index]! % MAX_ROW_COUNT),
+    ),
+    (left, right) =>
+      prefixes[left]! - prefixes[right]! ||
+      compareKeys(rentals[left]!.id, rentals[right]!.id),
+  );
 }
 
 export function createRentalIndex(
