@@ -27,3 +27,11 @@ export function reuseIfEqual<Value>(
     ? previous
     : next;
 }
+
+/** Like Promise.all, but rejects only once all of `tasks` have ended, so that none outlives the caller's lock. */
+export async function waitForAll(
+  tasks: readonly Promise<unknown>[],
+): Promise<void> {
+  await Promise.allSettled(tasks);
+  await Promise.all(tasks);
+}

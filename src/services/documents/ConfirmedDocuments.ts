@@ -1,6 +1,6 @@
 import type {Rental, SyncedDocument} from '@frondlet/core/documents';
 import {createDocumentKey, type DocumentChanges} from '@frondlet/core/sync';
-import {createRecord} from '../collection.utils';
+import {createRecord, waitForAll} from '../collection.utils';
 import {createId} from '../id.utils';
 import type {Entries, RecordDatabase} from '../storage/RecordDatabase';
 import {parseStoredJson} from '../storage/StorageError';
@@ -107,9 +107,11 @@ export class ConfirmedDocuments {
     if (manifest.epoch !== this.manifest.epoch) {
       this.resetMemory();
     }
-    for (const table of Object.values(this.tables.resident)) {
-      await table.loadRows(manifest);
-    }
+    await waitForAll(
+      Object.values(this.tables.resident).map(table =>
+        table.loadRows(manifest),
+      ),
+    );
     this.manifest = manifest;
     this.manifestText = manifestText;
   }

@@ -120,8 +120,8 @@ export class DocumentViewBuilder {
         () => this.confirmed.takeSnapshot(collection),
       );
     }
-    // A copy of `rows` would be most of the cost of a save.
-    const changedRows = new Map(update.changedRows);
+    // A copy of the rows would be most of the cost of a save.
+    const {changedRows} = update;
     return {get: plantId => changedRows.get(plantId) ?? rows.get(plantId)};
   }
 }

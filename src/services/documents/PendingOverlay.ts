@@ -83,9 +83,10 @@ export class PendingOverlay {
     }
     const {lastEvaluation} = this;
     this.lastEvaluation = undefined;
-    const isUnconfirmed = (item: OutboxItem): boolean =>
-      !isItemConfirmed(item, manifest.cursor);
-    const items = actions.flatMap(action => action.items.filter(isUnconfirmed));
+    // A save allocates little per pending action, so that it rarely triggers a garbage collection.
+    const items = actions
+      .flatMap(action => action.items)
+      .filter(item => !isItemConfirmed(item, manifest.cursor));
     const isAppended =
       applied?.manifest === manifest &&
       applied.items.every(
@@ -103,11 +104,10 @@ export class PendingOverlay {
     this.applied = undefined;
     // After a failed call, the view may lag behind previousReader.
     const changedCollections = new Set<Collection>(applied ? [] : COLLECTIONS);
-    for (const action of actions) {
-      const batch = action.items.filter(item => newItems.has(item));
-      if (batch.length === 0) {
-        continue;
-      }
+    const isNew = (item: OutboxItem): boolean => newItems.has(item);
+    const newActions = actions.filter(action => action.items.some(isNew));
+    for (const action of newActions) {
+      const batch = action.items.filter(isNew);
       const {writes} =
         isAppended && lastEvaluation?.items === action.items
           ? lastEvaluation.output

@@ -28,7 +28,7 @@ export class RecentEntryScanner<Row extends Entry> {
   ): Promise<Omit<DeviceHistory<Row>, 'isComplete'>> {
     const pending = this.scanVersions(writes);
     const pendingIds = new Set(pending.ids);
-    const seenIds = new Set(pending.ids);
+    const visitedIds = new Set(pending.ids);
     const entries = pending.entries;
     // An entry is captured before it is synced, so an unread segment holds none after this time.
     let startTime = '';
@@ -44,8 +44,8 @@ export class RecentEntryScanner<Row extends Entry> {
     );
     do {
       for (const segment of await this.scanSegments(log, batches.shift())) {
-        entries.push(...segment.entries.filter(({id}) => !seenIds.has(id)));
-        segment.ids.forEach(id => seenIds.add(id));
+        entries.push(...segment.entries.filter(({id}) => !visitedIds.has(id)));
+        segment.ids.forEach(id => visitedIds.add(id));
         startTime = batches.length > 0 ? segment.firstServerUpdatedAt : '';
       }
     } while (

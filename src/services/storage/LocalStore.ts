@@ -1,6 +1,7 @@
 import {createStore, type StoreApi} from 'zustand/vanilla';
 import {shallow} from 'zustand/vanilla/shallow';
 import type {Instant} from '@frondlet/core/dates';
+import {waitForAll} from '../collection.utils';
 import type {
   DeviceServices,
   MediaDirectory,
@@ -179,14 +180,16 @@ export class LocalStore {
         ...recordSets.map(recordSet => recordSet.revisionKey),
       ]);
     this.syncState = parseStoredJson(syncState);
-    await this.documents.loadDocuments(manifest);
     // A large store has thousands of keys, so the sets share one listing.
     let keys: Promise<string[]> | undefined;
     const listKeys = (): Promise<string[]> =>
       (keys ??= this.database.listKeys());
-    for (const [index, recordSet] of recordSets.entries()) {
-      await recordSet.loadRecords(revisions[index], listKeys);
-    }
+    await waitForAll([
+      this.documents.loadDocuments(manifest),
+      ...recordSets.map((recordSet, index) =>
+        recordSet.loadRecords(revisions[index], listKeys),
+      ),
+    ]);
   }
 
   private async publishState(): Promise<void> {

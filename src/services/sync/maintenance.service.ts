@@ -16,29 +16,29 @@ import {
 const PRUNING_INTERVAL_MS = 7 * DAY_MS;
 const MAX_UNSORTED_PLANT_COUNT = 1_000;
 
-/** Removes the superseded versions, and the latest ones that fail `isKept`. */
+/** Removes the superseded versions, and the latest ones that fail `shouldRetain`. */
 async function compactLog(
   store: LocalStore,
   name: LogName,
-  isKept: (document: SyncedDocument) => boolean,
+  shouldRetain: (document: SyncedDocument) => boolean,
 ): Promise<void> {
   const {documents} = store;
   const {epoch} = documents.manifest;
   const snapshot = await store.runTransaction(() =>
     documents.takeSnapshot(name),
   );
-  const seenIds = new Set<string>();
+  const visitedIds = new Set<string>();
   const isLatest = ({id}: SyncedDocument): boolean =>
-    !seenIds.has(id) && seenIds.add(id).has(id);
+    !visitedIds.has(id) && visitedIds.add(id).has(id);
   const newestFirst = [...snapshot.segments].reverse();
   for (const segments of splitIntoBatches(newestFirst, SEGMENTS_PER_READ)) {
     const contents: SyncedDocument[][] = await snapshot.readSegments(segments);
     const changedContents = new Map<number, SyncedDocument[]>();
     segments.forEach(({position}, index) => {
       const versions = contents[index]?.reverse() ?? [];
-      const keptVersions = versions.filter(isLatest).filter(isKept);
-      if (keptVersions.length < versions.length) {
-        changedContents.set(position, keptVersions.reverse());
+      const retainedVersions = versions.filter(isLatest).filter(shouldRetain);
+      if (retainedVersions.length < versions.length) {
+        changedContents.set(position, retainedVersions.reverse());
       }
     });
     if (changedContents.size > 0) {

@@ -98,11 +98,11 @@ export class PlantIndex {
       speciesGroup: this.getGroup(plant.speciesId),
       customerGroup: this.findCustomerGroup(plant),
     }));
-    const keptEntries = this.entries.filter(
+    const retainedEntries = this.entries.filter(
       ({plant}) => plants.get(plant.id) === plant,
     );
     this.entries = mergeSortedItems(
-      keptEntries,
+      retainedEntries,
       changedEntries,
       compareEntries,
     );

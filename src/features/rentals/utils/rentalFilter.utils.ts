@@ -1,7 +1,7 @@
 import type {CalendarDate} from '@frondlet/core/dates';
 import {calendarDateSchema, RENTAL_STATES} from '@frondlet/core/documents';
 import {getEffectiveReturnDate, isRentalOverdue} from '@frondlet/core/rentals';
-import type {ListParams} from '../../../app/navigation/route.types';
+import type {ReportFilters} from '@frondlet/core/reports';
 import type {RentalSummary} from '../../../services/documents/documents.types';
 import {getColumnValue, type Column} from '../../../shared/utils/column.utils';
 import {splitSearchTerms} from '../../../shared/utils/textIndex.utils';
@@ -24,7 +24,7 @@ export interface RentalFilters {
 }
 
 /** Returns every filter key; an absent or malformed value is undefined. */
-export function parseRentalFilters(params: ListParams): RentalFilters {
+export function parseRentalFilters(params: ReportFilters): RentalFilters {
   const {lenderUserId, customerId, speciesId, plantId} = params;
   return {
     state: parseValueList(RENTAL_STATES, params.state).join() || undefined,
