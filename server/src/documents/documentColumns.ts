@@ -100,6 +100,8 @@ export const COLUMNS_BY_COLLECTION: {
     current_rental_id: ['uuid', plant => plant.currentRentalId],
     rental_count: ['integer', plant => plant.rentalCount],
     purchase_date: ['date', plant => plant.purchaseDate],
+    pot_description: ['text', plant => plant.potDescription],
+    created_at: ['timestamptz', plant => plant.createdAt],
     sort_key: ['text', plant => createSortKey(plant.code)],
     search_key: ['text', plant => joinSearchKeys(plant.code)],
   },

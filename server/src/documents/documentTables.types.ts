@@ -73,6 +73,8 @@ interface PlantsTable extends DocumentColumns<'plants'>, NameKeyColumns {
   currentRentalId: string | null;
   rentalCount: number;
   purchaseDate: CalendarDate | null;
+  potDescription: string | null;
+  createdAt: Instant;
 }
 
 interface RentalsTable extends DocumentColumns<'rentals'> {

@@ -20,6 +20,7 @@ import {
   type SortValue,
 } from './reportCursor';
 import type {
+  FilterExpression,
   JoinAlias,
   JoinedExpression,
   ReportContext,
@@ -33,7 +34,7 @@ const DENSITY_SAMPLE_PAGE_COUNT = 50;
 /** A query is dense when at least one sampled row in this many matches. */
 const DENSE_MATCH_INTERVAL = 10;
 
-export interface FilterCondition extends JoinedExpression {
+export interface FilterCondition extends FilterExpression {
   name: ReportFilterName;
 }
 
@@ -110,11 +111,14 @@ export class ReportStatements {
 
   /** `isEmpty` states that no row matches, which saves the scan. */
   selectTotals(isEmpty = false): SqlExpression {
-    const conditions = isEmpty ? [{expression: sql`false`}] : this.conditions;
     const {unfilteredTotals} = this.source;
-    return unfilteredTotals && conditions.length === 0
-      ? unfilteredTotals
-      : sql`SELECT ${listAliased(this.listTotals())} ${this.selectMatches(conditions)}`;
+    if (unfilteredTotals && this.conditions.length === 0) {
+      return unfilteredTotals;
+    }
+    const matches = isEmpty
+      ? this.selectMatches([{expression: sql`false`}])
+      : this.selectAllMatches();
+    return sql`SELECT ${listAliased(this.listTotals())} ${matches}`;
   }
 
   /**
@@ -179,7 +183,7 @@ export class ReportStatements {
     return this.selectDocuments(
       sql`SELECT * FROM (
         SELECT ${listSortValues(terms)}, ${listAliased(this.listTotals(sql`OVER ()`))}
-        ${this.selectMatches(this.conditions, terms)}
+        ${this.selectAllMatches(terms)}
       ) AS matches
       WHERE ${page.cursor ? createKeysetCondition(aliasedTerms, page.cursor) : sql`true`}`,
       page,
@@ -252,6 +256,25 @@ export class ReportStatements {
       conditions.push({expression: createKeysetCondition(terms, cursor)});
     }
     return sql`SELECT ${listSortValues(terms)} ${this.selectMatches(conditions, terms, sample)}`;
+  }
+
+  /** selectMatches for a statement that reads every match, which is faster partition by partition. */
+  private selectAllMatches(terms: SortTerm[] = []): SqlExpression {
+    const {conditions} = this;
+    const partitioned = conditions.find(({partitions}) => partitions);
+    if (!partitioned?.partitions) {
+      return this.selectMatches(conditions, terms);
+    }
+    const others = conditions.filter(condition => condition !== partitioned);
+    const parts = partitioned.partitions.map(
+      expression =>
+        sql`SELECT record.* ${this.selectMatches([...others, {expression}])}`,
+    );
+    return this.selectMatches(
+      [],
+      terms,
+      sql`(${sql.join(parts, sql` UNION ALL `)})`,
+    );
   }
 
   /** Returns the FROM and WHERE clauses, with only the joins that `conditions` and `terms` read. */

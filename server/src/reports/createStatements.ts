@@ -5,7 +5,6 @@ import {
   type ReportCollection,
   type ReportQuery,
 } from '@frondlet/core/reports';
-import {sql} from 'kysely';
 import type {Database} from '../database/database.types';
 import type {RequestAuth} from '../http/http.types';
 import {createEntrySource} from './entries.sources';
@@ -47,18 +46,13 @@ export async function createStatements(
     context,
   ) as ReportSource<ReportCollection>;
   const conditions: FilterCondition[] = [];
+  const patterns = splitSearchTerms(query.search ?? '').map(createLikePattern);
   for (const name of REPORTS[collection].filters) {
-    const values =
-      name === 'search'
-        ? splitSearchTerms(query.search ?? '').map(createLikePattern)
-        : [query[name] ?? []].flat();
-    for (const [index, value] of values.entries()) {
-      const condition = {name, ...(await source.filters[name](value))};
-      if (index > 0) {
-        // The words of a search mostly match the same rows. coalesce keeps the planner from multiplying their selectivities.
-        condition.expression = sql`coalesce(${condition.expression}, false)`;
-      }
-      conditions.push(condition);
+    const filter = await (name === 'search'
+      ? patterns.length > 0 && source.filters.search(patterns)
+      : query[name] !== undefined && source.filters[name](query[name]));
+    if (filter) {
+      conditions.push({name, ...filter});
     }
   }
   return new ReportStatements(collection, context, source, conditions);

@@ -1,6 +1,6 @@
 import {CARE_TYPES, PLANT_RATINGS, POT_RATINGS} from '@frondlet/core/documents';
 import {sql} from 'kysely';
-import {resolvePlantSearch} from './plantSearch';
+import {createEntrySearchFilter} from './entrySearch';
 import {
   appendTieBreakers,
   COMMON_SORTS,
@@ -16,7 +16,6 @@ import {
   selectIds,
 } from './reportExpressions';
 import type {
-  JoinedExpression,
   ReportContext,
   ReportSource,
   SortTerm,
@@ -32,29 +31,6 @@ const NEWEST_FIRST_TERMS = TIME_TERMS.map((term): SortTerm => ({
   ...term,
   order: 'desc',
 }));
-
-async function createSearchCondition(
-  table: string,
-  context: ReportContext,
-  pattern: string,
-): Promise<JoinedExpression> {
-  const plantCondition = await resolvePlantSearch(context, pattern);
-  const {rows} = await selectIds(
-    context.orgId,
-    table,
-    sql`short_search_key IS NULL AND search_key LIKE ${pattern}`,
-  ).execute(context.database);
-  const longNoteIds = (rows as {id: string}[]).map(({id}) => id);
-  const longNoteCondition =
-    longNoteIds.length > 0
-      ? sql`record.id = ANY(${longNoteIds}::uuid[])`
-      : sql`false`;
-  // When the other two alternatives are false, the index scan itself skips the entries without a note.
-  return {
-    expression: sql`${plantCondition} OR ${longNoteCondition}
-      OR record.short_search_key > '' AND record.short_search_key LIKE ${pattern}`,
-  };
-}
 
 /** The sync cursor's index, which includes tombstones, is a quarter of the size of the report index. */
 function countAllEntries(table: string, orgId: string): SqlExpression {
@@ -87,7 +63,7 @@ export function createEntrySource(
       userName: sql`author.display_name`,
     },
     filters: {
-      search: pattern => createSearchCondition(table, context, pattern),
+      search: patterns => createEntrySearchFilter(table, context, patterns),
       id: createEqualityFilter('record.id'),
       plantId: createEqualityFilter('record.plant_id'),
       speciesId: createEqualityFilter('plant.species_id', ['plant']),

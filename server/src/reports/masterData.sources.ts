@@ -5,12 +5,14 @@ import {
   COMMON_SORTS,
   createDocumentTerm,
   createEqualityFilter,
+  createFreeTextTerm,
   createIdTerm,
   createNameTerm,
   createPositionTerm,
   createTerm,
   ID_TERM,
   joinById,
+  matchEveryWord,
   matchName,
   matchPlant,
   selectIds,
@@ -34,8 +36,10 @@ const TIMESTAMP_TERMS = {
 
 const COMMON_FILTERS = {
   id: createEqualityFilter('record.id'),
-  search: (pattern: string): JoinedExpression => ({
-    expression: sql`record.search_key LIKE ${pattern}`,
+  search: (patterns: string[]): JoinedExpression => ({
+    expression: matchEveryWord(
+      patterns.map(pattern => sql`record.search_key LIKE ${pattern}`),
+    ),
   }),
 };
 
@@ -66,9 +70,13 @@ export function createPlantSource({
     },
     filters: {
       ...COMMON_FILTERS,
-      search: pattern => ({
-        expression: sql`${matchPlant(orgId, pattern, 'record')}
-          OR rental.customer_id IN ${selectIds(orgId, 'customers', matchName(pattern))}`,
+      search: patterns => ({
+        expression: matchEveryWord(
+          patterns.map(
+            pattern => sql`${matchPlant(orgId, pattern, 'record')}
+              OR rental.customer_id IN ${selectIds(orgId, 'customers', matchName(pattern))}`,
+          ),
+        ),
         joins: ['rental'],
       }),
       status: createEqualityFilter('record.status'),
@@ -112,7 +120,8 @@ export function createPlantSource({
           currentRentalId: createIdTerm('record.current_rental_id'),
           notes: createDocumentTerm('notes'),
           createdBy: createDocumentTerm('createdBy'),
-          potDescription: createDocumentTerm('potDescription'),
+          createdAt: createTerm(sql`record.created_at`, 'timestamptz'),
+          potDescription: createFreeTextTerm(sql`record.pot_description`),
           purchaseDate: createTerm(sql`record.purchase_date`, 'date'),
         },
         NAME_TERMS,

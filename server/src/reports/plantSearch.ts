@@ -2,29 +2,95 @@ import {sql} from 'kysely';
 import {matchPlant} from './reportExpressions';
 import type {ReportContext, SqlExpression} from './reportSource.types';
 
-/**
- * Returns a condition on record.plant_id that lists the plants matching `pattern`, or the others
- * if they are fewer. Unlike a subquery, an array is cheap per row and has a row estimate.
- */
+/** The plants that match the same patterns. */
+interface PlantGroup {
+  /** By pattern index. */
+  matchFlags: boolean[];
+  /** The group's fraction of all plants. */
+  share: number;
+  /** Comma-separated; null when share > 0.5, since only the smaller side is ever listed. */
+  plantIds: string | null;
+}
+
+interface PlantMatches {
+  /** A condition on record.plant_id. Unlike a subquery, its array is cheap per row and has a row estimate. */
+  condition: SqlExpression;
+  extent: 'minority' | 'majority' | 'all';
+}
+
+interface PlantSearch {
+  /** By pattern index. */
+  conditions: SqlExpression[];
+  /** The plants that match every pattern. */
+  intersection: PlantMatches;
+  /** Every other plant fails at least one of the patterns with these indexes. */
+  decisiveIndexes: number[];
+}
+
+function sumShares(groups: PlantGroup[]): number {
+  return groups.reduce((sum, {share}) => sum + share, 0);
+}
+
+/** Prefers the patterns that the fewest plants match, which mostly leaves one. */
+function listDecisiveIndexes(
+  groups: PlantGroup[],
+  indexes: number[],
+): number[] {
+  const getShare = (index: number): number =>
+    sumShares(groups.filter(group => group.matchFlags[index]));
+  const rarestFirst = indexes.toSorted(
+    (left, right) => getShare(left) - getShare(right),
+  );
+  const failedIndexes = groups.flatMap(
+    group => rarestFirst.find(index => !group.matchFlags[index]) ?? [],
+  );
+  return [...new Set(failedIndexes)];
+}
+
+function selectPlants(
+  groups: PlantGroup[],
+  isMatch: (group: PlantGroup) => boolean,
+): PlantMatches {
+  const isMajority = sumShares(groups.filter(group => !isMatch(group))) < 0.5;
+  const listedIds = groups
+    .filter(group => isMatch(group) !== isMajority)
+    .map(group => group.plantIds)
+    .join();
+  const isListed = listedIds
+    ? sql`record.plant_id = ANY(${`{${listedIds}}`}::uuid[])`
+    : sql`false`;
+  return isMajority
+    ? {
+        condition: sql`(NOT ${isListed})`,
+        extent: listedIds ? 'majority' : 'all',
+      }
+    : {condition: isListed, extent: 'minority'};
+}
+
+/** Matches `patterns` against each plant's code and species. */
 export async function resolvePlantSearch(
   {database, orgId}: ReportContext,
-  pattern: string,
-): Promise<SqlExpression> {
-  const {rows} = await sql<{isMatch: boolean; plantIds: string | null}>`
-    WITH plant AS (
-      SELECT array_agg(id) FILTER (WHERE is_match) AS matching_ids,
-        array_agg(id) FILTER (WHERE NOT is_match) AS other_ids,
-        count(*) FILTER (WHERE is_match) * 2 <= count(*) AS is_match
-      FROM (
-        SELECT id, ${matchPlant(orgId, pattern)} AS is_match FROM plants
-        WHERE org_id = ${orgId} AND NOT deleted OFFSET 0
-      ) AS candidate
-    )
-    SELECT is_match, (CASE WHEN is_match THEN matching_ids ELSE other_ids END)::text AS plant_ids
-    FROM plant`.execute(database);
-  const {isMatch, plantIds} = rows[0]!;
-  const isListed = plantIds
-    ? sql`record.plant_id = ANY(${plantIds}::uuid[])`
-    : sql`false`;
-  return isMatch ? isListed : sql`NOT ${isListed}`;
+  patterns: readonly string[],
+): Promise<PlantSearch> {
+  const flags = sql.raw(patterns.map((_, index) => `flag${index}`).join());
+  const share = sql`count(*) / sum(count(*)) OVER ()::float8`;
+  const {rows: groups} = await sql<PlantGroup>`
+    SELECT ARRAY[${flags}] AS match_flags, ${share} AS share,
+      CASE WHEN ${share} <= 0.5 THEN array_to_string(array_agg(id), ',') END AS plant_ids
+    FROM (
+      SELECT id, ${sql.join(patterns.map(pattern => matchPlant(orgId, pattern)))}
+      FROM plants WHERE org_id = ${orgId} AND NOT deleted
+    ) AS plant (id, ${flags})
+    GROUP BY ${flags}`.execute(database);
+  const indexes = [...patterns.keys()];
+  return {
+    decisiveIndexes: listDecisiveIndexes(groups, indexes),
+    conditions: indexes.map(
+      index =>
+        selectPlants(groups, group => group.matchFlags[index]!).condition,
+    ),
+    intersection: selectPlants(groups, group =>
+      group.matchFlags.every(Boolean),
+    ),
+  };
 }

@@ -10,12 +10,37 @@ import {
   createTerm,
   ID_TERM,
   joinById,
+  matchEveryWord,
   matchName,
   selectIds,
 } from './reportExpressions';
-import type {ReportContext, ReportSource} from './reportSource.types';
+import type {
+  FilterExpression,
+  ReportContext,
+  ReportSource,
+  SqlExpression,
+} from './reportSource.types';
 
 const EFFECTIVE_RETURN_DATE = sql`coalesce(record.return_date, record.planned_return_date)`;
+
+async function createSearchFilter(
+  context: ReportContext,
+  patterns: string[],
+): Promise<FilterExpression | undefined> {
+  const {orgId} = context;
+  const {conditions, intersection} = await resolvePlantSearch(
+    context,
+    patterns,
+  );
+  const wordConditions = patterns.map(
+    (pattern, index) => sql`${conditions[index]}
+      OR record.customer_id IN ${selectIds(orgId, 'customers', matchName(pattern))}
+      OR record.lender_user_id IN ${selectIds(orgId, 'users', matchName(pattern))}`,
+  );
+  return intersection.extent === 'all'
+    ? undefined
+    : {expression: matchEveryWord(wordConditions)};
+}
 
 export function createRentalSource(
   context: ReportContext,
@@ -26,9 +51,12 @@ export function createRentalSource(
   const dayCount = sql`CASE record.state
     WHEN 'returned' THEN greatest(1, record.return_date - record.start_date + 1)
     WHEN 'active' THEN ${elapsedDayCount} END`;
+  const amounts = {
+    returned: sql`record.amount_due`,
+    active: sql`record.daily_rate * ${elapsedDayCount}`,
+  };
   const amount = sql`CASE record.state
-    WHEN 'returned' THEN record.amount_due
-    WHEN 'active' THEN record.daily_rate * ${elapsedDayCount} END`;
+    WHEN 'returned' THEN ${amounts.returned} WHEN 'active' THEN ${amounts.active} END`;
   return {
     joins: {
       plant: joinById(orgId, 'plants', 'plant', 'record.plant_id'),
@@ -46,17 +74,18 @@ export function createRentalSource(
       dayCount,
       amount,
     },
-    totals: window => ({
-      totalAmount: sql`coalesce(sum(${amount}) ${window}, 0.00)`,
-      totalAmountDue: sql`coalesce(sum(record.amount_due) FILTER (WHERE record.state = 'returned') ${window}, 0.00)`,
-    }),
+    totals(window) {
+      // PostgreSQL computes the repeated aggregate once.
+      const sumAmounts = (state: keyof typeof amounts): SqlExpression =>
+        sql`coalesce(sum(${amounts[state]}) FILTER (WHERE record.state = ${sql.lit(state)}) ${window}, 0.00)`;
+      return {
+        totalAmount: sql`${sumAmounts('returned')} + ${sumAmounts('active')}`,
+        totalAmountDue: sumAmounts('returned'),
+      };
+    },
     countsSeparately: true,
     filters: {
-      search: async pattern => ({
-        expression: sql`${await resolvePlantSearch(context, pattern)}
-          OR record.customer_id IN ${selectIds(orgId, 'customers', matchName(pattern))}
-          OR record.lender_user_id IN ${selectIds(orgId, 'users', matchName(pattern))}`,
-      }),
+      search: patterns => createSearchFilter(context, patterns),
       id: createEqualityFilter('record.id'),
       state: createEqualityFilter('record.state'),
       overdue: value => ({

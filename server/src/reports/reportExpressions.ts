@@ -42,6 +42,16 @@ export function selectIds(
     WHERE org_id = ${orgId} AND NOT deleted AND (${condition}))`;
 }
 
+/** The words of a search mostly match the same rows. coalesce keeps the planner from multiplying their selectivities. */
+export function matchEveryWord(conditions: SqlExpression[]): SqlExpression {
+  return sql.join(
+    conditions.map((condition, index) =>
+      index === 0 ? sql`(${condition})` : sql`coalesce(${condition}, false)`,
+    ),
+    sql` AND `,
+  );
+}
+
 /** Matches a name, which is the first line of search_key. */
 export function matchName(pattern: string): SqlExpression {
   return sql`split_part(search_key, chr(10), 1) LIKE ${pattern}`;
@@ -103,18 +113,22 @@ export function createPositionTerm(
   return {...createTerm(position, 'integer', joins), positions};
 }
 
+export function createFreeTextTerm(text: SqlExpression): SortTerm {
+  return createTerm(
+    sql`lower(left(${text}, ${sql.lit(FREE_TEXT_SORT_LENGTH)})) COLLATE "C"`,
+    'text',
+  );
+}
+
 /** Parses every matching document, which takes seconds for rentals and entries. */
 export function createDocumentTerm(
   field: string,
   type: SortValueType = 'text',
 ): SortTerm {
   const value = sql`(record.document ->> ${sql.lit(field)})`;
-  return createTerm(
-    type === 'text'
-      ? sql`lower(left(${value}, ${sql.lit(FREE_TEXT_SORT_LENGTH)})) COLLATE "C"`
-      : sql`${value}::${sql.raw(type)}`,
-    type,
-  );
+  return type === 'text'
+    ? createFreeTextTerm(value)
+    : createTerm(sql`${value}::${sql.raw(type)}`, type);
 }
 
 export function appendTieBreakers<Key extends string>(

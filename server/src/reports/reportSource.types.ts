@@ -27,6 +27,16 @@ export interface JoinedExpression {
   joins?: readonly JoinAlias[];
 }
 
+export interface FilterExpression extends JoinedExpression {
+  /** Disjoint conditions whose union is `expression`, each of which has an index of its own. */
+  partitions?: SqlExpression[];
+}
+
+/** Returns undefined when every row matches. */
+type Filter<Value> = (
+  value: Value,
+) => FilterExpression | Promise<FilterExpression | undefined>;
+
 export type SortValueType =
   'text' | 'uuid' | 'integer' | 'numeric' | 'date' | 'timestamptz';
 
@@ -62,11 +72,13 @@ export interface ReportSource<Name extends ReportCollection> {
   countsSeparately?: boolean;
   /** A faster statement for the totals of a query without filters. */
   unfilteredTotals?: SqlExpression;
-  /** `search` is called once per word, with a LIKE pattern. */
   filters: Record<
-    ReportFilterNameOf<Name>,
-    (value: string) => JoinedExpression | Promise<JoinedExpression>
-  >;
+    Exclude<ReportFilterNameOf<Name>, 'search'>,
+    Filter<string>
+  > & {
+    /** Receives one LIKE pattern per word, and at least one. */
+    search: Filter<string[]>;
+  };
   /** For a table too large to sort, with an index in the order of its sorts' tie-breakers. */
   sampling?: {
     ordering: SqlExpression;

@@ -18,10 +18,11 @@ import type {
 
 const STREAM_CHUNK_SIZE = 1_000;
 
-// The default random_page_cost models a spinning disk, and would prefer the table to its covering index.
+// The default page costs model a spinning disk, and would prefer the table to its covering index.
 // An incremental sort invites plans that expect to stop early, and are far slower when they cannot.
 const PLANNER_SETTINGS = sql`
-  SET LOCAL random_page_cost = 1.1;
+  SET LOCAL seq_page_cost = 0.4;
+  SET LOCAL random_page_cost = 0.4;
   SET LOCAL enable_incremental_sort = off;
   SET LOCAL work_mem = '32MB'`;
 
