@@ -262,7 +262,7 @@ test('an interrupted export frees its connection, and never looks complete', asy
   const listCursorProcessIds = async (): Promise<number[]> => {
     const {rows} = await server.pool.query(
       `SELECT pid FROM pg_stat_activity WHERE datname = current_database()
-       AND state = 'active' AND pid <> pg_backend_pid() AND query LIKE '%page.*%'`,
+       AND state = 'active' AND pid <> pg_backend_pid() AND query LIKE '%AS page,%'`,
     );
     return rows.map(row => row.pid);
   };

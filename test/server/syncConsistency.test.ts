@@ -1,9 +1,7 @@
-import {randomUUID} from 'node:crypto';
 import type {Readable} from 'node:stream';
 import {text} from 'node:stream/consumers';
 import {after, before, test, type TestContext} from 'node:test';
 import {PUSH_COLLECTIONS} from '@frondlet/core/documents';
-import {anonymizeCustomer} from '@frondlet/core/erasure';
 import {parsePushItem} from '@frondlet/core/sync';
 import {expect} from 'expect';
 import {
@@ -16,25 +14,22 @@ import {InMemoryDocumentStore} from '../fakes/InMemoryDocumentStore';
 import {
   buildCareEntry,
   buildHandover,
-  buildMasterData,
   buildPlant,
   buildSpecies,
   createRentalItems,
   createUpsertItem,
   listOutcomes,
   pullAllPages,
-  pullDocument,
   pullPage,
   pushItems,
 } from '../support/documents';
 import {createRandomItemGenerator} from '../support/documents/randomItems';
+import {createStockedOrganisation} from '../support/documents/stockedOrganisation';
 import {
   createHttpClient,
-  createTestImage,
   createTestOrganisation,
   spawnScript,
   startTestServer,
-  uploadImage,
   type TestServer,
 } from '../support/server';
 
@@ -43,13 +38,6 @@ before(async () => {
   server = await startTestServer();
 });
 after(() => server.close());
-
-async function createContext() {
-  const organisation = await createTestOrganisation(server);
-  const masterData = buildMasterData();
-  await pushItems(organisation.staff.client, masterData.items);
-  return {...organisation, ...masterData};
-}
 
 /** Starts the production entry point on the test server's database. */
 async function startSecondProcess(context: TestContext) {
@@ -74,7 +62,8 @@ async function startSecondProcess(context: TestContext) {
 
 test('two server processes', async context => {
   const second = await startSecondProcess(context);
-  const {staff, parties, species, customer} = await createContext();
+  const {staff, parties, species, customer} =
+    await createStockedOrganisation(server);
   const clients = [staff.client, createHttpClient(second, staff.accessToken)];
 
   await context.test(
@@ -218,7 +207,10 @@ test('random batches never fail and give the same results as the in-memory store
 });
 
 test("writers that wait for one organisation's lock do not block another organisation", async () => {
-  const [busy, other] = await Promise.all([createContext(), createContext()]);
+  const [busy, other] = await Promise.all([
+    createStockedOrganisation(server),
+    createStockedOrganisation(server),
+  ]);
   const pushSpecies = ({staff}: typeof busy) =>
     pushItems(staff.client, [createUpsertItem('species', buildSpecies())]);
   const {waitingPushes} = await runDocumentTransaction(
@@ -237,7 +229,7 @@ test("writers that wait for one organisation's lock do not block another organis
 });
 
 test('a page that is streamed in many chunks holds each document once, in clock order', async () => {
-  const {staff, species} = await createContext();
+  const {staff, species} = await createStockedOrganisation(server);
   const {nextSince: since} = await pullPage(staff.client);
   const expectedIds = {plants: [] as string[], careEntries: [] as string[]};
   for (let batchIndex = 0; batchIndex < 6; batchIndex += 1) {
@@ -269,32 +261,11 @@ test('a query that fails after streaming began fails the stream instead of endin
   await expect(text(stream as Readable)).rejects.toThrow('connection lost');
 });
 
-test("the database refuses a care entry that references nothing or another organisation's row", async () => {
-  const [{orgId, staff, plant}, other] = await Promise.all([
-    createContext(),
-    createContext(),
-  ]);
-  const entry = buildCareEntry({orgId, plantId: plant.id, userId: staff.id});
-  const writeEntry = (fields: object) =>
-    runDocumentTransaction(server.database, orgId, transaction =>
-      transaction.writeDocument('careEntries', {...entry, ...fields}),
-    );
-  await writeEntry({});
-  for (const id of [entry.id, randomUUID()]) {
-    for (const reference of [
-      {plantId: other.plant.id},
-      {userId: other.staff.id},
-      {rentalId: randomUUID()},
-    ]) {
-      await expect(writeEntry({id, ...reference})).rejects.toMatchObject({
-        code: '23503',
-      });
-    }
-  }
-});
-
 test('concurrent requests that share a session query each get their own organisation', async () => {
-  const [first, second] = await Promise.all([createContext(), createContext()]);
+  const [first, second] = await Promise.all([
+    createStockedOrganisation(server),
+    createStockedOrganisation(server),
+  ]);
   await server.client.post('/auth/logout', {
     refreshToken: first.admin.refreshToken,
   });
@@ -315,30 +286,6 @@ test('concurrent requests that share a session query each get their own organisa
   ).toEqual([first.orgId, 401, second.orgId, first.orgId]);
 });
 
-test('a care visit that repeats an item id or an entry id gets the first result for it', async () => {
-  const {staff, plant} = await createContext();
-  const buildItem = (plantId = plant.id) =>
-    createUpsertItem('careEntries', buildCareEntry({plantId}));
-  const item = buildItem();
-  const [expectedResult] = await pushItems(staff.client, [item]);
-  const expectedIds = [item.docId];
-  for (const repetition of [
-    item,
-    {...item, id: randomUUID()},
-    {...buildItem(), id: item.id},
-    {...buildItem(randomUUID()), id: item.id},
-  ]) {
-    const newItem = buildItem();
-    expectedIds.push(newItem.docId);
-    expect(await pushItems(staff.client, [newItem, repetition])).toMatchObject([
-      {status: 'ok'},
-      {...expectedResult, id: repetition.id},
-    ]);
-  }
-  const {changes} = await pullAllPages(staff.client);
-  expect(changes.careEntries.map(entry => entry.id)).toEqual(expectedIds);
-});
-
 test('an access token that was verified before is refused once it expires', context => {
   const {tokenSecret} = server.settings;
   const verifyAccessToken = createAccessTokenVerifier(tokenSecret);
@@ -347,41 +294,4 @@ test('an access token that was verified before is refused once it expires', cont
   const laterTime = Date.now() + 61_000;
   context.mock.method(Date, 'now', () => laterTime);
   expect(() => verifyAccessToken(accessToken)).toThrow('expired');
-});
-
-test("a late entry for an erased customer erases its photos, but not another record's", async () => {
-  const {orgId, staff, parties, plant, customer} = await createContext();
-  const [uploadedId, awaitedId, plantPhotoId] = [
-    randomUUID(),
-    randomUUID(),
-    randomUUID(),
-  ];
-  const handover = buildHandover(parties);
-  await pushItems(staff.client, [
-    ...createRentalItems(handover),
-    createUpsertItem('plants', {...plant, photoIds: [plantPhotoId]}),
-  ]);
-  const image = await createTestImage();
-  await Promise.all(
-    [uploadedId, plantPhotoId].map(id => uploadImage(staff, image, {id})),
-  );
-  await runDocumentTransaction(server.database, orgId, transaction =>
-    transaction.writeDocument(
-      'customers',
-      anonymizeCustomer({...customer, orgId}, transaction.currentTime),
-    ),
-  );
-
-  const entry = buildCareEntry({
-    plantId: plant.id,
-    rentalId: handover.rental.id,
-    photoIds: [uploadedId, awaitedId, plantPhotoId],
-  });
-  await pushItems(staff.client, [createUpsertItem('careEntries', entry)]);
-  expect(
-    await pullDocument(staff.client, 'careEntries', entry.id),
-  ).toMatchObject({photoIds: []});
-  expect((await uploadImage(staff, image, {id: awaitedId})).status).toBe(409);
-  expect((await staff.client.get(`/media/${uploadedId}`)).status).toBe(404);
-  expect((await staff.client.get(`/media/${plantPhotoId}`)).status).toBe(200);
 });

@@ -18,11 +18,16 @@ export const WRITE_ORDER: readonly Collection[] = [
   'deletionRequests',
 ];
 
+/** The values of one transaction share their millisecond, and toISOString is slow. */
+let formattedTime = {timeMs: NaN, text: ''};
+
 /** Formats microseconds since the epoch as an ISO time with 6 fraction digits. */
 export function formatClockValue(microseconds: number): string {
-  const time = new Date(Math.floor(microseconds / 1_000)).toISOString();
-  const remainder = String(microseconds % 1_000).padStart(3, '0');
-  return `${time.slice(0, -1)}${remainder}Z`;
+  const timeMs = Math.floor(microseconds / 1_000);
+  if (timeMs !== formattedTime.timeMs) {
+    formattedTime = {timeMs, text: new Date(timeMs).toISOString().slice(0, -1)};
+  }
+  return `${formattedTime.text}${String(microseconds % 1_000).padStart(3, '0')}Z`;
 }
 
 /** Parses an ISO time to microseconds since the epoch, which a Date would truncate. */

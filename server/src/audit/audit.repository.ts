@@ -1,6 +1,6 @@
 import type {AuditEvent} from '@frondlet/core/audit';
 import type {Instant} from '@frondlet/core/dates';
-import {queryPrepared} from '../database/database';
+import {queryPrepared} from '../database/statements';
 import type {DatabaseTransaction} from '../database/database.types';
 
 export async function insertAuditEvents(

@@ -45,7 +45,7 @@ export async function connectPool(
   databaseUrl: string,
   poolSize?: number,
 ): Promise<Pool> {
-  const pool = createPool(databaseUrl, poolSize);
+  const pool = createPool(databaseUrl, poolSize, {pipeline: true});
   try {
     const {rows} = await pool.query<{server_version: string}>(
       'SHOW server_version',

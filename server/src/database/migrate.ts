@@ -10,7 +10,7 @@ import type {Database} from './database.types';
 
 const MIGRATION_DIRECTORY = join(__dirname, 'migrations');
 
-async function loadMigrations(): Promise<Record<string, Migration>> {
+export async function loadMigrations(): Promise<Record<string, Migration>> {
   const fileNames = await readdir(MIGRATION_DIRECTORY);
   return Object.fromEntries(
     fileNames

@@ -9,11 +9,18 @@ import {
 } from '@frondlet/core/sync';
 import {insertAuditEvents} from '../audit/audit.repository';
 import type {Database, DatabaseTransaction} from '../database/database.types';
+import {
+  enqueuePrepared,
+  queryPrepared,
+  runPipelinedTransaction,
+  type PreparedStatement,
+} from '../database/statements';
 import {advanceClock, lockClock, type ClockRange} from './clock.repository';
 import {
+  bindWriteStatement,
   loadDocument,
   loadDocuments,
-  storeDocuments,
+  type WriteMode,
 } from './documents.repository';
 import {enqueueWrite} from './writeQueue';
 
@@ -107,32 +114,28 @@ export class DocumentTransaction {
     const storedWrites: CollectionWrite[] = [];
     for (const chunk of splitIntoChunks(writes)) {
       const stagedChunk = this.assignClockValues(chunk);
-      await this.storeChunks([stagedChunk], () => false);
+      await queryPrepared(
+        this.database,
+        ...this.bindChunk(stagedChunk, 'upsert'),
+      );
       storedWrites.push(...stagedChunk);
     }
     return storedWrites;
   }
 
-  /** The first half of applyWrites: assigns serverUpdatedAt. The result must go to storeChunks. */
+  /** The first half of applyWrites: assigns serverUpdatedAt. The result must go to enqueueChunks. */
   stageWrites(writes: readonly CollectionWrite[]): CollectionWrite[][] {
     return splitIntoChunks(writes).map(chunk => this.assignClockValues(chunk));
   }
 
-  /** `isNew` permits the faster insert. */
-  async storeChunks(
+  /** Sends the chunks with enqueuePrepared. `isNew` permits the faster insert. */
+  async enqueueChunks(
     stagedChunks: readonly CollectionWrite[][],
     isNew: (write: CollectionWrite) => boolean,
   ): Promise<void> {
     for (const chunk of stagedChunks) {
-      const {collection, document} = chunk[0]!;
-      await storeDocuments(
-        this.database,
-        this.orgId,
-        collection,
-        chunk.map(write => write.document),
-        parseClockValue(document.serverUpdatedAt!),
-        chunk.every(isNew) ? 'insert' : 'upsert',
-      );
+      const writeMode = chunk.every(isNew) ? 'insert' : 'upsert';
+      await enqueuePrepared(this.database, ...this.bindChunk(chunk, writeMode));
     }
   }
 
@@ -152,6 +155,20 @@ export class DocumentTransaction {
         events,
       );
     }
+  }
+
+  private bindChunk(
+    stagedChunk: CollectionWrite[],
+    writeMode: WriteMode,
+  ): PreparedStatement {
+    const {collection, document} = stagedChunk[0]!;
+    return bindWriteStatement(
+      this.orgId,
+      collection,
+      stagedChunk.map(write => write.document),
+      parseClockValue(document.serverUpdatedAt!),
+      writeMode,
+    );
   }
 
   private assignClockValues(chunk: CollectionWrite[]): CollectionWrite[] {
@@ -180,7 +197,7 @@ export function runDocumentTransaction<Result>(
   options: {currentTime?: Instant} = {},
 ): Promise<Result> {
   return enqueueWrite(database, orgId, () =>
-    database.transaction().execute(async databaseTransaction => {
+    runPipelinedTransaction(database, async databaseTransaction => {
       const clock = await lockClock(databaseTransaction, orgId);
       const transaction = new DocumentTransaction(
         databaseTransaction,

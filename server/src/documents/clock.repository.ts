@@ -1,4 +1,4 @@
-import {queryPrepared} from '../database/database';
+import {enqueuePrepared, queryPrepared} from '../database/statements';
 import type {Database, DatabaseTransaction} from '../database/database.types';
 
 /** Locks the clock until the transaction ends. Returns 0 for an organisation that does not exist yet. */
@@ -35,7 +35,7 @@ export async function advanceClock(
   [firstValue, lastValue]: ClockRange,
 ): Promise<void> {
   if (firstValue <= lastValue) {
-    await queryPrepared(
+    await enqueuePrepared(
       transaction,
       'advance_clock',
       `${ADVANCE_CLOCK_CLAUSE} SELECT`,

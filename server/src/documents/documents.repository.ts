@@ -5,7 +5,7 @@ import {
   type SyncedDocument,
 } from '@frondlet/core/documents';
 import {encodeUuidArray, formatArrayLiteral} from '../database/arrayParameters';
-import {queryPrepared} from '../database/database';
+import {queryPrepared, type PreparedStatement} from '../database/statements';
 import type {Database} from '../database/database.types';
 import {
   COLUMNS_BY_COLLECTION,
@@ -91,18 +91,16 @@ const WRITE_STATEMENTS = new Map(
   COLLECTIONS.map(collection => [collection, buildWriteStatement(collection)]),
 );
 
-/** Stores `documents` in one statement; the document at index N gets firstClockValue + N. */
-export async function storeDocuments(
-  database: Database,
+/** Returns the statement that stores `documents`; the document at index N gets firstClockValue + N. */
+export function bindWriteStatement(
   orgId: string,
   collection: Collection,
   documents: readonly SyncedDocument[],
   firstClockValue: number,
   writeMode: WriteMode,
-): Promise<void> {
+): PreparedStatement {
   const statement = WRITE_STATEMENTS.get(collection)!;
-  await queryPrepared(
-    database,
+  return [
     `${writeMode}_${collection}`,
     statement[writeMode],
     [
@@ -118,5 +116,5 @@ export async function storeDocuments(
         return sqlType === 'text' ? values : formatArrayLiteral(values);
       }),
     ],
-  );
+  ];
 }

@@ -1,5 +1,5 @@
 import type {Coordinates} from '@frondlet/core/geo';
-import {queryPrepared} from '../database/database';
+import {queryPrepared} from '../database/statements';
 import type {Database} from '../database/database.types';
 
 const MAX_DISTANCE_M = 100;

@@ -1,5 +1,9 @@
 import type {FastifyInstance, FastifyServerOptions} from 'fastify';
 import {DatabaseError} from 'pg';
+import pino from 'pino';
+
+// A system call per line is a tenth of the cost of an empty pull. pino also flushes on exit.
+const LOG_BUFFERING = {sync: false, minLength: 4_096, periodicFlush: 200};
 
 interface LoggedError {
   [key: string]: unknown;
@@ -23,7 +27,7 @@ function serializeError(error: Error & {code?: unknown}): LoggedError {
 
 export function createLoggerOptions(
   level: string,
-  stream?: {write(line: string): void},
+  stream: pino.DestinationStream = pino.destination(LOG_BUFFERING),
 ): FastifyServerOptions['logger'] {
   return {level, stream, serializers: {err: serializeError}};
 }

@@ -76,7 +76,7 @@ async function insertDocuments(
   const stagedChunks = transaction.stageWrites(
     documents.map(document => ({collection, document}) as CollectionWrite),
   );
-  await transaction.storeChunks(stagedChunks, () => true);
+  await transaction.enqueueChunks(stagedChunks, () => true);
   await transaction.appendAuditEvents(
     documents.map(({id}) => ({
       action: 'import',

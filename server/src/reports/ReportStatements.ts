@@ -230,11 +230,14 @@ export class ReportStatements {
   ): SqlExpression {
     const {source, terms} = this;
     const ordering = createOrdering(terms, page?.cursor);
-    return sql`SELECT page.*, record.document, ${listAliased(source.fields)}
-      FROM (${sortValues} ORDER BY ${ordering} LIMIT ${page?.limit ?? null}) AS page
-      JOIN ${this.table} AS record
-        ON record.id = page.${sql.id(terms.at(-1)!.alias)} AND record.org_id = ${this.context.orgId}
-      ${sql.join(Object.values(source.joins), sql` `)}
+    // OFFSET 0 forces a lookup per row, which keeps the order. A hash join would spill an export's documents to disk.
+    return sql`SELECT * FROM (${sortValues} ORDER BY ${ordering} LIMIT ${page?.limit ?? null}) AS page,
+      LATERAL (
+        SELECT record.document, ${listAliased(source.fields)}
+        FROM ${this.table} AS record ${sql.join(Object.values(source.joins), sql` `)}
+        WHERE record.id = page.${sql.id(terms.at(-1)!.alias)} AND record.org_id = ${this.context.orgId}
+        OFFSET 0
+      ) AS stored
       ORDER BY ${ordering}`;
   }
 

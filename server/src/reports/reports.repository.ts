@@ -1,3 +1,4 @@
+import {Readable} from 'node:stream';
 import type {
   ReportCollection,
   ReportPage,
@@ -16,7 +17,7 @@ import type {
   StoredRow,
 } from './ReportStatements';
 
-const STREAM_CHUNK_SIZE = 1_000;
+const STREAM_CHUNK_SIZE = 600;
 
 // The default page costs model a spinning disk, and would prefer the table to its covering index.
 // An incremental sort invites plans that expect to stop early, and are far slower when they cannot.
@@ -130,7 +131,10 @@ export async function* streamReportRows<Name extends ReportCollection>(
     .selectFrom(sql<StoredRow>`(${statements.selectRows()})`.as('report'))
     .selectAll()
     .stream(STREAM_CHUNK_SIZE);
-  for await (const storedRow of storedRows) {
+  // Reading ahead lets PostgreSQL produce a chunk while the caller processes the previous one.
+  for await (const storedRow of Readable.from(storedRows, {
+    highWaterMark: STREAM_CHUNK_SIZE,
+  })) {
     yield statements.convertRow<ReportRow<Name>>(storedRow as StoredRow);
   }
 }

@@ -2,7 +2,7 @@ import type {Instant} from '@frondlet/core/dates';
 import {COLLECTIONS, type Collection} from '@frondlet/core/documents';
 import {parseClockValue} from '@frondlet/core/sync';
 import type {Pool} from 'pg';
-import {streamPrepared} from '../database/database';
+import {streamPrepared} from '../database/statements';
 import {TABLE_NAMES} from '../documents';
 
 export interface ChangeFilter {

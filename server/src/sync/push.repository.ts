@@ -6,7 +6,7 @@ import type {
   RentalHeader,
 } from '@frondlet/core/sync';
 import {encodeUuidArray} from '../database/arrayParameters';
-import {queryPrepared} from '../database/database';
+import {enqueuePrepared, queryPrepared} from '../database/statements';
 import type {CollectionWrite, DocumentTransaction} from '../documents';
 import {ADVANCE_CLOCK_CLAUSE} from '../documents/clock.repository';
 import {buildLookupSql} from '../documents/documents.repository';
@@ -79,6 +79,8 @@ const BRANCH_BUILDERS = [
   buildResultsSql,
 ];
 
+const lookupSqlByName = new Map<string, string>();
+
 /** Loads recorded results, documents of any collection and rental headers in one round trip. */
 export function loadResultsAndDocuments(
   {database, orgId}: DocumentTransaction,
@@ -93,12 +95,17 @@ export function loadResultsAndDocuments(
   const idLists = [...docIdLists, headerIds, idempotencyKeys];
   // Opening a table costs more than a lookup in it, so each set of tables has its own statement.
   const usageFlags = idLists.map(ids => Math.sign(ids.length));
+  const statementName = `load_push_documents_${usageFlags.join('')}`;
+  if (!lookupSqlByName.has(statementName)) {
+    const branches = BRANCH_BUILDERS.filter(
+      (_, index) => usageFlags[index],
+    ).map((buildSql, index) => buildSql(`(SELECT $${index + 2}::uuid[])`));
+    lookupSqlByName.set(statementName, branches.join(' UNION ALL '));
+  }
   return queryPrepared(
     database,
-    `load_push_documents_${usageFlags.join('')}`,
-    BRANCH_BUILDERS.filter((_, index) => usageFlags[index])
-      .map((buildSql, index) => buildSql(`(SELECT $${index + 2}::uuid[])`))
-      .join(' UNION ALL '),
+    statementName,
+    lookupSqlByName.get(statementName)!,
     [orgId, ...idLists.filter(ids => ids.length > 0).map(encodeUuidArray)],
   );
 }
@@ -167,7 +174,7 @@ export async function insertPushResults(
   transaction: DocumentTransaction,
   resultsByKey: ReadonlyMap<string, PushResult>,
 ): Promise<void> {
-  await queryPrepared(
+  await enqueuePrepared(
     transaction.database,
     'insert_push_results',
     `${ADVANCE_CLOCK_CLAUSE} INSERT INTO push_results (org_id, item_id, result)

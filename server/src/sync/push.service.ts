@@ -1,4 +1,3 @@
-import {setImmediate} from 'node:timers/promises';
 import {
   applyParsedItems,
   fillMissingAddresses,
@@ -6,6 +5,7 @@ import {
   parsePushItemWith,
   PUSH_ITEM_SCHEMAS,
   type ParsedItem,
+  type PushBatchOutput,
   type PushResult,
 } from '@frondlet/core/sync';
 import * as z from 'zod';
@@ -27,56 +27,72 @@ const COMPILED_SCHEMAS = Object.fromEntries(
   ]),
 ) as typeof PUSH_ITEM_SCHEMAS;
 
-/** Node prepares the statements of `runNext` while PostgreSQL still executes `statement`. */
-async function overlapStatements(
-  statement: Promise<void>,
-  runNext: () => Promise<void>,
+/** Node evaluates and serialises one slice of a care visit while PostgreSQL stores the previous one. */
+const SLICE_LENGTH = 34;
+
+class RefusedVisitItemError extends Error {}
+
+/** Enqueues the writes of `output`, after which `reader` returns them as stored. */
+async function storeOutput(
+  transaction: DocumentTransaction,
+  reader: BatchingReader,
+  output: PushBatchOutput,
 ): Promise<void> {
-  const tasks = [statement, setImmediate().then(runNext)];
-  // Both must have ended before an error causes the rollback, or a write could follow it.
-  await Promise.allSettled(tasks);
-  await Promise.all(tasks);
+  const chunks = transaction.stageWrites(output.writes);
+  await transaction.enqueueChunks(
+    chunks,
+    ({collection, document}) => !reader.getDocument(collection, document.id),
+  );
+  reader.cacheDocuments(chunks.flat());
+  await transaction.appendAuditEvents(output.auditEvents);
 }
 
+/** `isNewVisit` declares that the items are new care entries, which no item can reference. */
 async function applyItems(
   transaction: DocumentTransaction,
   actor: Actor,
   items: readonly ParsedItem[],
-  assumesNewItems: boolean,
+  isNewVisit: boolean,
 ): Promise<PushResult[]> {
-  const reader = new BatchingReader(transaction, items, assumesNewItems);
-  const output = await reader.evaluateWithData(() =>
-    applyParsedItems({
-      items,
-      reader,
-      actor,
-      organisation: reader.getDocument('organisations', actor.orgId)!,
-      currentTime: transaction.currentTime,
-    }),
-  );
-  if (assumesNewItems && output.results.some(({status}) => status !== 'ok')) {
-    // A refused item writes no document, so no constraint would test the assumption.
-    return applyItems(transaction, actor, items, false);
+  const reader = new BatchingReader(transaction, items, isNewVisit);
+  const sliceLength = isNewVisit ? SLICE_LENGTH : items.length;
+  const outputs: PushBatchOutput[] = [];
+  for (let offset = 0; offset < items.length; offset += sliceLength) {
+    const output = await reader.evaluateWithData(() =>
+      applyParsedItems({
+        items: items.slice(offset, offset + sliceLength),
+        reader,
+        actor,
+        organisation: reader.getDocument('organisations', actor.orgId)!,
+        currentTime: transaction.currentTime,
+      }),
+    );
+    // A refused item writes no document, so no constraint would test that it is new.
+    if (isNewVisit && output.results.some(({status}) => status !== 'ok')) {
+      throw new RefusedVisitItemError();
+    }
+    await storeOutput(transaction, reader, output);
+    outputs.push(output);
   }
-  const chunks = transaction.stageWrites(output.writes);
-  const writes = chunks.flat();
-  const updates = new Set(
-    writes.filter(({collection, document}) =>
-      reader.getDocument(collection, document.id),
-    ),
-  );
-  reader.cacheDocuments(writes);
   const {results, newResultsByKey} = finalizePushResults(
     items,
-    output.results,
+    outputs.flatMap(output => output.results),
     reader,
   );
-  await overlapStatements(insertPushResults(transaction, newResultsByKey), () =>
-    transaction.storeChunks(chunks, write => !updates.has(write)),
+  await insertPushResults(transaction, newResultsByKey);
+  await eraseUnreferencedMedia(
+    transaction,
+    outputs.flatMap(output => output.erasedMediaIds),
   );
-  await transaction.appendAuditEvents(output.auditEvents);
-  await eraseUnreferencedMedia(transaction, output.erasedMediaIds);
   return results;
+}
+
+function isCareVisit(items: readonly ParsedItem[]): boolean {
+  return (
+    items.every(
+      item => item.op === 'upsert' && item.collection === 'careEntries',
+    ) && new Set(items.map(item => item.idempotencyKey)).size === items.length
+  );
 }
 
 /** Applies a batch in one transaction, and resolves after the commit. */
@@ -89,17 +105,17 @@ export async function pushItems(
     parsePushItemWith(COMPILED_SCHEMAS, item),
   );
   await fillMissingAddresses(items, points => findAddresses(database, points));
-  const runAttempt = (assumesNewItems: boolean): Promise<PushResult[]> =>
+  const runAttempt = (isNewVisit: boolean): Promise<PushResult[]> =>
     runDocumentTransaction(database, actor.orgId, transaction =>
-      applyItems(transaction, actor, items, assumesNewItems),
+      applyItems(transaction, actor, items, isNewVisit),
     );
+  if (!isCareVisit(items)) {
+    return runAttempt(false);
+  }
   // Care entries are new unless a response was lost. Instead of two lookups per
   // item, the primary keys of care_entries and push_results detect a repetition.
-  const isCareVisit = items.every(
-    item => item.op === 'upsert' && item.collection === 'careEntries',
-  );
-  return runAttempt(isCareVisit).catch(error => {
-    if (isCareVisit && isUniqueViolation(error)) {
+  return runAttempt(true).catch(error => {
+    if (error instanceof RefusedVisitItemError || isUniqueViolation(error)) {
       return runAttempt(false);
     }
     throw error;

@@ -186,6 +186,7 @@ export async function createReportFixture(
     timeZone,
     today,
     client: staff.client,
+    accessToken: staff.accessToken,
     users: indexById(changes.users),
     species: indexById(changes.species),
     customers: indexById(changes.customers),
