@@ -5,6 +5,7 @@ import {
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {SyncAlerts} from '../../features/sync/components/SyncAlerts';
+import {ImmediateMount} from '../../shared/components/layout/BackgroundMount';
 import {useBottomSheetPreload} from '../../shared/components/overlays/Sheet';
 import {useSessionState} from '../../shared/hooks/data';
 import {useIsDesktop} from '../../shared/hooks/useIsDesktop';
@@ -34,7 +35,7 @@ export function AppShell({state, children}: AppShellProps): ReactNode {
         <TopBar focusedRouteName={getFocusedRouteName(state)} />
       )}
       <View role="main" style={styles.fill}>
-        {children}
+        <ImmediateMount>{children}</ImmediateMount>
       </View>
       {isSignedIn && (
         <SyncAlerts focusedRouteName={getFocusedRouteName(state)} />

@@ -15,7 +15,7 @@ import {LoadingView} from '../LoadingView';
 import {AppShell, type AppShellProps} from './AppShell';
 import {LINKING_OPTIONS, NOT_FOUND_ROUTE_NAME} from './linking';
 import {isTabRoute, TABS_ROUTE_NAME} from './route.utils';
-import {RouteScreen} from './RouteScreen';
+import {RouteScreen, useOfficePreload} from './RouteScreen';
 import {ROUTES} from './routeTable';
 import {StackEntry, type StackEntryProps} from './StackEntry';
 import {TabNavigator} from './TabNavigator';
@@ -54,6 +54,7 @@ function renderShell({state, children}: AppShellProps): ReactElement {
 
 export function RootNavigator({navigationRef}: RootNavigatorProps): ReactNode {
   const sessionState = useSessionState();
+  useOfficePreload();
   if (sessionState.status === 'loading') {
     return <LoadingView />;
   }

@@ -4,21 +4,30 @@ import {APP_NAME} from '../../config/app.config';
 import {ErrorState, Screen} from '../../shared/components';
 import {LoadingView} from '../LoadingView';
 
+export interface LazyScreenComponent {
+  (): ReactNode;
+  /** Downloads the code before its first use. */
+  loadCode: () => Promise<null>;
+}
+
 /**
  * Returns a screen whose code is downloaded on first use. Unlike React.lazy, it confines a failed
  * download to the screen, and repeats it on request and on reconnection.
  */
 export function createLazyScreen(
   importScreen: () => Promise<ComponentType>,
-): ComponentType {
+): LazyScreenComponent {
   let LoadedScreen: ComponentType | undefined;
-  return function LazyScreen(): ReactNode {
+
+  async function loadCode(): Promise<null> {
+    LoadedScreen = await importScreen();
+    return null;
+  }
+
+  function LazyScreen(): ReactNode {
     const {status, refetch} = useQuery({
       queryKey: ['screen', useId()],
-      queryFn: async () => {
-        LoadedScreen = await importScreen();
-        return null;
-      },
+      queryFn: loadCode,
       enabled: !LoadedScreen,
       gcTime: 0,
     });
@@ -32,5 +41,7 @@ export function createLazyScreen(
     ) : (
       <LoadingView />
     );
-  };
+  }
+
+  return Object.assign(LazyScreen, {loadCode});
 }

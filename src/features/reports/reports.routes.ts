@@ -1,5 +1,8 @@
 import type {ComponentType} from 'react';
-import {createLazyScreen} from '../../app/navigation/createLazyScreen';
+import {
+  createLazyScreen,
+  type LazyScreenComponent,
+} from '../../app/navigation/createLazyScreen';
 import type {
   ListParams,
   OfficeScreens,
@@ -19,8 +22,19 @@ export interface ReportRouteParams {
   AuditLog: ListParams;
 }
 
+const lazyScreens: LazyScreenComponent[] = [];
+
 function loadScreen(name: keyof typeof tableScreens): ComponentType {
-  return createLazyScreen(async () => (await import('./screens'))[name]);
+  const screen = createLazyScreen(
+    async () => (await import('./screens'))[name],
+  );
+  lazyScreens.push(screen);
+  return screen;
+}
+
+/** A screen repeats a failed download when it opens. */
+export function preloadTableScreens(): void {
+  void Promise.allSettled(lazyScreens.map(screen => screen.loadCode()));
 }
 
 export const REPORT_ROUTES: RouteTable<ReportRouteParams> = {

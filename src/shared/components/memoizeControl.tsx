@@ -13,19 +13,19 @@ type Props = Record<string, unknown>;
 type Handler = (...args: unknown[]) => unknown;
 
 /** Replaces each `onX` function of `props` with one of constant identity that calls the latest. */
-function useStableHandlers(props: Props): Props {
+export function useStableHandlers<Values extends Props>(props: Values): Values {
   const [instance] = useState(() => ({props, handlers: {} as Props}));
   useInsertionEffect(() => {
     instance.props = props;
   });
-  const stableProps = {...props};
+  const stableProps: Props = {...props};
   for (const name in props) {
     if (typeof props[name] === 'function' && HANDLER_NAME_PATTERN.test(name)) {
       stableProps[name] = instance.handlers[name] ??= (...args: unknown[]) =>
         (instance.props[name] as Handler | undefined)?.(...args);
     }
   }
-  return stableProps;
+  return stableProps as Values;
 }
 
 /**

@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {CARE_TYPES} from '@frondlet/core/documents';
+import {CARE_TYPES, type CareEntry} from '@frondlet/core/documents';
 import {
   CardList,
   EmptyState,
@@ -13,6 +13,10 @@ import {HistoryStatus} from '../../../shared/components/lists/HistoryStatus';
 import {useCareEntryList} from '../hooks/useCareEntryList';
 import {CareEntryCard} from './CareEntryCard';
 import {CareEntryFilters} from './CareEntryFilters';
+
+function renderEntry(entry: CareEntry): ReactNode {
+  return <CareEntryCard entry={entry} />;
+}
 
 export function CareEntryList(): ReactNode {
   const {t} = useTranslation();
@@ -75,7 +79,7 @@ export function CareEntryList(): ReactNode {
       getItemKey={entry => entry.id}
       itemHeight={LIST_CARD_HEIGHTS.threeLines}
       header={(hasQuery || history.documents.length > 0) && toolbar}
-      renderItem={entry => <CareEntryCard entry={entry} />}
+      renderItem={renderEntry}
       emptyState={renderEmptyState()}
       footer={
         <HistoryStatus

@@ -1,10 +1,11 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {PLANT_STATUSES} from '@frondlet/core/documents';
+import {PLANT_STATUSES, type PlantStatus} from '@frondlet/core/documents';
 import {
   AppText,
   Avatar,
+  memoizeControl,
   Row,
   Stack,
   Touchable,
@@ -13,10 +14,20 @@ import {useSession} from '../../../shared/hooks/data';
 import {useFormatters} from '../../../shared/hooks/useFormatters';
 import {colors, radii, spacing} from '../../../theme';
 import {SyncBadge} from '../../sync/components/SyncBadge';
-import type {PlantList} from '../hooks/usePlantList';
+
+interface PlantHeroProps {
+  /** Absent while the plants load. */
+  statusCounts?: Record<PlantStatus, number>;
+  selectedStatus?: PlantStatus;
+  onSelectStatus: (status: PlantStatus | undefined) => void;
+}
 
 /** The organisation, the sync badge and a count per status that toggles its filter. */
-export function PlantHero({list}: {list: PlantList}): ReactNode {
+export const PlantHero = memoizeControl(function PlantHeroView({
+  statusCounts,
+  selectedStatus,
+  onSelectStatus,
+}: PlantHeroProps): ReactNode {
   const {t} = useTranslation();
   const {formatNumber} = useFormatters();
   const {organisation, user} = useSession();
@@ -43,21 +54,19 @@ export function PlantHero({list}: {list: PlantList}): ReactNode {
       </Row>
       <Row role="group" aria-label={t('plants.fields.status')} align="stretch">
         {PLANT_STATUSES.map(status => {
-          const isSelected = list.query.status === status;
+          const isSelected = selectedStatus === status;
           const color = isSelected ? colors.primary : colors.onPrimary;
           const label = t(`domain.plantStatus.${status}`);
-          const countText = list.isLoading
-            ? '–'
-            : formatNumber(list.statusCounts[status]);
+          const countText = statusCounts
+            ? formatNumber(statusCounts[status])
+            : '–';
           return (
             <Touchable
               key={status}
               role="checkbox"
               aria-label={`${label}: ${countText}`}
               aria-checked={isSelected}
-              onPress={() =>
-                list.changeQuery({status: isSelected ? undefined : status})
-              }
+              onPress={() => onSelectStatus(isSelected ? undefined : status)}
               style={[styles.tile, isSelected && styles.selectedTile]}>
               <AppText
                 variant="title"
@@ -79,7 +88,7 @@ export function PlantHero({list}: {list: PlantList}): ReactNode {
       </Row>
     </Stack>
   );
-}
+});
 
 const styles = StyleSheet.create({
   hero: {padding: spacing.lg, backgroundColor: colors.primary},

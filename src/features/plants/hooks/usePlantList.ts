@@ -6,6 +6,7 @@ import {
   type PlantRating,
   type PlantStatus,
 } from '@frondlet/core/documents';
+import type {ListParams} from '../../../app/navigation/route.types';
 import {
   useCollection,
   useLatestEntries,
@@ -52,21 +53,24 @@ export interface PlantList {
   clearSearchAndFilters: () => void;
 }
 
-export function usePlantList(): PlantList {
-  const [params, setParams] = useRouteParams<'PlantList'>();
-  const {navigateTo} = useAppNavigation();
-  const resolveScannedPlant = useResolveScannedPlant();
-  const [searchText, setSearchText] = useSearchText();
-  const allPlants = useCollection('plants');
-  const query: PlantListQuery = {
+function parsePlantQuery(params: ListParams): PlantListQuery {
+  return {
     status: PLANT_STATUSES.find(status => status === params.status),
     speciesId: params.speciesId,
     customerId: params.customerId,
     sort: PLANT_SORT_KEYS.find(key => key === params.sort),
     order: params.order === 'desc' ? 'desc' : undefined,
   };
+}
+
+export function usePlantList(): PlantList {
+  const [params, setParams] = useRouteParams<'PlantList'>();
+  const {navigateTo} = useAppNavigation();
+  const resolveScannedPlant = useResolveScannedPlant();
+  const [searchText, setSearchText] = useSearchText();
+  const allPlants = useCollection('plants');
   const indexedPlants = usePlantIndex({
-    ...query,
+    ...parsePlantQuery(useDeferredValue(params)),
     search: useDeferredValue(searchText),
   });
   const statuses = useMemo(
@@ -102,7 +106,7 @@ export function usePlantList(): PlantList {
       useSyncStatus(status => status.firstSync?.phase === 'plants') ||
       (hasRatingFilter && !latestEntries),
     searchText,
-    query,
+    query: parsePlantQuery(params),
     setSearchText,
     submitSearch: () => {
       const plant = resolveScannedPlant(searchText);

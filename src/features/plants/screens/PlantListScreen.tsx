@@ -1,8 +1,9 @@
-import type {ReactNode} from 'react';
+import {useCallback, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StatusBar, StyleSheet, View} from 'react-native';
 import {useIsFocused} from '@react-navigation/native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import type {Plant} from '@frondlet/core/documents';
 import {
   CardList,
   LIST_CARD_HEIGHTS,
@@ -51,6 +52,12 @@ export function PlantListScreen(): ReactNode {
   const isDesktop = useIsDesktop();
   const list = usePlantList();
   const showsRentalCount = list.query.sort === 'rentalCount';
+  const renderPlant = useCallback(
+    (plant: Plant) => (
+      <PlantCard plant={plant} showsRentalCount={showsRentalCount} />
+    ),
+    [showsRentalCount],
+  );
   return (
     <Screen
       title={t('domain.collection.plants')}
@@ -61,10 +68,16 @@ export function PlantListScreen(): ReactNode {
         items={list.plants}
         getItemKey={plant => plant.id}
         itemHeight={LIST_CARD_HEIGHTS.threeLines}
-        renderItem={plant => (
-          <PlantCard plant={plant} showsRentalCount={showsRentalCount} />
-        )}
-        banner={!isDesktop && <PlantHero list={list} />}
+        renderItem={renderPlant}
+        banner={
+          !isDesktop && (
+            <PlantHero
+              statusCounts={list.isLoading ? undefined : list.statusCounts}
+              selectedStatus={list.query.status}
+              onSelectStatus={status => list.changeQuery({status})}
+            />
+          )
+        }
         header={
           <>
             <FirstSyncProgress />

@@ -88,13 +88,16 @@ export function useRentalList(): RentalList {
     () => createRentalIndex(documents, references),
     [documents, references],
   );
+  const sort = useMemo<RentalSort>(() => ({key, order}), [key, order]);
+  const deferredSort = useDeferredValue(sort);
+  const deferredFilters = useDeferredValue(filters);
   const sortedRows = useMemo(
-    () => sortRentalRows(index, {key, order}),
-    [index, key, order],
+    () => sortRentalRows(index, deferredSort),
+    [index, deferredSort],
   );
   const filteredRows = useMemo(
-    () => filterRentalRows(index, sortedRows, filters, today),
-    [index, sortedRows, filters, today],
+    () => filterRentalRows(index, sortedRows, deferredFilters, today),
+    [index, sortedRows, deferredFilters, today],
   );
 
   return {
@@ -108,10 +111,10 @@ export function useRentalList(): RentalList {
     isFiltered: searchText !== '' || Object.values(filters).some(Boolean),
     searchText,
     filters,
-    sort: {key, order},
+    sort,
     setSearchText,
     changeFilters: changes => setParams({...changes}),
-    changeSort: sort => setParams({sort: sort.key, order: sort.order}),
+    changeSort: next => setParams({sort: next.key, order: next.order}),
     resetFiltersAndSort: () =>
       setParams({...NO_FILTERS, sort: undefined, order: undefined}),
     clearSearchAndFilters: () => {

@@ -10,6 +10,7 @@ import {
   SkeletonList,
 } from '../../../shared/components';
 import {HistoryStatus} from '../../../shared/components/lists/HistoryStatus';
+import type {RentalSummary} from '../../../shared/hooks/data';
 import {FirstSyncProgress} from '../../sync/components/FirstSyncProgress';
 import {RENTAL_CARD_HEIGHT, RentalCard} from '../components/RentalCard';
 import {RentalFilterFields} from '../components/RentalFilterFields';
@@ -25,6 +26,10 @@ const STATE_PILLS = [
   'draft',
   'cancelled',
 ] as const;
+
+function renderRental(rental: RentalSummary): ReactNode {
+  return <RentalCard rental={rental} />;
+}
 
 function RentalToolbar({list}: {list: RentalList}): ReactNode {
   const {t} = useTranslation();
@@ -105,7 +110,7 @@ export function RentalListScreen(): ReactNode {
       <CardList
         items={list.rentals}
         getItemKey={rental => rental.id}
-        renderItem={rental => <RentalCard rental={rental} />}
+        renderItem={renderRental}
         itemHeight={RENTAL_CARD_HEIGHT}
         header={
           <>

@@ -1,6 +1,6 @@
 import {
+  useCallback,
   useContext,
-  useDeferredValue,
   useState,
   type ReactElement,
   type ReactNode,
@@ -11,9 +11,11 @@ import {
   StyleSheet,
   useWindowDimensions,
   View,
+  type ListRenderItem,
   type ViewStyle,
 } from 'react-native';
 import {spacing} from '../../../theme';
+import {useBackgroundValue} from '../layout/BackgroundMount';
 import {Box} from '../layout/Box';
 import {ContentStyleContext} from '../layout/screenContexts';
 import {LIST_CARD_HEIGHTS} from './ListCard';
@@ -24,7 +26,10 @@ const NO_ITEMS: readonly never[] = [];
 interface CardListProps<Item> {
   items: readonly Item[];
   getItemKey: (item: Item) => string;
-  /** Returns one element of full width; it is stretched to `itemHeight`. */
+  /**
+   * Returns one element of full width; it is stretched to `itemHeight`.
+   * With a constant function, unchanged rows skip renders.
+   */
   renderItem: (item: Item, index: number) => ReactNode;
   /** The height of every item at the default text size. */
   itemHeight?: number;
@@ -56,7 +61,7 @@ export function CardList<Item>({
   const {fontScale} = useWindowDimensions();
   const [headerHeight, setHeaderHeight] = useState(0);
   // Other rows mount in a background render. An edit of the same rows, as by typing in one, is immediate.
-  const deferredItems = useDeferredValue(items, NO_ITEMS);
+  const deferredItems = useBackgroundValue(items, NO_ITEMS);
   const hasSameRows =
     items.length === deferredItems.length &&
     items
@@ -65,19 +70,25 @@ export function CardList<Item>({
         (item, index) => getItemKey(item) === getItemKey(deferredItems[index]!),
       );
   const rowHeight = Math.ceil(itemHeight * Math.max(1, fontScale)) + itemGap;
-  const rowStyle = [
-    contentStyle,
-    styles.row,
-    {height: rowHeight, paddingBottom: itemGap},
-  ];
+  const renderRow = useCallback<ListRenderItem<Item>>(
+    ({item, index}) => (
+      <Box
+        style={[
+          contentStyle,
+          styles.row,
+          {height: rowHeight, paddingBottom: itemGap},
+        ]}>
+        {renderItem(item, index)}
+      </Box>
+    ),
+    [contentStyle, rowHeight, itemGap, renderItem],
+  );
 
   return (
     <FlatList
       data={hasSameRows ? items : deferredItems}
       keyExtractor={getItemKey}
-      renderItem={({item, index}) => (
-        <Box style={rowStyle}>{renderItem(item, index)}</Box>
-      )}
+      renderItem={renderRow}
       getItemLayout={(_items, index) => ({
         index,
         length: rowHeight,

@@ -3,6 +3,7 @@ import {Modal, StatusBar, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {colors, radii, spacing} from '../../../theme';
 import {useIsDesktop} from '../../hooks/useIsDesktop';
+import {BackgroundMount} from '../layout/BackgroundMount';
 import {ContentStyleContext} from '../layout/screenContexts';
 import {Backdrop} from './Backdrop';
 import {OverlayFooter} from './OverlayFooter';
@@ -36,36 +37,38 @@ export function ModalPanel({
     return null;
   }
   return (
-    <Modal
-      aria-label={title}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      onRequestClose={onClose}>
-      {!isDesktop && <StatusBar barStyle="dark-content" />}
-      <Backdrop onPress={onClose}>
-        <View
-          style={
-            isDesktop
-              ? [styles.desktopPanel, !fitsContent && styles.fixedHeight]
-              : [
-                  styles.phonePanel,
-                  {
-                    paddingTop: insets.top,
-                    paddingRight: insets.right,
-                    paddingBottom: insets.bottom,
-                    paddingLeft: insets.left,
-                  },
-                ]
-          }>
-          <OverlayHeader title={title} onClose={onClose} />
-          <ContentStyleContext value={styles.content}>
-            {children}
-          </ContentStyleContext>
-          <OverlayFooter>{footer}</OverlayFooter>
-        </View>
-      </Backdrop>
-    </Modal>
+    <BackgroundMount>
+      <Modal
+        aria-label={title}
+        transparent
+        statusBarTranslucent
+        navigationBarTranslucent
+        onRequestClose={onClose}>
+        {!isDesktop && <StatusBar barStyle="dark-content" />}
+        <Backdrop onPress={onClose}>
+          <View
+            style={
+              isDesktop
+                ? [styles.desktopPanel, !fitsContent && styles.fixedHeight]
+                : [
+                    styles.phonePanel,
+                    {
+                      paddingTop: insets.top,
+                      paddingRight: insets.right,
+                      paddingBottom: insets.bottom,
+                      paddingLeft: insets.left,
+                    },
+                  ]
+            }>
+            <OverlayHeader title={title} onClose={onClose} />
+            <ContentStyleContext value={styles.content}>
+              {children}
+            </ContentStyleContext>
+            <OverlayFooter>{footer}</OverlayFooter>
+          </View>
+        </Backdrop>
+      </Modal>
+    </BackgroundMount>
   );
 }
 

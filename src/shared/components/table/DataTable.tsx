@@ -17,8 +17,9 @@ import {
 } from 'react-native';
 import {colors, MIN_TARGET_SIZE, radii, spacing} from '../../../theme';
 import {useIsDesktop} from '../../hooks/useIsDesktop';
+import {useBackgroundValue} from '../layout/BackgroundMount';
 import {RowGroup} from './RowGroup';
-import {SelectionContext} from './SelectionCell';
+import {SelectionProvider} from './SelectionCell';
 import {
   getColumnWidth,
   ROW_PADDING,
@@ -76,13 +77,15 @@ export function DataTable<Row>(props: DataTableProps<Row>): ReactNode {
   const actionRefs = useRef(new Map<string, ViewInstance>());
   const {columns, minWidth} = fitColumns(props, isDesktop ? frameWidth : 0);
   // A page has thousands of elements, so it renders in the background.
-  const body = useDeferredValue(rows.length > 0 && renderBody(), false);
+  const body = useBackgroundValue(rows.length > 0 && renderBody(), false);
   const emptyContent =
     !body && (isLoading || rows.length > 0 ? <SkeletonRows /> : placeholder);
 
+  // Scrolling forces a layout, so it waits until the tap that changed the page is painted.
+  const deferredScrollKey = useDeferredValue(scrollKey);
   useEffect(() => {
     scrollRef.current?.scrollTo({y: 0, animated: false});
-  }, [scrollKey]);
+  }, [deferredScrollKey]);
 
   function renderRow(row: Row, index: number): ReactNode {
     const rowKey = getRowKey(row);
@@ -149,10 +152,12 @@ export function DataTable<Row>(props: DataTableProps<Row>): ReactNode {
             style={styles.rows}
             tabIndex={getRowAction ? undefined : 0}>
             <View role="table" aria-label={label} aria-busy={isLoading}>
-              <SelectionContext value={selection}>
+              <SelectionProvider
+                selectedKeys={selection?.selectedKeys}
+                onChange={selection?.onChange}>
                 <TableHeader {...props} columns={columns} />
                 {body}
-              </SelectionContext>
+              </SelectionProvider>
             </View>
             {emptyContent}
           </ScrollView>

@@ -1,17 +1,31 @@
-import {createContext, useContext, type ReactNode} from 'react';
+import {createContext, useContext, useMemo, type ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import {colors} from '../../../theme';
 import {Box} from '../layout/Box';
-import {memoizeControl} from '../memoizeControl';
+import {memoizeControl, useStableHandlers} from '../memoizeControl';
 import {Icon} from '../ui/Icon';
 import {Touchable} from '../ui/Touchable';
 import {SELECTION_COLUMN_WIDTH, tableStyles} from './table.styles';
 import type {TableSelection} from './table.types';
 
+type Selection = Partial<
+  Pick<TableSelection<never>, 'selectedKeys' | 'onChange'>
+>;
+
+const SelectionContext = createContext<Selection>({});
+
 /** Gives the checkboxes the current selection while their rows still render. */
-export const SelectionContext = createContext<
-  TableSelection<never> | undefined
->(undefined);
+export function SelectionProvider({
+  children,
+  ...props
+}: Selection & {children: ReactNode}): ReactNode {
+  const {selectedKeys, onChange} = useStableHandlers(props);
+  const selection = useMemo(
+    () => ({selectedKeys, onChange}),
+    [selectedKeys, onChange],
+  );
+  return <SelectionContext value={selection}>{children}</SelectionContext>;
+}
 
 interface SelectionCellProps {
   role: 'cell' | 'columnheader';
