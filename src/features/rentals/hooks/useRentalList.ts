@@ -1,4 +1,5 @@
 import {useDeferredValue, useMemo} from 'react';
+import type {ListParams} from '../../../app/navigation/route.types';
 import {
   useCollection,
   useHistory,
@@ -42,6 +43,18 @@ export interface RentalList {
   clearSearchAndFilters: () => void;
 }
 
+function parseRentalQuery(
+  params: ListParams,
+): RentalSort & {filters: RentalFilters; search?: string} {
+  const key = RENTAL_SORT_KEYS.find(name => name === params.sort);
+  return {
+    filters: parseRentalFilters(params),
+    search: params.search,
+    key: key ?? 'startDate',
+    order: key && params.order !== 'desc' ? 'asc' : 'desc',
+  };
+}
+
 export function useRentalList(): RentalList {
   const [params, setParams] = useRouteParams<'RentalList'>();
   const [searchText, setSearchText] = useSearchText();
@@ -54,10 +67,9 @@ export function useRentalList(): RentalList {
   const isFirstSync = useSyncStatus(
     ({firstSync}) => firstSync !== undefined && firstSync.phase !== 'history',
   );
-  const filters = useMemo(() => parseRentalFilters(params), [params]);
-  const requestedKey = RENTAL_SORT_KEYS.find(name => name === params.sort);
-  const key = requestedKey ?? 'startDate';
-  const order = requestedKey && params.order !== 'desc' ? 'asc' : 'desc';
+  const requestedQuery = useMemo(() => parseRentalQuery(params), [params]);
+  // The controls show a change at once, and the list follows in a background render.
+  const {filters, search, key, order} = useDeferredValue(requestedQuery);
   const isOpenOnly =
     filters.overdue || filters.state === 'active' || filters.state === 'draft';
 
@@ -65,9 +77,7 @@ export function useRentalList(): RentalList {
     'rentals',
     {},
     // The device holds every open rental; a range within its window requests no older page.
-    isOpenOnly
-      ? {fromDate: today}
-      : {...filters, search: params.search, sort: key, order},
+    isOpenOnly ? {fromDate: today} : {...filters, search, sort: key, order},
   );
   // The open rentals are in memory, and so fill the list while the others load.
   const openRentals = useCollection('openRentals');
@@ -88,16 +98,13 @@ export function useRentalList(): RentalList {
     () => createRentalIndex(documents, references),
     [documents, references],
   );
-  const sort = useMemo<RentalSort>(() => ({key, order}), [key, order]);
-  const deferredSort = useDeferredValue(sort);
-  const deferredFilters = useDeferredValue(filters);
   const sortedRows = useMemo(
-    () => sortRentalRows(index, deferredSort),
-    [index, deferredSort],
+    () => sortRentalRows(index, {key, order}),
+    [index, key, order],
   );
   const filteredRows = useMemo(
-    () => filterRentalRows(index, sortedRows, deferredFilters, today),
-    [index, sortedRows, deferredFilters, today],
+    () => filterRentalRows(index, sortedRows, filters, today),
+    [index, sortedRows, filters, today],
   );
 
   return {
@@ -110,11 +117,11 @@ export function useRentalList(): RentalList {
     isLoading: isFirstSync || isReading,
     isFiltered: searchText !== '' || Object.values(filters).some(Boolean),
     searchText,
-    filters,
-    sort,
+    filters: requestedQuery.filters,
+    sort: {key: requestedQuery.key, order: requestedQuery.order},
     setSearchText,
     changeFilters: changes => setParams({...changes}),
-    changeSort: next => setParams({sort: next.key, order: next.order}),
+    changeSort: sort => setParams({sort: sort.key, order: sort.order}),
     resetFiltersAndSort: () =>
       setParams({...NO_FILTERS, sort: undefined, order: undefined}),
     clearSearchAndFilters: () => {

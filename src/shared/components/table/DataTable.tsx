@@ -24,6 +24,7 @@ import {
   getColumnWidth,
   ROW_PADDING,
   SELECTION_COLUMN_WIDTH,
+  tableStyles,
 } from './table.styles';
 import type {DataTableProps, TableColumn} from './table.types';
 import {TableCard} from './TableCard';
@@ -151,7 +152,11 @@ export function DataTable<Row>(props: DataTableProps<Row>): ReactNode {
             ref={scrollRef}
             style={styles.rows}
             tabIndex={getRowAction ? undefined : 0}>
-            <View role="table" aria-label={label} aria-busy={isLoading}>
+            <View
+              role="table"
+              aria-label={label}
+              aria-busy={isLoading}
+              style={tableStyles.block}>
               <SelectionProvider
                 selectedKeys={selection?.selectedKeys}
                 onChange={selection?.onChange}>

@@ -6,6 +6,7 @@ import {
   type ReactNode,
 } from 'react';
 import {Box} from '../layout/Box';
+import {tableStyles} from './table.styles';
 
 const INITIAL_ROW_COUNT = 20;
 
@@ -25,7 +26,7 @@ export const RowGroup = memo(
       [pageKey],
     );
     return (
-      <Box role="rowgroup">
+      <Box role="rowgroup" style={tableStyles.block}>
         {pageKey === completePageKey
           ? children
           : children.slice(0, INITIAL_ROW_COUNT)}

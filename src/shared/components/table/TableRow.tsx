@@ -16,7 +16,7 @@ import {Touchable} from '../ui/Touchable';
 import {SelectionCell} from './SelectionCell';
 import {getColumnStyle, tableStyles} from './table.styles';
 import type {RowAction, TableColumn} from './table.types';
-import {CellValue} from './TableText';
+import {CellValue, renderCell} from './TableText';
 
 const ROW_OFFSETS_BY_KEY: Record<string, number> = {ArrowUp: -1, ArrowDown: 1};
 
@@ -63,14 +63,15 @@ export const TableRow = memoizeControl(function TableRowView<Row>({
   const cells = useMemo(
     () =>
       columns.map((column, index) => {
-        const value = (
-          <CellValue column={column} row={row} isPrimary={index === 0} />
-        );
+        if (index > 0) {
+          return renderCell(column, row);
+        }
+        const value = <CellValue column={column} row={row} isPrimary />;
         const contentStyle = [
           tableStyles.cellContent,
           column.align && tableStyles.right,
         ];
-        if (index > 0 || !(link || onPress)) {
+        if (!link && !onPress) {
           return (
             <Box
               key={column.key}

@@ -1,4 +1,4 @@
-import {StyleSheet, type ViewStyle} from 'react-native';
+import {Platform, StyleSheet, type ViewStyle} from 'react-native';
 import {MIN_TARGET_SIZE, spacing} from '../../../theme';
 import type {TableColumn} from './table.types';
 
@@ -22,11 +22,22 @@ export function getColumnWidth<Row>({
   );
 }
 
+const stylesByColumn = new WeakMap<object, ViewStyle>();
+
 export function getColumnStyle<Row>(column: TableColumn<Row>): ViewStyle {
-  return {width: getColumnWidth(column), flexGrow: column.flexGrow ?? 1};
+  const style = stylesByColumn.get(column) ?? {
+    width: getColumnWidth(column),
+    flexGrow: column.flexGrow ?? 1,
+  };
+  stylesByColumn.set(column, style);
+  return style;
 }
 
 export const tableStyles = StyleSheet.create({
+  // A browser lays out stacked blocks faster than a flex column.
+  block: {
+    ...Platform.select({web: {display: 'block'} as unknown as ViewStyle}),
+  },
   row: {flexDirection: 'row', paddingHorizontal: ROW_PADDING},
   cellContent: {
     flexGrow: 1,
