@@ -3,7 +3,8 @@ const COMBINING_MARK_PATTERN = /[\u0300-\u036f]/g;
 const SURROGATE_PATTERN = /[\ud800-\udfff]/g;
 const DIGIT_RUN_PATTERN = /0*(\d{1,99})/g;
 /** Printable ASCII whose only number is at its end, as in most plant codes. */
-const NUMBERED_TEXT_PATTERN = /^([ -/:-~]*)0*(\d{1,99})$/;
+const NUMBERED_TEXT_PATTERN = /^[ -/:-~]*\d{1,99}$/;
+const DIGIT_PATTERN = /\d/;
 
 /** Returns the identity of a plant code: codes are unique without regard to case. */
 export function normalizePlantCode(code: string): string {
@@ -33,15 +34,26 @@ function prefixWithLength(digits: string): string {
   return (digits.length < 10 ? '0' : '') + digits.length + digits;
 }
 
+function createNumberedSortKey(text: string): string {
+  const prefixLength = text.search(DIGIT_PATTERN);
+  let digitIndex = prefixLength;
+  while (text[digitIndex] === '0' && digitIndex < text.length - 1) {
+    digitIndex += 1;
+  }
+  return (
+    text.slice(0, prefixLength).toLowerCase() +
+    prefixWithLength(text.slice(digitIndex))
+  );
+}
+
 /**
  * Returns a key whose binary order is natural order (P-2 before P-10), ignoring
  * case and accents. JavaScript's `<` and PostgreSQL's COLLATE "C" agree on it.
  */
 export function createSortKey(text: string): string {
-  // The general case costs three times as much in an interpreter.
-  const match = NUMBERED_TEXT_PATTERN.exec(text);
-  if (match) {
-    return match[1]!.toLowerCase() + prefixWithLength(match[2]!);
+  // The general case takes several times the time and memory in an interpreter.
+  if (NUMBERED_TEXT_PATTERN.test(text)) {
+    return createNumberedSortKey(text);
   }
   return (
     createSearchKey(text)
