@@ -4,6 +4,7 @@ import {getEffectiveReturnDate, isRentalOverdue} from '@frondlet/core/rentals';
 import type {ReportFilters} from '@frondlet/core/reports';
 import type {RentalSummary} from '../../../services/documents/documents.types';
 import {getColumnValue, type Column} from '../../../shared/utils/column.utils';
+import {filterLongList} from '../../../shared/utils/filter.utils';
 import {splitSearchTerms} from '../../../shared/utils/textIndex.utils';
 import {parseValueList} from '../../../shared/utils/valueList.utils';
 import type {RentalIndex} from './rentalIndex.utils';
@@ -101,7 +102,8 @@ function filterByTerm(
   const [speciesMatches, species] = matchColumn(searchKeys.species, term);
   const [customerMatches, customers] = matchColumn(searchKeys.customer, term);
   const [lenderMatches, lenders] = matchColumn(searchKeys.lender, term);
-  return rowIndexes.filter(
+  return filterLongList(
+    rowIndexes,
     rowIndex =>
       plantMatches?.[plants[rowIndex]!] ||
       speciesMatches?.[species[rowIndex]!] ||
