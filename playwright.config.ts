@@ -19,6 +19,8 @@ export default defineConfig({
     locale: 'en-GB',
     timezoneId: 'Europe/London',
     reducedMotion: 'reduce',
+    // page.route does not see the requests that a service worker answers.
+    serviceWorkers: 'block',
     permissions: ['camera', 'geolocation'],
     geolocation: {latitude: 51.4503, longitude: -2.5947, accuracy: 10},
     actionTimeout: 30_000,

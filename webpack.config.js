@@ -3,6 +3,7 @@ const CompressionPlugin = require('compression-webpack-plugin');
 const {EsbuildPlugin} = require('esbuild-loader');
 const HtmlPlugin = require('html-webpack-plugin');
 const {BannerPlugin, Compilation, DefinePlugin} = require('webpack');
+const ServiceWorkerPlugin = require('./webpack/ServiceWorkerPlugin');
 
 const SYNTAX_TARGET = 'es2022';
 const COMPRESSIBLE_FILE_PATTERN = /\.(js|html|svg)$/;
@@ -98,6 +99,14 @@ module.exports = function createConfig(
           stage: Compilation.PROCESS_ASSETS_STAGE_DEV_TOOLING,
         }),
       new HtmlPlugin({template: 'public/index.ejs', chunks: ['app']}),
+      isProduction &&
+        new ServiceWorkerPlugin({
+          entryPath: path.join(
+            __dirname,
+            'src/services/device/browser/serviceWorker.ts',
+          ),
+          target: SYNTAX_TARGET,
+        }),
       ...(isProduction ? ['gzip', 'brotliCompress'] : []).map(
         algorithm =>
           new CompressionPlugin({algorithm, test: COMPRESSIBLE_FILE_PATTERN}),

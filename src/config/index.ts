@@ -5,6 +5,8 @@ export const DAY_MS = 24 * 60 * MINUTE_MS;
 export const REQUEST_TIMEOUT_MS = 20 * SECOND_MS;
 /** For requests with large bodies: push, pull, images and files. */
 export const TRANSFER_TIMEOUT_MS = 2 * MINUTE_MS;
+/** After it, a browser starts from the build that its service worker stored. */
+export const PAGE_TIMEOUT_MS = 3 * SECOND_MS;
 
 export const SYNC_INTERVAL_MS = MINUTE_MS;
 export const LOCATION_TIMEOUT_MS = 15 * SECOND_MS;

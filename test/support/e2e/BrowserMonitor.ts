@@ -3,12 +3,17 @@ import type {BrowserContext} from '@playwright/test';
 // Development builds log it because playwright.config.ts sets reducedMotion.
 const REDUCED_MOTION_WARNING =
   /\[Reanimated\] Reduced motion setting is enabled/;
+const SERVICE_WORKER_WARNING =
+  /Service Worker registration blocked by Playwright/;
 
 /** Collects console errors and warnings, uncaught exceptions and requests to other origins. */
 export class BrowserMonitor {
   private readonly consoleMessages: string[] = [];
   private readonly violations: string[] = [];
-  private readonly allowedPatterns = [REDUCED_MOTION_WARNING];
+  private readonly allowedPatterns = [
+    REDUCED_MOTION_WARNING,
+    SERVICE_WORKER_WARNING,
+  ];
   private readonly allowedOrigins: Set<string>;
 
   constructor(serverOrigin: string) {
