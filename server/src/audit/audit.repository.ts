@@ -1,6 +1,6 @@
 import type {AuditEvent} from '@frondlet/core/audit';
 import type {Instant} from '@frondlet/core/dates';
-import {queryPrepared} from '../database/statements';
+import {enqueuePrepared} from '../database/statements';
 import type {DatabaseTransaction} from '../database/database.types';
 
 export async function insertAuditEvents(
@@ -9,7 +9,7 @@ export async function insertAuditEvents(
   occurredAt: Instant,
   events: readonly AuditEvent[],
 ): Promise<void> {
-  await queryPrepared(
+  await enqueuePrepared(
     transaction,
     'insert_audit_events',
     `INSERT INTO audit_events (org_id, occurred_at, user_id, action, collection,

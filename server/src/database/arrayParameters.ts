@@ -18,6 +18,11 @@ export function formatArrayLiteral(values: readonly unknown[]): string {
   return `{${JSON.stringify(values).slice(1, -1)}}`;
 }
 
+/** For string_to_table. Unlike an array literal, JSON lines need no escaping. */
+export function formatJsonLines(values: readonly object[]): string {
+  return values.map(value => JSON.stringify(value)).join('\n');
+}
+
 /** Returns a uuid[] parameter in PostgreSQL's binary format. Parsing ids from text takes a tenth of its time in a push. */
 export function encodeUuidArray(ids: readonly (string | undefined)[]): Buffer {
   const buffer = Buffer.allocUnsafe(

@@ -16,7 +16,10 @@ export function adaptClient(client: PoolClient): PostgresPoolClient {
   /** The first failure of a statement that nobody waited for. */
   let deferredError: Error | undefined;
 
-  async function sendStatement(text: string, values: unknown[]): Promise<unknown> {
+  async function sendStatement(
+    text: string,
+    values: unknown[],
+  ): Promise<unknown> {
     if (text === 'commit') {
       // pg reports on the next tick a statement that it refused to send, of which PostgreSQL knows nothing.
       await new Promise(resolve => process.nextTick(resolve));
@@ -91,6 +94,12 @@ export async function enqueuePrepared(
   ...[name, text, values]: PreparedStatement
 ): Promise<void> {
   await executeRaw(transaction, `/* enqueue ${name} */ ${text}`, values);
+}
+
+export async function waitForEnqueued(
+  transaction: DatabaseTransaction,
+): Promise<void> {
+  await executeRaw(transaction, 'SELECT', []);
 }
 
 /** Runs a prepared statement and passes each row to `onRow` as it arrives. `onRow` must not throw. */

@@ -4,7 +4,11 @@ import {
   type DocumentOf,
   type SyncedDocument,
 } from '@frondlet/core/documents';
-import {encodeUuidArray, formatArrayLiteral} from '../database/arrayParameters';
+import {
+  encodeUuidArray,
+  formatArrayLiteral,
+  formatJsonLines,
+} from '../database/arrayParameters';
 import {queryPrepared, type PreparedStatement} from '../database/statements';
 import type {Database} from '../database/database.types';
 import {
@@ -76,7 +80,6 @@ function buildWriteStatement(collection: Collection): WriteStatement {
     ([sqlType], index) => `unnest((SELECT $${index + 5}::${sqlType}[]))`,
   );
   const assignments = names.map(name => `${name} = excluded.${name}`);
-  // The documents travel as JSON lines, which unlike an array literal need no escaping.
   const insert = `
     INSERT INTO ${TABLE_NAMES[collection]} AS stored (org_id, ${names.join(', ')})
     SELECT $1, ${values.join(', ')},
@@ -107,7 +110,7 @@ export function bindWriteStatement(
       orgId,
       firstClockValue,
       firstClockValue + documents.length - 1,
-      documents.map(document => JSON.stringify(document)).join('\n'),
+      formatJsonLines(documents),
       ...statement.definitions.map(([sqlType, getValue]) => {
         const values = documents.map(getValue);
         if (sqlType === 'uuid') {

@@ -1,4 +1,5 @@
 import {randomUUID} from 'node:crypto';
+import {setImmediate} from 'node:timers/promises';
 import type {DocumentOf} from '@frondlet/core/documents';
 import type {
   ImportCollection,
@@ -7,6 +8,7 @@ import type {
   ImportValues,
 } from '@frondlet/core/imports';
 import type {Database} from '../database/database.types';
+import {waitForEnqueued} from '../database/statements';
 import {
   runDocumentTransaction,
   type CollectionWrite,
@@ -18,6 +20,8 @@ import {discardCachedPlans} from './imports.repository';
 import type {SpreadsheetTexts} from './importTexts';
 
 const ROWS_PER_WRITE = 1_000;
+/** Node serialises at most this many rows ahead of PostgreSQL. */
+const ROWS_PER_WAIT = 5_000;
 
 export interface ImportRequest {
   orgId: string;
@@ -105,6 +109,9 @@ async function storePlan(
       .slice(start, start + ROWS_PER_WRITE)
       .map(row => convertToFields(request, plan, row.fieldValues));
     await insertDocuments(transaction, userId, collection, documentFields);
+    await (start % ROWS_PER_WAIT === 0
+      ? waitForEnqueued(transaction.database)
+      : setImmediate());
     onProgress(start + documentFields.length);
   }
   await discardCachedPlans(transaction.database);

@@ -5,7 +5,7 @@ import type {
   PushResult,
   RentalHeader,
 } from '@frondlet/core/sync';
-import {encodeUuidArray} from '../database/arrayParameters';
+import {encodeUuidArray, formatJsonLines} from '../database/arrayParameters';
 import {enqueuePrepared, queryPrepared} from '../database/statements';
 import type {CollectionWrite, DocumentTransaction} from '../documents';
 import {ADVANCE_CLOCK_CLAUSE} from '../documents/clock.repository';
@@ -169,6 +169,18 @@ export function findReferrers(
   ]);
 }
 
+/** Until the transaction ends, inserts skip the trigger that would repeat the rules' reference checks. */
+export function skipReferenceTrigger({
+  database,
+}: DocumentTransaction): Promise<void> {
+  return enqueuePrepared(
+    database,
+    'skip_reference_trigger',
+    'SET LOCAL frondlet.references_checked = on',
+    [],
+  );
+}
+
 /** Also advances the clock over the staged writes, which saves a round trip. */
 export async function insertPushResults(
   transaction: DocumentTransaction,
@@ -178,12 +190,12 @@ export async function insertPushResults(
     transaction.database,
     'insert_push_results',
     `${ADVANCE_CLOCK_CLAUSE} INSERT INTO push_results (org_id, item_id, result)
-     SELECT $1, unnest((SELECT $4::uuid[])), json_array_elements($5)`,
+     SELECT $1, unnest((SELECT $4::uuid[])), string_to_table($5, chr(10))::json`,
     [
       transaction.orgId,
       ...transaction.takeClockRange(),
       encodeUuidArray([...resultsByKey.keys()]),
-      JSON.stringify([...resultsByKey.values()]),
+      formatJsonLines([...resultsByKey.values()]),
     ],
   );
 }

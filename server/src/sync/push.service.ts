@@ -16,7 +16,7 @@ import {findAddresses} from '../geo/geo.service';
 import type {RequestAuth} from '../http/http.types';
 import {BatchingReader} from './BatchingReader';
 import {eraseUnreferencedMedia} from './lateMediaErasure';
-import {insertPushResults} from './push.repository';
+import {insertPushResults, skipReferenceTrigger} from './push.repository';
 
 type Actor = Pick<RequestAuth, 'orgId' | 'userId' | 'role'>;
 
@@ -27,10 +27,22 @@ const COMPILED_SCHEMAS = Object.fromEntries(
   ]),
 ) as typeof PUSH_ITEM_SCHEMAS;
 
-/** Node evaluates and serialises one slice of a care visit while PostgreSQL stores the previous one. */
-const SLICE_LENGTH = 34;
+const FIRST_SLICE_LENGTH = 12;
+/** Storing an entry takes about this many times as long as evaluating and serialising it. */
+const SLICE_GROWTH_FACTOR = 3;
 
 class RefusedVisitItemError extends Error {}
+
+/** Node prepares each slice while PostgreSQL stores the previous one. */
+function splitIntoSlices(items: readonly ParsedItem[]): ParsedItem[][] {
+  const remainingItems = [...items];
+  const slices: ParsedItem[][] = [];
+  while (remainingItems.length > 0) {
+    const length = FIRST_SLICE_LENGTH * SLICE_GROWTH_FACTOR ** slices.length;
+    slices.push(remainingItems.splice(0, length));
+  }
+  return slices;
+}
 
 /** Enqueues the writes of `output`, after which `reader` returns them as stored. */
 async function storeOutput(
@@ -54,13 +66,16 @@ async function applyItems(
   items: readonly ParsedItem[],
   isNewVisit: boolean,
 ): Promise<PushResult[]> {
+  // For a few items, the statement would cost more than the trigger.
+  if (items.length > FIRST_SLICE_LENGTH) {
+    await skipReferenceTrigger(transaction);
+  }
   const reader = new BatchingReader(transaction, items, isNewVisit);
-  const sliceLength = isNewVisit ? SLICE_LENGTH : items.length;
   const outputs: PushBatchOutput[] = [];
-  for (let offset = 0; offset < items.length; offset += sliceLength) {
+  for (const slice of isNewVisit ? splitIntoSlices(items) : [items]) {
     const output = await reader.evaluateWithData(() =>
       applyParsedItems({
-        items: items.slice(offset, offset + sliceLength),
+        items: slice,
         reader,
         actor,
         organisation: reader.getDocument('organisations', actor.orgId)!,
