@@ -1,7 +1,7 @@
 import {expect, test} from '@jest/globals';
 import {screen} from '@testing-library/react-native';
 import {getPeriodEndDate} from '../../src/features/rentals/utils/rentalDates.utils';
-import {fillField} from '../support/app';
+import {fillField, listSyncedEntries} from '../support/app';
 import {
   addEvidence,
   openApp,
@@ -34,6 +34,9 @@ test('Replace starts the new rental the next day, and collecting it at once char
   const returnedRental = rentals.find(({id}) => id === oldRental.id);
   const newRental = rentals.find(({id}) => id !== oldRental.id);
   expect(plants.find(({code}) => code === 'P-001')?.status).toBe('inCare');
+  expect(await listSyncedEntries(app, 'careEntries')).toMatchObject([
+    {inCare: true, rentalId: oldRental.id, location: {source: 'gps'}},
+  ]);
   expect(returnedRental?.amountDue).toBe('25.00');
   expect(newRental).toMatchObject({
     state: 'active',

@@ -26,6 +26,7 @@ import {
 import {
   createInCareChanges,
   createSignedChanges,
+  type Completion,
 } from '../utils/signedChanges.utils';
 import {listSnapshots, sumSnapshots} from '../utils/summary.utils';
 import {useFlowDiscardConfirmation} from './useDraftRemoval';
@@ -130,18 +131,18 @@ export function useRentalFlow(start: FlowStart): RentalFlow {
         code: 'storage_unwritable',
       });
     }
-    const capturedAt = clock.getCurrentInstant();
     const {signerName} = values;
+    const completion: Completion = {
+      signature: {signerName, svgPath, signedAt, imageId: image.mediaId},
+      capturedAt: clock.getCurrentInstant(),
+      location,
+      pendingLocation: locationCapture.getPendingLocation(),
+    };
     await saveChanges(
       kind,
-      createSignedChanges(lines, {
-        signature: {signerName, svgPath, signedAt, imageId: image.mediaId},
-        capturedAt,
-        location,
-        pendingLocation: locationCapture.getPendingLocation(),
-      }).concat(
+      createSignedChanges(lines, completion).concat(
         details.isCareRequested
-          ? createInCareChanges(lines, capturedAt, t('rentals.care.note'))
+          ? createInCareChanges(lines, completion, t('rentals.care.note'))
           : [],
       ),
       describeCompletion(),

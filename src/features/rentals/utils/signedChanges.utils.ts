@@ -67,13 +67,22 @@ export function listPoorReturns(lines: readonly FlowLine[]): FlowLine[] {
 /** These must follow the returns in their action: a rented plant ignores the in-care flag. */
 export function createInCareChanges(
   lines: readonly FlowLine[],
-  capturedAt: Instant,
+  {capturedAt, location, pendingLocation}: Completion,
   note: string,
 ): DocumentChange[] {
-  return listPoorReturns(lines).map(({plantId}) => ({
+  return listPoorReturns(lines).map(({plantId, rentalId}) => ({
     op: 'upsert',
     collection: 'careEntries',
     docId: createId(),
-    fields: {plantId, type: 'other', inCare: true, note, capturedAt},
+    fields: {
+      plantId,
+      rentalId,
+      type: 'other',
+      inCare: true,
+      note,
+      location,
+      capturedAt,
+    },
+    pendingLocation,
   }));
 }
