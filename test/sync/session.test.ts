@@ -75,6 +75,19 @@ test('unsent work survives both kinds of sign-out, and only its author sends it'
   ]);
 });
 
+test('signOut ends the session when the keystore cannot be read', async context => {
+  const {device, customer} = await setUpFakeServer(context);
+  context.mock.method(device.hardware.secureStore, 'getItem', async () => {
+    throw new Error('Decryption failed');
+  });
+
+  await device.session.signOut();
+  await device.restartApp();
+
+  expect(device.session.state.getState()).toEqual({status: 'signedOut'});
+  expect(device.dumpStorage()).not.toContain(customer.name);
+});
+
 test('the plan is checked after 24 hours, and a pull updates the role', async context => {
   const {device, server, user, orgId, countRequests} =
     await setUpFakeServer(context);

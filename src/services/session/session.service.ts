@@ -159,7 +159,11 @@ export function createSessionService(
         await registry.writeValues({isLogoutPending: true}).catch(() => {});
       }
       if (closed) {
-        refreshToken = (await closed.authenticator.readTokens())?.refreshToken;
+        // An unreadable keystore must not keep the session or its documents on the device.
+        const tokens = await closed.authenticator
+          .readTokens()
+          .catch(() => undefined);
+        refreshToken = tokens?.refreshToken;
         await removeCredentials(closed.session);
         await closed.store.clearDocuments();
         await device.imageCache.clearImages();
