@@ -1,10 +1,14 @@
 import {randomUUID} from 'node:crypto';
+import type {Rental} from '@frondlet/core/documents';
 import {parsePushItem, type PushBatchInput} from '@frondlet/core/sync';
 import {InMemoryDocumentStore} from '../fakes/InMemoryDocumentStore';
 import {
+  buildHandover,
   buildMasterData,
   buildOrganisation,
   buildUser,
+  createRentalItems,
+  createUpsertItem,
   listOutcomes,
 } from '../support/documents';
 
@@ -36,3 +40,20 @@ export function createPushTestContext() {
     getLastAuditEvent: () => store.auditEvents.at(-1),
   };
 }
+
+export function createEditItem(rental: Rental, changes: Partial<Rental>) {
+  return createUpsertItem('rentals', {
+    ...rental,
+    updatedAt: CURRENT_TIME,
+    ...changes,
+  });
+}
+
+export function createActiveRentalContext() {
+  const context = createPushTestContext();
+  const handover = buildHandover(context.parties);
+  context.pushBatch(createRentalItems(handover));
+  return {...context, ...handover};
+}
+
+export const getAprilTime = (day: number) => `2026-04-0${day}T00:00:00.000Z`;

@@ -6,32 +6,24 @@ import {
   jest,
   test,
 } from '@jest/globals';
-import {Platform} from 'react-native';
 import type {
   DeviceServices,
   UploadFile,
 } from '../../../src/services/device/device.types';
 import {createFakeNativeModules} from '../../fakes/fakeNativeModules';
+import {
+  emitNativeEvent,
+  launchApp,
+  type FakeNativeModules,
+} from '../../support/app/nativeApp';
 
 jest.mock('react-native-vision-camera', () => ({}));
 
-const PLATFORM = Platform.OS;
 const STORE_NAME = 'https://plants.example:8443/org/user';
 const CAPTURED_IMAGE = {uri: 'file:///container/1/tmp/capture.jpg'};
 
-let nativeModules: ReturnType<typeof createFakeNativeModules>;
+let nativeModules: FakeNativeModules;
 let services: DeviceServices;
-
-/** Loads every module again, as a process start does; the native state persists. */
-function launchApp(): DeviceServices {
-  jest.resetModules();
-  Object.assign(require('react-native').NativeModules, nativeModules);
-  return require('../../../src/services/device/native').createNativeDeviceServices();
-}
-
-function emitNativeEvent(eventName: string, payload: object) {
-  require('react-native').DeviceEventEmitter.emit(eventName, payload);
-}
 
 function getFormPart(file: UploadFile | null) {
   const append = jest.fn();
@@ -46,7 +38,7 @@ beforeEach(async () => {
     '/container/1/tmp/capture.jpg',
     'SlBH',
   );
-  services = launchApp();
+  services = launchApp(nativeModules);
 });
 
 afterEach(() => {
@@ -63,7 +55,7 @@ describe('media directory', () => {
       .writePng('signature-1', 'UE5H');
     nativeModules.ReactNativeFs.simulateAppUpdate();
 
-    const directory = launchApp().openMediaDirectory(STORE_NAME);
+    const directory = launchApp(nativeModules).openMediaDirectory(STORE_NAME);
     const photoPart = getFormPart(await directory.getUploadFile('photo-1'));
     const signaturePart = getFormPart(
       await directory.getUploadFile('signature-1'),
@@ -255,102 +247,4 @@ test('shareFile shares a file in the cache directory and resolves when the sheet
     'file:///container/1/Caches/shared/..-Caf%C3%A9%20%231.csv',
   );
   expect(nativeModules.ReactNativeFs.readUri(sharedUri)).toBe('AQID');
-});
-
-describe('getPosition', () => {
-  function createPosition(accuracy: number, ageMs = 0) {
-    return {
-      coords: {
-        latitude: 52.5,
-        longitude: 13.4,
-        accuracy,
-        altitude: null,
-        altitudeAccuracy: null,
-        heading: null,
-        speed: null,
-      },
-      timestamp: Date.now() - ageMs,
-    };
-  }
-
-  function setAndroidPermissions(coarseStatus: string, fineStatus: string) {
-    jest
-      .spyOn(require('react-native').PermissionsAndroid, 'requestMultiple')
-      .mockResolvedValue({
-        'android.permission.ACCESS_COARSE_LOCATION': coarseStatus,
-        'android.permission.ACCESS_FINE_LOCATION': fineStatus,
-      });
-  }
-
-  async function getPositionAfterTimeout() {
-    const result = services.location.getPosition(15_000);
-    await jest.advanceTimersByTimeAsync(15_000);
-    return result;
-  }
-
-  beforeEach(() => setAndroidPermissions('granted', 'granted'));
-
-  test('returns the high-accuracy position and accepts no cached one', async () => {
-    const {getCurrentPosition} = nativeModules.RNCGeolocation;
-    getCurrentPosition.mockImplementation((options, onSuccess) =>
-      onSuccess(createPosition(options.enableHighAccuracy ? 5 : 40)),
-    );
-    expect(await services.location.getPosition(15_000)).toEqual({
-      status: 'ok',
-      lat: 52.5,
-      lng: 13.4,
-      accuracyM: 5,
-    });
-    expect(getCurrentPosition.mock.lastCall?.[0]).toMatchObject({
-      maximumAge: 0,
-      timeout: 15_000,
-    });
-  });
-
-  test('maps silence and error codes 1, 2 and 3 to a status', async () => {
-    expect(await getPositionAfterTimeout()).toEqual({status: 'timeout'});
-    for (const [index, status] of [
-      'denied',
-      'unavailable',
-      'timeout',
-    ].entries()) {
-      nativeModules.RNCGeolocation.getCurrentPosition.mockImplementation(
-        (_options, _onSuccess, onError) => onError({code: index + 1}),
-      );
-      expect(await services.location.getPosition(15_000)).toEqual({status});
-    }
-  });
-
-  if (PLATFORM === 'android') {
-    test('uses the network position without a GPS fix or without the fine permission', async () => {
-      nativeModules.RNCGeolocation.getCurrentPosition.mockImplementation(
-        (options, onSuccess) => {
-          if (!options.enableHighAccuracy) {
-            onSuccess(createPosition(40));
-          }
-        },
-      );
-      expect(await getPositionAfterTimeout()).toMatchObject({accuracyM: 40});
-      setAndroidPermissions('granted', 'denied');
-      expect(await services.location.getPosition(15_000)).toMatchObject({
-        accuracyM: 40,
-      });
-      setAndroidPermissions('never_ask_again', 'never_ask_again');
-      expect(await services.location.getPosition(15_000)).toEqual({
-        status: 'denied',
-      });
-    });
-  } else {
-    test('skips the position that Core Location cached at the previous site', async () => {
-      const {getCurrentPosition, stopObserving} = nativeModules.RNCGeolocation;
-      getCurrentPosition.mockImplementation((_options, onSuccess) =>
-        onSuccess(createPosition(99, 3_600_000)),
-      );
-      const result = services.location.getPosition(15_000);
-      emitNativeEvent('geolocationDidChange', createPosition(99, 3_600_000));
-      emitNativeEvent('geolocationDidChange', createPosition(5));
-      expect(await result).toMatchObject({accuracyM: 5});
-      expect(stopObserving).toHaveBeenCalledTimes(1);
-    });
-  }
 });
