@@ -1,7 +1,7 @@
 // Writes every icon and launch image from BRAND_MARK: npx tsx dev/brand/generateIcons.ts
 import {mkdir, writeFile} from 'node:fs/promises';
 import path from 'node:path';
-import {BRAND_COLOR, BRAND_MARK} from '@frondlet/core/brand';
+import {BRAND_MARK, renderBrandSvg} from '@frondlet/core/brand';
 import sharp from 'sharp';
 
 const PROJECT_DIRECTORY = path.resolve(__dirname, '../..');
@@ -22,12 +22,9 @@ const LEGACY_ICON_SIZES_PX = {
 
 /** Omits the background when `cornerRadius` is undefined. */
 function createSvg(sizePx: number, cornerRadius?: number): Buffer {
-  const background =
-    cornerRadius === undefined
-      ? ''
-      : `<rect width="${SIZE}" height="${SIZE}" rx="${cornerRadius}" fill="${BRAND_COLOR}"/>`;
+  const hasBackground = cornerRadius !== undefined;
   return Buffer.from(
-    `<svg xmlns="http://www.w3.org/2000/svg" width="${sizePx}" height="${sizePx}" viewBox="0 0 ${SIZE} ${SIZE}">${background}<path d="${BRAND_MARK.path}" fill="#fff"/></svg>\n`,
+    `${renderBrandSvg({sizePx, cornerRadius, hasBackground})}\n`,
   );
 }
 

@@ -1,8 +1,4 @@
-export {
-  DATASET_SIZES,
-  type DatasetOptions,
-  type DatasetSizeName,
-} from './dataset.types';
+export {DATASET_SIZES, type DatasetSizeName} from './dataset.types';
 export {generateDataset} from './generateDataset';
 export * from './loadDataset';
 export * from './storeImages';

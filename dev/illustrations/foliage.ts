@@ -3,7 +3,7 @@ import {
   mapFractions,
   renderCurve,
   sampleCurve,
-  svg,
+  formatSvg,
   type Point,
   type QuadraticCurve,
 } from './svg';
@@ -47,20 +47,20 @@ interface Leaf extends Point {
   detail?: string;
 }
 
-const MIDRIB = svg`<path d="M0 -4V-88" stroke="${VEIN_COLOR}" stroke-opacity=".45" stroke-width="1.6" stroke-linecap="round"/>`;
-const VEINS = svg`${MIDRIB}<path d="${mapFractions(4, fraction => {
+const MIDRIB = formatSvg`<path d="M0 -4V-88" stroke="${VEIN_COLOR}" stroke-opacity=".45" stroke-width="1.6" stroke-linecap="round"/>`;
+const VEINS = formatSvg`${MIDRIB}<path d="${mapFractions(4, fraction => {
   const y = -16 - fraction * 48;
   const x = 31 - fraction * 21;
-  return svg`M${-x} ${y - 14}Q${-x / 2} ${y - 2} 0 ${y}Q${x / 2} ${y - 2} ${x} ${y - 14}`;
+  return formatSvg`M${-x} ${y - 14}Q${-x / 2} ${y - 2} 0 ${y}Q${x / 2} ${y - 2} ${x} ${y - 14}`;
 })}" fill="none" stroke="${VEIN_COLOR}" stroke-opacity=".3" stroke-linecap="round"/>`;
-const BANDS = svg`<path d="${mapFractions(
+const BANDS = formatSvg`<path d="${mapFractions(
   9,
-  fraction => svg`M-4 ${-14 - fraction * 60}l2 -1.2l2 1.2l2 -1.2l2 1.2`,
+  fraction => formatSvg`M-4 ${-14 - fraction * 60}l2 -1.2l2 1.2l2 -1.2l2 1.2`,
 )}" fill="none" stroke="${VEIN_COLOR}" stroke-opacity=".25" stroke-width="1.6"/><path d="M4 0C10 -36 9 -72 0 -100C-9 -72 -10 -36 -4 0" fill="none" stroke="#d5d071" stroke-width=".9"/>`;
 
 function renderLeaf({shape, x, y, angle, length, color, detail}: Leaf): string {
   const half = LEAF_HALVES[shape];
-  return svg`<g transform="translate(${x} ${y}) rotate(${angle}) scale(${length / 100})"><g fill="${color}" stroke="${color}" stroke-width=".5"><path d="${half}"/><path d="${half}" transform="scale(-1 1)"/></g><path d="${half}" opacity=".1"/>${detail ?? ''}</g>`;
+  return formatSvg`<g transform="translate(${x} ${y}) rotate(${angle}) scale(${length / 100})"><g fill="${color}" stroke="${color}" stroke-width=".5"><path d="${half}"/><path d="${half}" transform="scale(-1 1)"/></g><path d="${half}" opacity=".1"/>${detail ?? ''}</g>`;
 }
 
 /** A stem that leaves the soil upright and arches towards `angle` degrees from the vertical. */
@@ -98,7 +98,7 @@ function renderPalm(random: SeededRandom, palette: Palette): Foliage {
           }),
         );
       });
-      return svg`${renderCurve(stem, color, 4.5)}${leaflets.flat()}`;
+      return formatSvg`${renderCurve(stem, color, 4.5)}${leaflets.flat()}`;
     }),
   );
   return {behindPot: layers.flat().join('')};
@@ -124,7 +124,7 @@ function renderBroadLeaf(random: SeededRandom, palette: Palette): Foliage {
   );
   const parts = layers.flat();
   return {
-    behindPot: svg`${parts.map(({stem}) => stem)}${parts.map(({leaf}) => leaf)}`,
+    behindPot: formatSvg`${parts.map(({stem}) => stem)}${parts.map(({leaf}) => leaf)}`,
   };
 }
 
@@ -161,7 +161,7 @@ function renderTrailing(random: SeededRandom, palette: Palette): Foliage {
         (190 - depth * 48) * random.nextFloat(0.85, 1.15),
       );
       const tip = sampleCurve(stem, 0.94);
-      return svg`${renderCurve(stem, palette[1], 3)}${renderHeart(tip, tip.angle, random.nextFloat(74, 96), color)}`;
+      return formatSvg`${renderCurve(stem, palette[1], 3)}${renderHeart(tip, tip.angle, random.nextFloat(74, 96), color)}`;
     }),
   );
   const vines = [-1, 1, -0.55, 0.5].map(offset => {
@@ -178,7 +178,7 @@ function renderTrailing(random: SeededRandom, palette: Palette): Foliage {
         random.pickItem(palette.slice(1)),
       ),
     );
-    return svg`${renderCurve(vine, palette[1], 3)}${leaves}`;
+    return formatSvg`${renderCurve(vine, palette[1], 3)}${leaves}`;
   });
   return {behindPot: mound.flat().join(''), overPot: vines.join('')};
 }
@@ -209,7 +209,7 @@ function renderTree(random: SeededRandom, palette: Palette): Foliage {
       });
     }),
   );
-  return {behindPot: svg`${trunk}${branches}${crown.flat()}`};
+  return {behindPot: formatSvg`${trunk}${branches}${crown.flat()}`};
 }
 
 const RENDERERS: Record<

@@ -1,4 +1,4 @@
-export {GROWTH_HABITS, type GrowthHabit} from './foliage';
+export type {GrowthHabit} from './foliage';
 export {renderPlantSvg, type PlantIllustration} from './plant';
-export {POT_STYLES, type PotStyle} from './pots';
+export {POT_STYLES} from './pots';
 export {createSignaturePath, renderSignatureSvg} from './signature';

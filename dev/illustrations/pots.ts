@@ -1,4 +1,4 @@
-import {mapFractions, svg} from './svg';
+import {mapFractions, formatSvg} from './svg';
 
 export const POT_HEIGHT = 170;
 
@@ -14,11 +14,11 @@ const TEXTURES = {
   plain: '',
   rim: '<path d="M-110 30H110v7H-110Z" opacity=".13"/>',
   dipped: '<path d="M-120 112Q0 128 120 112V170H-120Z" fill="#eadfcd"/>',
-  fluted: svg`<path d="${mapFractions(10, fraction => svg`M${-76 + fraction * 152} 0V170`)}" stroke="#000" stroke-opacity=".1" stroke-width="5"/>`,
+  fluted: formatSvg`<path d="${mapFractions(10, fraction => formatSvg`M${-76 + fraction * 152} 0V170`)}" stroke="#000" stroke-opacity=".1" stroke-width="5"/>`,
   woven: mapFractions(
     11,
     (fraction, index) =>
-      svg`<path d="M${-126 + (index % 2) * 14} ${10 + fraction * 150}H120" stroke="#5f4420" stroke-opacity=".25" stroke-width="9" stroke-dasharray="16 12"/>`,
+      formatSvg`<path d="M${-126 + (index % 2) * 14} ${10 + fraction * 150}H120" stroke="#5f4420" stroke-opacity=".25" stroke-width="9" stroke-dasharray="16 12"/>`,
   ).join(''),
 };
 
@@ -47,5 +47,5 @@ export const POT_STYLES: readonly PotStyle[] = (
 }));
 
 export function renderPot({color, outline, texture}: PotStyle): string {
-  return svg`<clipPath id="pot"><path d="${OUTLINES[outline]}"/></clipPath><linearGradient id="shading"><stop stop-color="#fff" stop-opacity=".22"/><stop offset=".45" stop-color="#fff" stop-opacity="0"/><stop offset=".45" stop-opacity="0"/><stop offset="1" stop-opacity=".24"/></linearGradient><g clip-path="url(#pot)"><path d="${OUTLINES[outline]}" fill="${color}"/>${TEXTURES[texture]}<path d="${OUTLINES[outline]}" fill="url(#shading)"/></g>`;
+  return formatSvg`<clipPath id="pot"><path d="${OUTLINES[outline]}"/></clipPath><linearGradient id="shading"><stop stop-color="#fff" stop-opacity=".22"/><stop offset=".45" stop-color="#fff" stop-opacity="0"/><stop offset=".45" stop-opacity="0"/><stop offset="1" stop-opacity=".24"/></linearGradient><g clip-path="url(#pot)"><path d="${OUTLINES[outline]}" fill="${color}"/>${TEXTURES[texture]}<path d="${OUTLINES[outline]}" fill="url(#shading)"/></g>`;
 }

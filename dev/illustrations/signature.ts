@@ -1,6 +1,6 @@
 import {SIGNATURE_VIEW_BOX} from '@frondlet/core/documents';
 import {SeededRandom} from '../SeededRandom';
-import {svg, type Point} from './svg';
+import {formatSvg, type Point} from './svg';
 
 /** Control points as x, y pairs in x-heights, with y up from the baseline. */
 type Glyph = readonly number[];
@@ -118,5 +118,5 @@ export function createSignaturePath(signerName: string, seed: number): string {
 
 export function renderSignatureSvg(svgPath: string): string {
   const {width, height} = SIGNATURE_VIEW_BOX;
-  return svg`<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}"><rect width="100%" height="100%" fill="#fff"/><path d="${svgPath}" fill="none" stroke="#1f2937" stroke-width="3" stroke-linecap="round" stroke-linejoin="round"/></svg>`;
+  return formatSvg`<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}"><rect width="100%" height="100%" fill="#fff"/><path d="${svgPath}" fill="none" stroke="#1f2937" stroke-width="3" stroke-linecap="round" stroke-linejoin="round"/></svg>`;
 }

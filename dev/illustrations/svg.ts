@@ -4,7 +4,7 @@ export interface Point {
 }
 
 /** Template tag that rounds numbers to 2 fraction digits and concatenates arrays. */
-export function svg(
+export function formatSvg(
   fragments: TemplateStringsArray,
   ...values: (string | number | string[])[]
 ): string {
@@ -50,5 +50,5 @@ export function renderCurve(
   color: string,
   width: number,
 ): string {
-  return svg`<path d="M${start.x} ${start.y}Q${control.x} ${control.y} ${end.x} ${end.y}" fill="none" stroke="${color}" stroke-width="${width}" stroke-linecap="round"/>`;
+  return formatSvg`<path d="M${start.x} ${start.y}Q${control.x} ${control.y} ${end.x} ${end.y}" fill="none" stroke="${color}" stroke-width="${width}" stroke-linecap="round"/>`;
 }

@@ -40,7 +40,7 @@ export interface RunningServer extends ServerContext {
 }
 
 /** Applies pending migrations and builds the server without listening. */
-export async function createServer(
+async function createServer(
   settings: Settings,
   options: ServerOptions = {},
 ): Promise<FastifyInstance> {

@@ -16,7 +16,7 @@ export type LineType = (typeof LINE_TYPES)[number];
 export const STATEMENT_STATUSES = ['issued', 'voided'] as const;
 export type StatementStatus = (typeof STATEMENT_STATUSES)[number];
 
-export const STATEMENT_SORT_KEYS = [
+const STATEMENT_SORT_KEYS = [
   'statementNumber',
   'customerName',
   'periodEndDate',

@@ -25,3 +25,24 @@ export const BRAND_MARK = {
     'M74.4 17.8C75.3 15 80.4 13.3 84.5 13.6C82.1 16.5 77.7 19.4 74.8 18.6Z',
   ].join(''),
 } as const;
+
+const CORNER_RADIUS = 22;
+
+interface BrandSvgOptions {
+  sizePx?: number;
+  /** In view box units. */
+  cornerRadius?: number;
+  hasBackground?: boolean;
+}
+
+export function renderBrandSvg({
+  sizePx = BRAND_MARK.viewBoxSize,
+  cornerRadius = CORNER_RADIUS,
+  hasBackground = true,
+}: BrandSvgOptions = {}): string {
+  const {viewBoxSize: size, path} = BRAND_MARK;
+  const background = hasBackground
+    ? `<rect width="${size}" height="${size}" rx="${cornerRadius}" fill="${BRAND_COLOR}"/>`
+    : '';
+  return `<svg xmlns="http://www.w3.org/2000/svg" width="${sizePx}" height="${sizePx}" viewBox="0 0 ${size} ${size}">${background}<path d="${path}" fill="#fff"/></svg>`;
+}

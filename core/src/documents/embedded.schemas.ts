@@ -33,7 +33,7 @@ export const defaultedLocationSchema = locationSchema
   .transform(location => location ?? EMPTY_LOCATION);
 
 /** The values displayed above the signature pad. Receipts render from it. */
-export const signatureSnapshotSchema = z.object({
+const signatureSnapshotSchema = z.object({
   organisationName: optionalTextSchema,
   organisationAddress: optionalTextSchema,
   customerName: optionalTextSchema,

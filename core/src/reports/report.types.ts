@@ -36,7 +36,7 @@ interface CustomerNames {
 }
 
 /** The customer and plannedReturnDate are the current rental's; the ratings are the latest condition entry's. */
-export interface PlantRow extends Plant, PlantNames, CustomerNames {
+interface PlantRow extends Plant, PlantNames, CustomerNames {
   plannedReturnDate?: CalendarDate;
   plantRating?: PlantRating;
   potRating?: PotRating;
@@ -68,12 +68,12 @@ export interface CustomerRow extends Customer {
   overdueRentalCount: number;
 }
 
-export interface SpeciesRow extends Species {
+interface SpeciesRow extends Species {
   plantCount: number;
   availablePlantCount: number;
 }
 
-export interface ReportRows {
+interface ReportRows {
   plants: PlantRow;
   rentals: RentalRow;
   careEntries: CareEntryRow;

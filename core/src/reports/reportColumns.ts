@@ -5,7 +5,7 @@ import type {
   ReportRow,
 } from './report.types';
 
-export type ReportEnumType =
+type ReportEnumType =
   'plantStatus' | 'rentalState' | 'careType' | 'plantRating' | 'potRating';
 
 export type ReportValueType =
@@ -19,7 +19,7 @@ export type ReportValueType =
   | 'boolean'
   | ReportEnumType;
 
-export type ReportValue = string | number | boolean | undefined;
+type ReportValue = string | number | boolean | undefined;
 
 interface ColumnDefinition<Row> {
   type: ReportValueType;

@@ -39,7 +39,7 @@ export interface ServerContext {
 
 export type RouteAccess = Permission | 'public';
 
-export interface ApiRoute {
+interface ApiRoute {
   method: string;
   url: string;
   permission: RouteAccess;

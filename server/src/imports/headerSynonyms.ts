@@ -67,7 +67,7 @@ function normalizeHeader(header: string): string {
     .replace(/([aou])e/g, '$1');
 }
 
-export interface HeaderMatch {
+interface HeaderMatch {
   field: ImportField;
   /** The lower rank is the better match. */
   rank: number;

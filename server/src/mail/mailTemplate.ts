@@ -1,4 +1,4 @@
-import {BRAND_COLOR, BRAND_MARK} from '@frondlet/core/brand';
+import {BRAND_COLOR, renderBrandSvg} from '@frondlet/core/brand';
 import type {SendMailOptions} from 'nodemailer';
 import sharp from 'sharp';
 import type {MailContent} from './mail.types';
@@ -55,9 +55,7 @@ function renderText({paragraphs, action, code, footnote}: MailContent): string {
 
 /** Most mail clients do not display SVG. */
 function renderMarkPng(): Promise<Buffer> {
-  const {viewBoxSize: size, path} = BRAND_MARK;
-  const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${size}" height="${size}"><rect width="100%" height="100%" rx="22%" fill="${BRAND_COLOR}"/><path d="${path}" fill="#ffffff"/></svg>`;
-  return sharp(Buffer.from(svg)).png().toBuffer();
+  return sharp(Buffer.from(renderBrandSvg())).png().toBuffer();
 }
 
 export async function renderMail(

@@ -1,7 +1,6 @@
-import {BRAND_COLOR, BRAND_MARK} from '@frondlet/core/brand';
+import {BRAND_COLOR, renderBrandSvg} from '@frondlet/core/brand';
 import type {
   Content,
-  ContentSvg,
   CustomTableLayout,
   StyleDictionary,
   TableCell,
@@ -9,6 +8,7 @@ import type {
 } from 'pdfmake/interfaces';
 
 const PAGE_MARGIN_PT = 40;
+const MARK_SIZE_PT = 12;
 const CELL_PADDING_PT = 6;
 // pdfmake drops an unbreakable row that is taller than a page.
 const MAX_UNBREAKABLE_ROW_JSON_LENGTH = 900;
@@ -64,14 +64,6 @@ export function createHint(text: string | undefined): OptionalContent {
   return text && {text, style: 'hint'};
 }
 
-function createBrandMark(sizePt: number): ContentSvg {
-  const {viewBoxSize: size, path} = BRAND_MARK;
-  return {
-    svg: `<svg viewBox="0 0 ${size} ${size}"><rect width="${size}" height="${size}" rx="${0.22 * size}" fill="${BRAND_COLOR}"/><path d="${path}" fill="white"/></svg>`,
-    width: sizePt,
-  };
-}
-
 /** A4 pages whose footer holds the brand mark, `footerText` and the page number. */
 export function createPageLayout(
   footerText: string,
@@ -84,7 +76,7 @@ export function createPageLayout(
       columnGap: 6,
       style: 'hint',
       columns: [
-        createBrandMark(12),
+        {svg: renderBrandSvg({sizePx: MARK_SIZE_PT}), width: MARK_SIZE_PT},
         {text: `Frondlet · ${footerText}`, width: 420},
         {text: `${pageNumber} / ${pageCount}`, alignment: 'right'},
       ],

@@ -25,7 +25,7 @@ export const MASTER_COLLECTIONS = [
   'customers',
   'deletionRequests',
 ] as const;
-export type MasterCollection = (typeof MASTER_COLLECTIONS)[number];
+type MasterCollection = (typeof MASTER_COLLECTIONS)[number];
 
 export const ENTRY_COLLECTIONS = ['careEntries', 'conditionEntries'] as const;
 export type EntryCollection = (typeof ENTRY_COLLECTIONS)[number];

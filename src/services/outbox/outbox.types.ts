@@ -42,7 +42,7 @@ export type UpsertChange = {
   };
 }[PushCollection];
 
-export interface DeleteChange {
+interface DeleteChange {
   op: 'delete';
   collection: PushCollection;
   docId: string;
@@ -55,7 +55,7 @@ export interface UserAction {
   changes: readonly DocumentChange[];
 }
 
-export type RefusalReason = ConflictReason | InvalidReason | 'limit_exceeded';
+type RefusalReason = ConflictReason | InvalidReason | 'limit_exceeded';
 
 export type SaveFailure =
   | {status: 'failed'; reason: StorageErrorCode | 'unknown'; message: string}

@@ -61,12 +61,12 @@ export function isActionPending(
   );
 }
 
-/** Returns `action` with the items that satisfy `isKept`, and their images; itself if all do. */
+/** Returns `action` with the items that satisfy `predicate`, and their images; itself if all do. */
 export function filterActionItems(
   action: OutboxAction,
-  isKept: (item: OutboxItem) => boolean,
+  predicate: (item: OutboxItem) => boolean,
 ): OutboxAction {
-  const items = action.items.filter(isKept);
+  const items = action.items.filter(predicate);
   if (items.length === action.items.length) {
     return action;
   }

@@ -28,7 +28,7 @@ export interface UserServices {
   sync: SyncService;
 }
 
-export type SignOutReason = 'sessionExpired' | 'userInactive';
+type SignOutReason = 'sessionExpired' | 'userInactive';
 export type BlockReason =
   'planInactive' | 'planCheckOverdue' | 'storeUnreadable';
 

@@ -9,7 +9,7 @@ function hasReasonText(
 }
 
 /** Returns the user's text for an issue from a parse with `reportInput: true`. */
-export function describeValidationIssue(
+function describeValidationIssue(
   issue: z.core.$ZodIssue,
   t: TFunction,
 ): string {

@@ -13,7 +13,7 @@ import {
 
 const MAX_FIX_AGE_MS = 2 * 60_000;
 
-export type LocationStatus = 'locating' | PositionResult['status'];
+type LocationStatus = 'locating' | PositionResult['status'];
 
 export interface LocationCaptureOptions {
   /** A resumed form's location, read at the first render. With coordinates, no new fix is taken. */

@@ -2,12 +2,9 @@ import {useIsFocused} from '@react-navigation/native';
 import {useQueries} from '@tanstack/react-query';
 import {useEffect} from 'react';
 import {PLANT_STATUSES} from '@frondlet/core/documents';
-import type {ReportRow} from '@frondlet/core/reports';
+import type {ReportPage, ReportRow} from '@frondlet/core/reports';
 import type {RouteTarget} from '../../../app/navigation/route.types';
-import {
-  fetchReport,
-  type ReportPage,
-} from '../../../services/api/endpoints/reports.api';
+import {fetchReport} from '../../../services/api/endpoints/reports.api';
 import {useApi, useSyncNow, useToday} from '../../../shared/hooks/data';
 import {createReportLink} from '../../reports/utils/reportLink.utils';
 import {

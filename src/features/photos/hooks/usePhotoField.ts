@@ -7,9 +7,9 @@ import type {
 import {useMediaActions} from '../../../shared/hooks/data';
 import {useDeviceServices} from '../../../shared/hooks/useDeviceServices';
 
-export type CameraState = 'closed' | 'open' | 'denied' | 'unavailable';
+type CameraState = 'closed' | 'open' | 'denied' | 'unavailable';
 
-export type PhotoError =
+type PhotoError =
   | {reason: 'limitReached' | 'failed'}
   | {reason: 'limitExceeded'; omittedCount: number};
 

@@ -112,8 +112,8 @@ export function cancelRemovedDrafts(
   lines: readonly FlowLine[],
   openRentals: FlowReferences['openRentals'],
 ): DocumentChange[] {
-  const keptIds = new Set(lines.map(line => line.rentalId));
+  const retainedIds = new Set(lines.map(line => line.rentalId));
   return Object.values(savedDraft?.rentalIdsByPlantId ?? {})
-    .filter(id => !keptIds.has(id) && isPreparedDraft(openRentals.get(id)))
+    .filter(id => !retainedIds.has(id) && isPreparedDraft(openRentals.get(id)))
     .map(createCancellation);
 }

@@ -7,7 +7,6 @@ import {
   type ReportCollection,
   type ReportPage,
   type ReportQuery,
-  type ReportResponse,
   type ReportRow,
 } from '@frondlet/core/reports';
 import {fetchReport} from '../../../services/api/endpoints/reports.api';
@@ -57,8 +56,7 @@ export function useReport<Name extends ReportCollection>(
   const {page: response, ...pageState} = useTablePage(
     collection,
     query,
-    (...request) =>
-      fetchReport(...request) as Promise<ReportResponse<ReportRow<Name>>>,
+    (...request) => fetchReport<ReportRow<Name>>(...request),
   );
   const lastServerUpdatedAt = response?.lastServerUpdatedAt;
   const changes = useLocalChanges(collection, lastServerUpdatedAt);

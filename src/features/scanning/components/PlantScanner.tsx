@@ -9,8 +9,6 @@ import type {ScanFeedback, ScanPlantHandler} from '../scanning.types';
 import {CodeField} from './CodeField';
 import {QrViewfinder} from './QrViewfinder';
 
-export type {ScanFeedback};
-
 export interface PlantScannerProps {
   onScanPlant: ScanPlantHandler;
 }

@@ -37,7 +37,7 @@ export function useQrCamera(onDecodeText: (text: string) => void): QrCamera {
     if (!isReady) {
       return undefined;
     }
-    const lastSeenTimesMs = new Map<string, number>();
+    const lastDetectionTimesMs = new Map<string, number>();
     let isStopped = false;
     let timer: ReturnType<typeof setTimeout> | undefined;
 
@@ -52,9 +52,9 @@ export function useQrCamera(onDecodeText: (text: string) => void): QrCamera {
       const text = frame && decodeQrFrame(frame);
       if (text) {
         const timeMs = clock.getMonotonicTimeMs();
-        const lastSeenTimeMs = lastSeenTimesMs.get(text) ?? -Infinity;
-        lastSeenTimesMs.set(text, timeMs);
-        if (timeMs - lastSeenTimeMs > REPEAT_DELAY_MS) {
+        const lastDetectionTimeMs = lastDetectionTimesMs.get(text) ?? -Infinity;
+        lastDetectionTimesMs.set(text, timeMs);
+        if (timeMs - lastDetectionTimeMs > REPEAT_DELAY_MS) {
           reportText(text);
         }
       }

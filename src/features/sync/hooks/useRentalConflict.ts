@@ -34,7 +34,7 @@ import {useSchemaForm} from '../../../shared/hooks/useSchemaForm';
 import {createCancellation} from '../../rentals/utils/savedDraft.utils';
 import {resolveRentalConflict} from '../conflicts.api';
 
-export interface ResolutionValues {
+interface ResolutionValues {
   action: ConflictResolution['action'];
   plantId: string;
   startDate: string;

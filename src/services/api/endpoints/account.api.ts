@@ -7,14 +7,7 @@ import type {
   SessionResponse,
 } from '@frondlet/core/auth';
 import type {ApiClient} from '../api.types';
-
-function postWithoutToken<Result = void>(
-  api: ApiClient,
-  path: string,
-  body: object,
-): Promise<Result> {
-  return api.requestJson({method: 'POST', path, body, isPublic: true});
-}
+import {postWithoutToken} from './auth.api';
 
 export function inspectInvitation(
   api: ApiClient,

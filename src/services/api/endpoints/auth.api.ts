@@ -1,7 +1,7 @@
 import type {LoginRequest, SessionResponse} from '@frondlet/core/auth';
 import type {ApiClient} from '../api.types';
 
-function postCredentials<Result>(
+export function postWithoutToken<Result = void>(
   api: ApiClient,
   path: string,
   body: object,
@@ -13,7 +13,7 @@ export function requestLogin(
   api: ApiClient,
   request: LoginRequest,
 ): Promise<SessionResponse> {
-  return postCredentials(api, '/auth/login', request);
+  return postWithoutToken(api, '/auth/login', request);
 }
 
 /** Without `refreshToken`, the server reads the cookie. */
@@ -21,12 +21,12 @@ export function requestRefresh(
   api: ApiClient,
   refreshToken?: string,
 ): Promise<SessionResponse> {
-  return postCredentials(api, '/auth/refresh', {refreshToken});
+  return postWithoutToken(api, '/auth/refresh', {refreshToken});
 }
 
 export function requestLogout(
   api: ApiClient,
   refreshToken?: string,
 ): Promise<void> {
-  return postCredentials(api, '/auth/logout', {refreshToken});
+  return postWithoutToken(api, '/auth/logout', {refreshToken});
 }

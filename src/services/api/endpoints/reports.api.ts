@@ -1,16 +1,11 @@
+import type {ReportCollection, ReportResponse} from '@frondlet/core/reports';
 import type {ApiClient, QueryParameters} from '../api.types';
-
-export interface ReportPage<Row> {
-  rows: Row[];
-  totalCount: number;
-  nextCursor?: string | null;
-}
 
 export function fetchReport<Row>(
   api: ApiClient,
-  collection: string,
+  collection: ReportCollection,
   query: QueryParameters,
   signal?: AbortSignal,
-): Promise<ReportPage<Row>> {
+): Promise<ReportResponse<Row>> {
   return api.requestJson({path: `/reports/${collection}`, query, signal});
 }

@@ -21,7 +21,7 @@ const LOCAL_COPY_NAME = 'import';
 
 async function pickDocument(): Promise<DocumentPickerResponse | null> {
   try {
-    // Android providers report a CSV file as any of csv, plainText and xls.
+    // Android providers report the type of a CSV file as csv, plainText or xls.
     const [document] = await pick({
       type: [types.csv, types.plainText, types.xls, types.xlsx].flat(),
     });

@@ -1,17 +1,12 @@
-import {createContext, useContext} from 'react';
+import {createContext} from 'react';
 import type {ApiClient} from '../../../services/api/api.types';
 import type {AppServices} from '../../../services/appServices.types';
+import {useRequiredContext} from '../useRequiredContext';
 
-export const AppServicesContext = createContext<AppServices | undefined>(
-  undefined,
-);
+export const AppServicesContext = createContext<AppServices | null>(null);
 
 export function useAppServices(): AppServices {
-  const services = useContext(AppServicesContext);
-  if (!services) {
-    throw new Error('useAppServices was called outside DataProvider');
-  }
-  return services;
+  return useRequiredContext(AppServicesContext, 'AppServicesContext');
 }
 
 export function useApi(): ApiClient {

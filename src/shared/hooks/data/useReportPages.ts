@@ -3,11 +3,9 @@ import {
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
 import {LIMITS} from '@frondlet/core/limits';
+import type {ReportPage} from '@frondlet/core/reports';
 import type {QueryParameters} from '../../../services/api/api.types';
-import {
-  fetchReport,
-  type ReportPage,
-} from '../../../services/api/endpoints/reports.api';
+import {fetchReport} from '../../../services/api/endpoints/reports.api';
 import type {
   DeviceHistory,
   HistoryCollection,
