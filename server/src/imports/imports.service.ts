@@ -21,7 +21,7 @@ import type {SpreadsheetTexts} from './importTexts';
 
 const ROWS_PER_WRITE = 1_000;
 /** Node serialises at most this many rows ahead of PostgreSQL. */
-const ROWS_PER_WAIT = 5_000;
+const ROWS_PER_WAIT = 3_000;
 
 export interface ImportRequest {
   orgId: string;
@@ -109,12 +109,15 @@ async function storePlan(
       .slice(start, start + ROWS_PER_WRITE)
       .map(row => convertToFields(request, plan, row.fieldValues));
     await insertDocuments(transaction, userId, collection, documentFields);
-    await (start % ROWS_PER_WAIT === 0
-      ? waitForEnqueued(transaction.database)
-      : setImmediate());
-    onProgress(start + documentFields.length);
+    if (start % ROWS_PER_WAIT === 0) {
+      await waitForEnqueued(transaction.database);
+      onProgress(start + documentFields.length);
+    } else {
+      await setImmediate();
+    }
   }
   await discardCachedPlans(transaction.database);
+  onProgress(createdRows.length);
 }
 
 /** Duplicates are checked under the organisation's write lock, so concurrent imports create nothing twice. */
