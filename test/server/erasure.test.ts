@@ -261,6 +261,13 @@ test('erasing a user removes their name and address, ends their access and keeps
   await admin.client.post(`${await fileRequest(user, fields)}/complete`);
 
   await expectAbsentFromDatabase(['Thistlewood', email]);
+  for (const tableName of ['accounts', 'sessions']) {
+    const {rows} = await server.pool.query(
+      `SELECT last_sync_at FROM ${tableName} WHERE user_id = $1`,
+      [user.id],
+    );
+    expect(rows).toEqual([{last_sync_at: null}]);
+  }
   expect(
     (await pullAllPages(admin.client)).changes.deletionRequests,
   ).toMatchObject([{state: 'completed'}, {state: 'completed'}]);

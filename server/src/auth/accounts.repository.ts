@@ -56,4 +56,9 @@ export async function eraseAccount(
     .set({passwordHash: null, lastSyncAt: null})
     .where('userId', '=', userId)
     .execute();
+  await database
+    .updateTable('sessions')
+    .set({lastSyncAt: null})
+    .where('userId', '=', userId)
+    .execute();
 }
