@@ -1,5 +1,6 @@
 import type {Customer, Plant, PlantStatus} from '@frondlet/core/documents';
 import {compareKeys, createSortKey} from '@frondlet/core/text';
+import {filterLongList} from '../../../shared/utils/filter.utils';
 import {
   createTextMatcher,
   splitSearchTerms,
@@ -36,7 +37,8 @@ function filterByTerm(
   collections.customers.forEach(customer => {
     index.getGroup(customer.id).isMatch = matchCustomerName(customer, term);
   });
-  return entries.filter(
+  return filterLongList(
+    entries,
     entry =>
       entry.speciesGroup.isMatch ||
       entry.customerGroup?.isMatch ||
