@@ -116,7 +116,7 @@ module.exports = function createConfig(
     ignoreWarnings: [
       {module: /react-native-svg/, message: /@react-native\/assets-registry/},
     ],
-    // test/bundles checks the compressed size of the first load.
+    // test/e2e/productionBuild.spec.ts checks the compressed size of the first load.
     performance: false,
     stats: 'minimal',
   };
