@@ -123,6 +123,8 @@ export function useRentalFlow(start: FlowStart): RentalFlow {
       return;
     }
     const {svgPath, signedAt} = validSignature;
+    // Lets the button show its spinner before the image is compressed.
+    await new Promise<void>(resolve => setTimeout(resolve, 0));
     const image = await media.storeSignature(
       fromByteArray(renderSignaturePng(svgPath)),
     );

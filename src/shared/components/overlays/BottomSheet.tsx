@@ -8,6 +8,7 @@ import {
 import {Platform, StyleSheet, useWindowDimensions, View} from 'react-native';
 import ActionSheet, {type ActionSheetRef} from 'react-native-actions-sheet';
 import {colors, radii} from '../../../theme';
+import {useCloseOnBlur} from '../../hooks/useCloseOnBlur';
 import {BackgroundMount} from '../layout/BackgroundMount';
 import {memoizeControl} from '../memoizeControl';
 import type {OverlayProps} from './ModalPanel';
@@ -57,6 +58,7 @@ export function BottomSheet({
   children,
 }: Omit<OverlayProps, 'isOpen'>): ReactNode {
   const {height} = useWindowDimensions();
+  useCloseOnBlur(onClose);
   const content = (
     <View
       ref={view => labelEnclosingDialog(view, title)}

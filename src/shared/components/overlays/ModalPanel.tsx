@@ -2,6 +2,7 @@ import type {ReactNode} from 'react';
 import {Modal, StatusBar, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {colors, radii, spacing} from '../../../theme';
+import {useCloseOnBlur} from '../../hooks/useCloseOnBlur';
 import {useIsDesktop} from '../../hooks/useIsDesktop';
 import {BackgroundMount} from '../layout/BackgroundMount';
 import {ContentStyleContext} from '../layout/screenContexts';
@@ -22,20 +23,16 @@ interface ModalPanelProps extends OverlayProps {
   fitsContent?: boolean;
 }
 
-/** A modal for content that scrolls itself: full screen on a phone, centred on desktop. */
-export function ModalPanel({
+function OpenPanel({
   title,
-  isOpen,
   onClose,
   footer,
   fitsContent,
   children,
-}: ModalPanelProps): ReactNode {
+}: Omit<ModalPanelProps, 'isOpen'>): ReactNode {
   const isDesktop = useIsDesktop();
   const insets = useSafeAreaInsets();
-  if (!isOpen) {
-    return null;
-  }
+  useCloseOnBlur(onClose);
   return (
     <BackgroundMount>
       <Modal
@@ -70,6 +67,14 @@ export function ModalPanel({
       </Modal>
     </BackgroundMount>
   );
+}
+
+/** A modal for content that scrolls itself: full screen on a phone, centred on desktop. */
+export function ModalPanel({
+  isOpen,
+  ...panelProps
+}: ModalPanelProps): ReactNode {
+  return isOpen && <OpenPanel {...panelProps} />;
 }
 
 const styles = StyleSheet.create({

@@ -2,7 +2,6 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {colors, spacing} from '../../../theme';
-import {useCloseOnBlur} from '../../hooks/useCloseOnBlur';
 import {AppText} from '../ui/AppText';
 import {IconButton} from '../ui/IconButton';
 
@@ -12,7 +11,6 @@ interface OverlayHeaderProps {
 }
 
 export function OverlayHeader({title, onClose}: OverlayHeaderProps): ReactNode {
-  useCloseOnBlur(onClose);
   const {t} = useTranslation();
   return (
     <View style={styles.header}>
