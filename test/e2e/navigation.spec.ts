@@ -41,6 +41,10 @@ test('phone shell: create sheet, More, Settings, About and sign-out', async ({
 
   await page.getByRole('link', {name: 'Settings'}).click();
   await expect(getHeading(page, 'Settings')).toBeVisible();
+  const coveredLink = page.locator('a[href="/app/species"]');
+  await expect(coveredLink).toBeHidden();
+  await coveredLink.focus();
+  await expect(coveredLink).not.toBeFocused();
   await expectAccessible(page);
   await page.getByRole('link', {name: 'About Frondlet'}).click();
   await expect(page.getByText(/GeoNames/)).toBeVisible();

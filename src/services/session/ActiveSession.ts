@@ -71,7 +71,14 @@ export class ActiveSession {
   /** Publishes the first state. Waits for the server only if entry would be blocked. */
   async openSession(): Promise<void> {
     await this.measureElapsedTime();
-    await (this.isPlanCheckOverdue() ? this.checkAccess() : this.openStore());
+    if (this.isPlanCheckOverdue()) {
+      return this.checkAccess();
+    }
+    if (this.context.device.connectivity.isConnected()) {
+      // A reloaded browser gets its token while the store opens. The first request repeats a failure.
+      this.authenticator.getAccessToken().catch(() => {});
+    }
+    await this.openStore();
   }
 
   async checkAccess(): Promise<void> {

@@ -1,4 +1,4 @@
-import {useCallback, useEffect, useRef, type ReactNode} from 'react';
+import {useCallback, useEffect, useRef, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {ScrollViewInstance} from 'react-native';
 import {tones} from '../../../theme';
@@ -7,19 +7,15 @@ import {useHardwareBack} from '../../hooks/useHardwareBack';
 import {useIsDesktop} from '../../hooks/useIsDesktop';
 import {BackgroundMount} from '../layout/BackgroundMount';
 import {ButtonBar} from '../layout/ButtonBar';
-import {Card} from '../layout/Card';
 import {Row, Stack} from '../layout/Flex';
 import {Screen, type ScreenProps} from '../layout/Screen';
 import {AppText} from '../ui/AppText';
 import type {Action} from '../ui/Button';
 import {ErrorBanner} from '../ui/ErrorBanner';
-import type {IconName} from '../ui/Icon';
 import {StepIndicator} from './StepIndicator';
+import {StepSection, type StepContent} from './StepSection';
 
-export interface FormStep {
-  title: string;
-  icon: IconName;
-  content: ReactNode;
+export interface FormStep extends StepContent {
   /** Names of the required items that this step still lacks, in the user's words. */
   missingItems: string[];
 }
@@ -55,6 +51,7 @@ export function StepForm({
   const {formatList} = useFormatters();
   const isDesktop = useIsDesktop();
   const scrollRef = useRef<ScrollViewInstance>(null);
+  const [activeIndex, setActiveIndex] = useState(0);
   const isFinalStep = isDesktop || stepIndex === steps.length - 1;
   const hasPreviousStep = !isDesktop && stepIndex > 0;
   const missingItems = steps.flatMap((step, index) =>
@@ -124,9 +121,11 @@ export function StepForm({
         (step, index) =>
           (isDesktop || index === stepIndex) && (
             <BackgroundMount key={step.title}>
-              <Card title={isDesktop ? step.title : undefined} icon={step.icon}>
-                <Stack gap="lg">{step.content}</Stack>
-              </Card>
+              <StepSection
+                step={step}
+                isActive={index === activeIndex}
+                onActivate={() => setActiveIndex(index)}
+              />
             </BackgroundMount>
           ),
       )}

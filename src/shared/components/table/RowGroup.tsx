@@ -5,10 +5,13 @@ import {
   useState,
   type ReactNode,
 } from 'react';
+import {useWindowDimensions} from 'react-native';
+import {MIN_TARGET_SIZE} from '../../../theme';
 import {Box} from '../layout/Box';
 import {tableStyles} from './table.styles';
 
-const INITIAL_ROW_COUNT = 20;
+/** The least height of the bars and headers above a table's first row. */
+const MIN_TOP_OFFSET = 240;
 
 interface RowGroupProps {
   /** After a change, the rows at the top are shown before the others render. */
@@ -20,6 +23,7 @@ interface RowGroupProps {
 
 export const RowGroup = memo(
   function RowGroupView({pageKey = '', children}: RowGroupProps): ReactNode {
+    const {height} = useWindowDimensions();
     const [completePageKey, setCompletePageKey] = useState<string>();
     useEffect(
       () => startTransition(() => setCompletePageKey(pageKey)),
@@ -29,7 +33,13 @@ export const RowGroup = memo(
       <Box role="rowgroup" style={tableStyles.block}>
         {pageKey === completePageKey
           ? children
-          : children.slice(0, INITIAL_ROW_COUNT)}
+          : children.slice(
+              0,
+              Math.max(
+                1,
+                Math.ceil((height - MIN_TOP_OFFSET) / MIN_TARGET_SIZE),
+              ),
+            )}
       </Box>
     );
   },

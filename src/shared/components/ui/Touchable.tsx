@@ -1,4 +1,4 @@
-import type {ReactNode, Ref} from 'react';
+import {useState, type ReactNode, type Ref} from 'react';
 import {
   Pressable,
   StyleSheet,
@@ -12,7 +12,7 @@ import {useRouteLink} from '../../hooks/useAppNavigation';
 
 export interface TouchableProps extends Omit<
   PressableProps,
-  'style' | 'children'
+  'style' | 'children' | 'onPressIn' | 'onPressOut'
 > {
   ref?: Ref<ViewInstance>;
   /** Makes the control a link, which has a real URL in browsers. */
@@ -23,25 +23,29 @@ export interface TouchableProps extends Omit<
   children?: ReactNode;
 }
 
-interface PressableState {
-  pressed: boolean;
-  /** Present in browsers. */
-  hovered?: boolean;
-}
-
+/** With a style function, react-native-web's Pressable would also render at each focus and blur. */
 function FeedbackPressable({
   style,
   activeStyle,
   ...pressableProps
 }: Omit<TouchableProps, 'link'>): ReactNode {
+  const [isPressed, setIsPressed] = useState(false);
+  const [isHovered, setIsHovered] = useState(false);
+  const [feedbackHandlers] = useState(() => ({
+    onPressIn: () => setIsPressed(true),
+    onPressOut: () => setIsPressed(false),
+    onHoverIn: () => setIsHovered(true),
+    onHoverOut: () => setIsHovered(false),
+  }));
   return (
     <Pressable
       role="button"
+      {...feedbackHandlers}
       {...pressableProps}
-      style={({pressed, hovered}: PressableState) => [
+      style={[
         style,
-        (pressed || hovered) && !pressableProps.disabled && activeStyle,
-        pressed && styles.pressed,
+        (isPressed || isHovered) && !pressableProps.disabled && activeStyle,
+        isPressed && styles.pressed,
       ]}
     />
   );

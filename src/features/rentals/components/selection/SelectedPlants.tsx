@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import {useDeferredValue, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AppText, IconButton, ListCard} from '../../../../shared/components';
 import {useCollection} from '../../../../shared/hooks/data';
@@ -26,7 +26,8 @@ export function SelectedPlants({
   );
   const omittedCount = groups.slice(MAX_CARD_COUNT).flat().length;
 
-  return (
+  // The cards are usually behind the checklist whose tick changes them.
+  return useDeferredValue(
     <>
       {groups.slice(0, MAX_CARD_COUNT).map(group => {
         const [plant] = group;
@@ -60,6 +61,6 @@ export function SelectedPlants({
           {t('rentals.selection.omitted', {count: omittedCount})}
         </AppText>
       )}
-    </>
+    </>,
   );
 }

@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import {startTransition, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   ButtonBar,
@@ -81,7 +81,9 @@ export function SpeciesQuantityPanel({
         <OptionPicker
           options={form.options}
           value={undefined}
-          onSelect={selectSpecies}
+          onSelect={speciesId =>
+            startTransition(() => selectSpecies(speciesId))
+          }
         />
       )}
     </ModalPanel>

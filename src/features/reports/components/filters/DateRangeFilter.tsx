@@ -56,10 +56,12 @@ export function DateRangeFilter({
     );
   }
 
-  function renderContent(closeMenu: () => void): ReactNode {
+  function renderContent(
+    closeMenu: () => void,
+    applyParams: typeof changeParams,
+  ): ReactNode {
     function applyRange(from?: CalendarDate, to?: CalendarDate): void {
-      changeParams({[fromName]: from, [toName]: to});
-      closeMenu();
+      applyParams({[fromName]: from, [toName]: to});
     }
     return (
       <ScrollView contentContainerStyle={styles.content}>

@@ -7,6 +7,7 @@ import {
   View,
   type ViewInstance,
 } from 'react-native';
+import type {ListParams} from '../../../../app/navigation/route.types';
 import {
   ContentStyleContext,
   ModalPanel,
@@ -14,6 +15,7 @@ import {
 } from '../../../../shared/components';
 import {useIsDesktop} from '../../../../shared/hooks/useIsDesktop';
 import {colors, radii, spacing} from '../../../../theme';
+import {useTableParams} from '../../hooks/useTableParams';
 
 interface FilterMenuProps {
   label: string;
@@ -22,7 +24,11 @@ interface FilterMenuProps {
   width: number;
   /** Fixes the height, for a virtualised list. */
   height?: number;
-  renderContent: (closeMenu: () => void) => ReactNode;
+  /** `applyParams` closes the menu and changes the table's URL parameters. */
+  renderContent: (
+    closeMenu: () => void,
+    applyParams: (changes: ListParams) => void,
+  ) => ReactNode;
 }
 
 /** A pill that opens its content below itself on desktop, and in a panel on a phone. */
@@ -38,7 +44,14 @@ export function FilterMenu({
   const windowSize = useWindowDimensions();
   const anchorRef = useRef<ViewInstance>(null);
   const [position, setPosition] = useState<{left: number; top: number}>();
+  const [, changeParams] = useTableParams();
   const closeMenu = (): void => setPosition(undefined);
+
+  function applyParams(changes: ListParams): void {
+    closeMenu();
+    // A navigation renders synchronously, and so would keep the menu on screen.
+    setTimeout(() => changeParams(changes), 0);
+  }
 
   function openMenu(): void {
     if (isDesktop) {
@@ -68,7 +81,7 @@ export function FilterMenu({
       />
       {position && !isDesktop && (
         <ModalPanel title={label} isOpen onClose={closeMenu}>
-          {renderContent(closeMenu)}
+          {renderContent(closeMenu, applyParams)}
         </ModalPanel>
       )}
       {position && isDesktop && (
@@ -93,7 +106,7 @@ export function FilterMenu({
               },
             ]}>
             <ContentStyleContext value={styles.content}>
-              {renderContent(closeMenu)}
+              {renderContent(closeMenu, applyParams)}
             </ContentStyleContext>
           </View>
         </Modal>

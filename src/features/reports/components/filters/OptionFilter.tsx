@@ -21,7 +21,7 @@ export function OptionFilter<Value extends string>({
   getLabel,
 }: OptionFilterProps<Value>): ReactNode {
   const {t} = useTranslation();
-  const [{[name]: currentValue}, changeParams] = useTableParams();
+  const [{[name]: currentValue}] = useTableParams();
   // A link from another page can list several values.
   const currentValues = values.includes(currentValue as Value)
     ? [currentValue]
@@ -33,7 +33,7 @@ export function OptionFilter<Value extends string>({
 
   function renderOption(
     value: Value | undefined,
-    closeMenu: () => void,
+    onSelect: () => void,
   ): ReactNode {
     const isSelected = value === currentValue;
     return (
@@ -41,10 +41,7 @@ export function OptionFilter<Value extends string>({
         key={value ?? ''}
         role="radio"
         aria-checked={isSelected}
-        onPress={() => {
-          changeParams({[name]: value});
-          closeMenu();
-        }}
+        onPress={onSelect}
         style={[styles.option, isSelected && styles.selected]}
         activeStyle={styles.selected}>
         <AppText variant="label" style={styles.label}>
@@ -60,12 +57,14 @@ export function OptionFilter<Value extends string>({
       label={label}
       valueText={valueText || undefined}
       width={240}
-      renderContent={closeMenu => (
+      renderContent={(_closeMenu, applyParams) => (
         <ScrollView
           role="radiogroup"
           aria-label={label}
           contentContainerStyle={styles.options}>
-          {[undefined, ...values].map(value => renderOption(value, closeMenu))}
+          {[undefined, ...values].map(value =>
+            renderOption(value, () => applyParams({[name]: value})),
+          )}
         </ScrollView>
       )}
     />

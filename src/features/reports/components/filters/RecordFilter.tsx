@@ -52,7 +52,7 @@ function RecordOptions({
 
 export function RecordFilter({name, label}: RecordFilterProps): ReactNode {
   const {t} = useTranslation();
-  const [{[name]: docId}, changeParams] = useTableParams();
+  const [{[name]: docId}] = useTableParams();
   const {collection, column} = RECORD_FILTERS[name];
   const record = useDocument(collection, docId);
   const recordName = record
@@ -64,14 +64,11 @@ export function RecordFilter({name, label}: RecordFilterProps): ReactNode {
       valueText={docId ? recordName : undefined}
       width={340}
       height={420}
-      renderContent={closeMenu => (
+      renderContent={(_closeMenu, applyParams) => (
         <RecordOptions
           collection={collection}
           value={docId ?? ''}
-          onSelect={value => {
-            changeParams({[name]: value || undefined});
-            closeMenu();
-          }}
+          onSelect={value => applyParams({[name]: value || undefined})}
         />
       )}
     />
