@@ -257,3 +257,16 @@ test('paging through any customer or species search gives the rows of the phone 
     matchSpecies,
   );
 });
+
+test('every entry search gives the same rows in pages of 2, which use the sampled plans, as in one page', async () => {
+  for (const [index, search] of SEARCH_TEXTS.entries()) {
+    const query = {
+      search,
+      sort: ['speciesName', 'customerName', 'capturedAt'][index % 3],
+      order: SORT_ORDERS[index % 2],
+    };
+    expect(await fetchAllRows(fixture, 'careEntries', query, 2)).toEqual(
+      await fetchAllRows(fixture, 'careEntries', query),
+    );
+  }
+});

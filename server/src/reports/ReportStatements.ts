@@ -29,11 +29,6 @@ import type {
   SqlExpression,
 } from './reportSource.types';
 
-const BOUND_SAMPLE_PAGE_COUNT = 200;
-const DENSITY_SAMPLE_PAGE_COUNT = 50;
-/** A query is dense when at least one sampled row in this many matches. */
-const DENSE_MATCH_INTERVAL = 10;
-
 export interface FilterCondition extends FilterExpression {
   name: ReportFilterName;
 }
@@ -58,7 +53,7 @@ function listAliased(
   );
 }
 
-function listSortValues(terms: OrderedTerm[]): SqlExpression {
+export function listSortValues(terms: OrderedTerm[]): SqlExpression {
   return listAliased(
     Object.fromEntries(terms.map(term => [term.alias, term.expression])),
   );
@@ -67,14 +62,14 @@ function listSortValues(terms: OrderedTerm[]): SqlExpression {
 /** Builds the SQL of one report query, and converts its result rows. */
 export class ReportStatements {
   private readonly table: SqlExpression;
-  private readonly terms: OrderedTerm[];
+  readonly terms: OrderedTerm[];
   private readonly sortName: string;
 
   constructor(
-    collection: ReportCollection,
+    private readonly collection: ReportCollection,
     private readonly context: ReportContext,
-    private readonly source: ReportSource<ReportCollection>,
-    private readonly conditions: FilterCondition[],
+    readonly source: ReportSource<ReportCollection>,
+    readonly conditions: FilterCondition[],
   ) {
     const {key, order} = resolveReportSort(collection, context.query);
     this.table = sql.table(TABLE_NAMES[collection]);
@@ -86,85 +81,55 @@ export class ReportStatements {
     this.sortName = `${collection} ${key} ${order}`;
   }
 
-  /**
-   * Tells whether so many rows match that a page should be found without sorting them all.
-   * Where that depends on the data, returns a statement that yields a row if so.
-   */
-  checkDensity({limit}: PageRequest): SqlExpression | boolean {
-    const {conditions} = this;
-    const {sampling, countsSeparately = false} = this.source;
-    if (!sampling) {
-      return countsSeparately;
-    }
-    const rangeConditions = conditions.filter(({name}) =>
-      sampling.rangeFilters.includes(name),
+  /** With workers, the planner prefers full scans of a sampled table's indexes, which take longer. */
+  get usesParallelWorkers(): boolean {
+    return !this.source.sampling;
+  }
+
+  /** Splits the query into queries whose matches are disjoint. */
+  listPartitions(): ReportStatements[] {
+    const condition = this.conditions.find(({partitions}) => partitions);
+    return (
+      condition?.partitions?.map(partition =>
+        this.replaceCondition(condition, partition),
+      ) ?? [this]
     );
-    if (rangeConditions.length === conditions.length) {
-      return true;
-    }
-    const sampleSize = DENSITY_SAMPLE_PAGE_COUNT * limit;
-    const sample = sql`(SELECT record.* ${this.selectMatches(rangeConditions)}
-      ORDER BY ${sampling.ordering} LIMIT ${sampleSize})`;
-    return sql`SELECT 1 ${this.selectMatches(conditions, [], sample)}
-      LIMIT 1 OFFSET ${sampleSize / DENSE_MATCH_INTERVAL}`;
+  }
+
+  /** Returns two queries whose counts differ by this one's, where they are faster. */
+  listCountOperands(): ReportStatements[] | undefined {
+    const condition = this.conditions.find(({complement}) => complement);
+    return (
+      condition?.complement && [
+        this.replaceCondition(condition),
+        this.replaceCondition(condition, {expression: condition.complement}),
+      ]
+    );
+  }
+
+  /** Selects the page from the pages of the partitions. */
+  selectMergedRows(page: PageRequest, storedRows: StoredRow[]): SqlExpression {
+    const ids = storedRows.map(row => row.document.id);
+    return this.replaceConditions([
+      {name: 'id', expression: sql`record.id = ANY(${ids}::uuid[])`},
+    ]).selectRows(page);
   }
 
   /** `isEmpty` states that no row matches, which saves the scan. */
   selectTotals(isEmpty = false): SqlExpression {
+    const conditions = isEmpty ? [{expression: sql`false`}] : this.conditions;
     const {unfilteredTotals} = this.source;
-    if (unfilteredTotals && this.conditions.length === 0) {
-      return unfilteredTotals;
-    }
-    const matches = isEmpty
-      ? this.selectMatches([{expression: sql`false`}])
-      : this.selectAllMatches();
-    return sql`SELECT ${listAliased(this.listTotals())} ${matches}`;
-  }
-
-  /**
-   * Selects the sort values of the last row of the page as it would be if the table held only a
-   * sample of the matches. The real page cannot end later, so selectRows may skip every later row.
-   */
-  selectBound(page: PageRequest): SqlExpression | undefined {
-    const {terms, source} = this;
-    const {cursor, limit} = page;
-    if (
-      !source.sampling ||
-      !terms[0]!.isNullable ||
-      cursor?.values[0] === null
-    ) {
-      return undefined;
-    }
-    const sampleConditions: JoinedExpression[] = [...this.conditions];
-    if (cursor) {
-      sampleConditions.push({expression: createTieCondition(terms, cursor)});
-    }
-    const {isChronological, order} = terms[0]!;
-    const sampleTerms = terms
-      .slice(1)
-      .map(term => (isChronological && !cursor ? {...term, order} : term));
-    const sample = sql`(
-      SELECT record.*, ${listSortValues(sampleTerms)} ${this.selectMatches(sampleConditions)}
-      ORDER BY ${createOrdering(sampleTerms, cursor)} LIMIT ${BOUND_SAMPLE_PAGE_COUNT * limit}
-    )`;
-    const range = sql`${terms[0]!.expression} IS NOT NULL`;
-    return sql`${this.selectSortValues(cursor, range, sample)}
-      ORDER BY ${createOrdering(terms, cursor)} LIMIT 1 OFFSET ${limit - 1}`;
+    return unfilteredTotals && conditions.length === 0
+      ? unfilteredTotals
+      : sql`SELECT ${listAliased(this.listTotals())} ${this.selectMatches(conditions)}`;
   }
 
   selectRows(page?: PageRequest, boundRow?: StoredRow): SqlExpression {
     const {terms} = this;
     const ordering = createOrdering(terms, page?.cursor);
-    const ranges = boundRow
-      ? createRangeConditions(terms, page?.cursor, this.getSortValues(boundRow))
-      : [sql`true`];
-    const parts = ranges.map(range =>
-      this.selectSortValues(page?.cursor, range),
-    );
-    if (boundRow) {
-      // OFFSET 0 keeps the planner from walking the time index in the hope of meeting the last group early.
-      parts.push(sql`SELECT * FROM (${parts.pop()} OFFSET 0) AS last_group`);
-    }
+    const parts = boundRow
+      ? this.selectBoundedParts(page?.cursor, boundRow)
+      : [this.selectSortValues(page?.cursor, sql`true`)];
     const limitClause = sql`ORDER BY ${ordering} LIMIT ${page?.limit ?? null}`;
     const union = sql.join(
       parts.map(part => sql`(${part} ${limitClause})`),
@@ -173,20 +138,26 @@ export class ReportStatements {
     return this.selectDocuments(sql`SELECT * FROM (${union}) AS parts`, page);
   }
 
-  /** Evaluates the filters once, and returns the totals with every row of the page. */
-  selectRowsWithTotals(page: PageRequest): SqlExpression {
+  /**
+   * Evaluates the filters once, and returns the totals with every row. So that an empty page has
+   * totals too, the result may hold one row more than the page, and one whose isOnPage is false.
+   */
+  selectRowsWithTotals({limit, cursor}: PageRequest): SqlExpression {
     const {terms} = this;
     const aliasedTerms = terms.map(term => ({
       ...term,
       expression: sql.id(term.alias),
     }));
+    const isOnPage = cursor
+      ? createKeysetCondition(aliasedTerms, cursor)
+      : sql`true`;
     return this.selectDocuments(
-      sql`SELECT * FROM (
-        SELECT ${listSortValues(terms)}, ${listAliased(this.listTotals(sql`OVER ()`))}
-        ${this.selectAllMatches(terms)}
+      sql`SELECT *, ${isOnPage} AS is_on_page FROM (
+        SELECT ${listSortValues(terms)}, ${listAliased(this.listTotals(sql`OVER ()`))}, row_number() OVER ()
+        ${this.selectMatches(this.conditions, terms)}
       ) AS matches
-      WHERE ${page.cursor ? createKeysetCondition(aliasedTerms, page.cursor) : sql`true`}`,
-      page,
+      WHERE row_number = 1 OR ${isOnPage}`,
+      {limit: limit + 1, cursor},
     );
   }
 
@@ -212,6 +183,23 @@ export class ReportStatements {
     return Object.fromEntries(
       names.map(name => [name, storedRow[name]]),
     ) as unknown as ReportTotals;
+  }
+
+  private replaceCondition(
+    condition: FilterCondition,
+    replacement?: FilterExpression,
+  ): ReportStatements {
+    const others = this.conditions.filter(other => other !== condition);
+    return this.replaceConditions(
+      replacement
+        ? [...others, {name: condition.name, ...replacement}]
+        : others,
+    );
+  }
+
+  private replaceConditions(conditions: FilterCondition[]): ReportStatements {
+    const {collection, context, source} = this;
+    return new ReportStatements(collection, context, source, conditions);
   }
 
   private listTotals(
@@ -245,10 +233,33 @@ export class ReportStatements {
     return this.terms.map(term => storedRow[term.alias] as SortValue);
   }
 
-  private selectSortValues(
+  private selectBoundedParts(
+    cursor: Cursor | undefined,
+    boundRow: StoredRow,
+  ): SqlExpression[] {
+    const {terms} = this;
+    const broad = this.conditions.find(({isBroad}) => isBroad);
+    const statements = broad ? this.replaceCondition(broad) : this;
+    const aliases = sql.join(terms.map(term => sql.id(term.alias)));
+    // OFFSET 0 keeps the planner from walking the time index in the hope of meeting a group early.
+    return createRangeConditions(
+      terms,
+      cursor,
+      this.getSortValues(boundRow),
+    ).map(
+      range => sql`SELECT ${aliases}
+        FROM (${statements.selectSortValues(cursor, range, {extraColumns: sql`, record.*`})} OFFSET 0) AS record
+        WHERE coalesce(${broad?.expression ?? sql`true`}, false)`,
+    );
+  }
+
+  selectSortValues(
     cursor: Cursor | undefined,
     range: SqlExpression,
-    sample?: SqlExpression,
+    {
+      sample,
+      extraColumns = sql``,
+    }: {sample?: SqlExpression; extraColumns?: SqlExpression} = {},
   ): SqlExpression {
     const {terms} = this;
     const conditions: JoinedExpression[] = [
@@ -258,30 +269,11 @@ export class ReportStatements {
     if (cursor) {
       conditions.push({expression: createKeysetCondition(terms, cursor)});
     }
-    return sql`SELECT ${listSortValues(terms)} ${this.selectMatches(conditions, terms, sample)}`;
-  }
-
-  /** selectMatches for a statement that reads every match, which is faster partition by partition. */
-  private selectAllMatches(terms: SortTerm[] = []): SqlExpression {
-    const {conditions} = this;
-    const partitioned = conditions.find(({partitions}) => partitions);
-    if (!partitioned?.partitions) {
-      return this.selectMatches(conditions, terms);
-    }
-    const others = conditions.filter(condition => condition !== partitioned);
-    const parts = partitioned.partitions.map(
-      expression =>
-        sql`SELECT record.* ${this.selectMatches([...others, {expression}])}`,
-    );
-    return this.selectMatches(
-      [],
-      terms,
-      sql`(${sql.join(parts, sql` UNION ALL `)})`,
-    );
+    return sql`SELECT ${listSortValues(terms)} ${extraColumns} ${this.selectMatches(conditions, terms, sample)}`;
   }
 
   /** Returns the FROM and WHERE clauses, with only the joins that `conditions` and `terms` read. */
-  private selectMatches(
+  selectMatches(
     conditions: JoinedExpression[],
     terms: SortTerm[] = [],
     sample?: SqlExpression,

@@ -1,6 +1,7 @@
 import {CARE_TYPES, PLANT_RATINGS, POT_RATINGS} from '@frondlet/core/documents';
 import {sql} from 'kysely';
 import {createEntrySearchFilter} from './entrySearch';
+import {resolveSpeciesPlants} from './plantSearch';
 import {
   appendTieBreakers,
   COMMON_SORTS,
@@ -66,7 +67,9 @@ export function createEntrySource(
       search: patterns => createEntrySearchFilter(table, context, patterns),
       id: createEqualityFilter('record.id'),
       plantId: createEqualityFilter('record.plant_id'),
-      speciesId: createEqualityFilter('plant.species_id', ['plant']),
+      speciesId: async speciesId => ({
+        expression: await resolveSpeciesPlants(context, speciesId),
+      }),
       customerId: customerId => ({
         expression: sql`record.rental_id IN ${selectIds(orgId, 'rentals', sql`customer_id = ${customerId}`)}`,
       }),

@@ -7,6 +7,8 @@ import type {
   SqlExpression,
 } from './reportSource.types';
 
+const NO_MATCH = sql`false`;
+
 /** A long note is in no index, so the entries whose long note matches are listed beforehand. */
 async function resolveLongNoteSearch(
   table: string,
@@ -21,7 +23,7 @@ async function resolveLongNoteSearch(
   const entryIds = (rows as {id: string}[]).map(({id}) => id);
   return entryIds.length > 0
     ? sql`record.id = ANY(${entryIds}::uuid[])`
-    : sql`false`;
+    : NO_MATCH;
 }
 
 function matchAny(conditions: SqlExpression[]): SqlExpression {
@@ -38,7 +40,7 @@ export async function createEntrySearchFilter(
     context,
     patterns,
   );
-  if (intersection.extent === 'all') {
+  if (decisiveIndexes.length === 0) {
     return undefined;
   }
   const longNoteConditions: SqlExpression[] = [];
@@ -60,14 +62,23 @@ export async function createEntrySearchFilter(
       ]),
     ),
   );
-  if (intersection.extent === 'majority') {
-    return {expression};
-  }
-  // coalesce keeps the remaining checks together, behind the one that rejects most rows.
-  const noteMatches = [shortNoteConditions, longNoteConditions].map(
-    noteConditions =>
-      sql`${matchAny(decisiveIndexes.map(index => noteConditions[index]!))}
-        AND coalesce(${expression} AND NOT ${intersection.condition}, false)`,
-  );
-  return {expression, partitions: [intersection.condition, ...noteMatches]};
+  const remainingCheck = sql`NOT ${intersection.expression}
+    ${patterns.length > 1 ? sql`AND ${expression}` : sql``}`;
+  const notePartitions = [shortNoteConditions, longNoteConditions]
+    .map(noteConditions => decisiveIndexes.map(index => noteConditions[index]!))
+    .filter(noteConditions =>
+      noteConditions.some(condition => condition !== NO_MATCH),
+    )
+    // coalesce keeps the remaining checks together, behind the one that rejects most rows.
+    .map(
+      noteConditions =>
+        sql`${matchAny(noteConditions)} AND coalesce(${remainingCheck}, false)`,
+    );
+  return {
+    expression,
+    partitions: [
+      intersection,
+      ...notePartitions.map(partition => ({expression: partition})),
+    ],
+  };
 }

@@ -1,1 +1,2 @@
+export {executeStatement} from './executeStatement';
 export {selectReportPage, streamReportRows} from './reports.repository';

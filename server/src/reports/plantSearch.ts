@@ -1,6 +1,14 @@
 import {sql} from 'kysely';
-import {matchPlant} from './reportExpressions';
-import type {ReportContext, SqlExpression} from './reportSource.types';
+import {encodeUuidArray} from '../database/arrayParameters';
+import {executeStatement} from './executeStatement';
+import {matchPlant, selectIds} from './reportExpressions';
+import type {
+  FilterExpression,
+  ReportContext,
+  SqlExpression,
+} from './reportSource.types';
+
+const BROAD_MATCH_SHARE = 0.15;
 
 /** The plants that match the same patterns. */
 interface PlantGroup {
@@ -12,18 +20,12 @@ interface PlantGroup {
   plantIds: string | null;
 }
 
-interface PlantMatches {
-  /** A condition on record.plant_id. Unlike a subquery, its array is cheap per row and has a row estimate. */
-  condition: SqlExpression;
-  extent: 'minority' | 'majority' | 'all';
-}
-
 interface PlantSearch {
-  /** By pattern index. */
+  /** Conditions on record.plant_id, by pattern index. */
   conditions: SqlExpression[];
   /** The plants that match every pattern. */
-  intersection: PlantMatches;
-  /** Every other plant fails at least one of the patterns with these indexes. */
+  intersection: FilterExpression;
+  /** Every other plant fails at least one of the patterns with these indexes. Empty when every plant matches. */
   decisiveIndexes: number[];
 }
 
@@ -47,24 +49,27 @@ function listDecisiveIndexes(
   return [...new Set(failedIndexes)];
 }
 
+/** `plantIds` is comma-separated. Unlike a subquery, an array is cheap per row and has a row estimate. */
+function matchPlantIds(plantIds: string | null): SqlExpression {
+  return plantIds
+    ? sql`record.plant_id = ANY(${encodeUuidArray(plantIds.split(','))}::uuid[])`
+    : sql`false`;
+}
+
 function selectPlants(
   groups: PlantGroup[],
   isMatch: (group: PlantGroup) => boolean,
-): PlantMatches {
+): FilterExpression {
   const isMajority = sumShares(groups.filter(group => !isMatch(group))) < 0.5;
   const listedIds = groups
     .filter(group => isMatch(group) !== isMajority)
     .map(group => group.plantIds)
     .join();
-  const isListed = listedIds
-    ? sql`record.plant_id = ANY(${`{${listedIds}}`}::uuid[])`
-    : sql`false`;
+  const isListed = matchPlantIds(listedIds);
+  const isBroad = sumShares(groups.filter(isMatch)) > BROAD_MATCH_SHARE;
   return isMajority
-    ? {
-        condition: sql`(NOT ${isListed})`,
-        extent: listedIds ? 'majority' : 'all',
-      }
-    : {condition: isListed, extent: 'minority'};
+    ? {expression: sql`(NOT ${isListed})`, complement: isListed, isBroad}
+    : {expression: isListed, isBroad};
 }
 
 /** Matches `patterns` against each plant's code and species. */
@@ -74,23 +79,39 @@ export async function resolvePlantSearch(
 ): Promise<PlantSearch> {
   const flags = sql.raw(patterns.map((_, index) => `flag${index}`).join());
   const share = sql`count(*) / sum(count(*)) OVER ()::float8`;
-  const {rows: groups} = await sql<PlantGroup>`
+  const groups = await executeStatement<PlantGroup>(
+    database,
+    sql`
     SELECT ARRAY[${flags}] AS match_flags, ${share} AS share,
       CASE WHEN ${share} <= 0.5 THEN array_to_string(array_agg(id), ',') END AS plant_ids
     FROM (
       SELECT id, ${sql.join(patterns.map(pattern => matchPlant(orgId, pattern)))}
       FROM plants WHERE org_id = ${orgId} AND NOT deleted
     ) AS plant (id, ${flags})
-    GROUP BY ${flags}`.execute(database);
+    GROUP BY ${flags}`,
+    {usesParallelWorkers: false},
+  );
   const indexes = [...patterns.keys()];
   return {
     decisiveIndexes: listDecisiveIndexes(groups, indexes),
     conditions: indexes.map(
       index =>
-        selectPlants(groups, group => group.matchFlags[index]!).condition,
+        selectPlants(groups, group => group.matchFlags[index]!).expression,
     ),
     intersection: selectPlants(groups, group =>
       group.matchFlags.every(Boolean),
     ),
   };
+}
+
+/** Returns a condition on record.plant_id. */
+export async function resolveSpeciesPlants(
+  {database, orgId}: ReportContext,
+  speciesId: string,
+): Promise<SqlExpression> {
+  const {rows} = await sql<{plantIds: string | null}>`
+    SELECT string_agg(id::text, ',') AS plant_ids
+    FROM ${selectIds(orgId, 'plants', sql`species_id = ${speciesId}`)} AS plant
+  `.execute(database);
+  return matchPlantIds(rows[0]!.plantIds);
 }

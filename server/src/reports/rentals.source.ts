@@ -28,7 +28,7 @@ async function createSearchFilter(
   patterns: string[],
 ): Promise<FilterExpression | undefined> {
   const {orgId} = context;
-  const {conditions, intersection} = await resolvePlantSearch(
+  const {conditions, decisiveIndexes} = await resolvePlantSearch(
     context,
     patterns,
   );
@@ -37,7 +37,7 @@ async function createSearchFilter(
       OR record.customer_id IN ${selectIds(orgId, 'customers', matchName(pattern))}
       OR record.lender_user_id IN ${selectIds(orgId, 'users', matchName(pattern))}`,
   );
-  return intersection.extent === 'all'
+  return decisiveIndexes.length === 0
     ? undefined
     : {expression: matchEveryWord(wordConditions)};
 }

@@ -28,8 +28,12 @@ export interface JoinedExpression {
 }
 
 export interface FilterExpression extends JoinedExpression {
-  /** Disjoint conditions whose union is `expression`, each of which has an index of its own. */
-  partitions?: SqlExpression[];
+  /** Disjoint conditions whose union is `expression`, each with an index of its own. Not for a source with `totals`. */
+  partitions?: FilterExpression[];
+  /** The negation of `expression`, where its rows are faster to count. Not for a source with `totals`. */
+  complement?: SqlExpression;
+  /** Matches so many rows that a page's range should be read first and filtered afterwards. It may read no join. */
+  isBroad?: boolean;
 }
 
 /** Returns undefined when every row matches. */

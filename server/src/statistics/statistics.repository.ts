@@ -8,7 +8,7 @@ import {
 import {sql, type RawBuilder} from 'kysely';
 import type {Database} from '../database/database.types';
 import type {RequestAuth} from '../http/http.types';
-import {executeStatement} from '../reports/reports.repository';
+import {executeStatement} from '../reports';
 
 type Scope = Pick<RequestAuth, 'orgId' | 'timeZone'>;
 type Statement = RawBuilder<unknown>;
