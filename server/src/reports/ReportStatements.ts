@@ -10,7 +10,6 @@ import {
   createKeysetCondition,
   createOrdering,
   createRangeConditions,
-  createTieCondition,
   type OrderedTerm,
 } from './keyset';
 import {
