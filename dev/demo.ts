@@ -11,7 +11,9 @@ import {
   storeImages,
   type DatasetTarget,
 } from './dataset';
+import {seedDemoAuditLog} from './demoAuditLog';
 import {seedDemoBilling} from './demoBilling';
+import {seedDemoConflicts} from './demoConflicts';
 
 const DEMO_ORG_ID = 'de300000-0000-4000-a000-000000000001';
 const EMPTY_ORG_ID = 'de300000-0000-4000-a000-000000000002';
@@ -36,7 +38,9 @@ async function createDemoOrganisations(target: DatasetTarget): Promise<void> {
     emailDomain: 'example.com',
     password: DEMO_PASSWORD,
   });
+  await target.database.transaction().execute(transaction => seedDemoAuditLog(transaction, DEMO_ORG_ID));
   await seedDemoBilling(target.database, dataset);
+  await seedDemoConflicts(target.database, dataset);
   await createOrganisation(target.database, {
     id: EMPTY_ORG_ID,
     name: 'New Leaf Rentals',

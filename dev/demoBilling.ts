@@ -6,6 +6,7 @@ import {correctRental} from '../server/src/billing/corrections.service';
 import {executeRun} from '../server/src/billing/runs.service';
 import {voidStatement} from '../server/src/billing/statements.service';
 import type {Database} from '../server/src/database/database.types';
+import {runDocumentTransaction} from '../server/src/documents';
 import {updateOrganisation} from '../server/src/organisations/organisations.service';
 import {getLoadDate, type LoadedDataset} from './dataset';
 
@@ -91,6 +92,12 @@ export async function seedDemoBilling(
     const lastSyncDate = addCalendarDays(
       user === users.at(-1) ? getDefaultPeriodEndDate(today) : today,
       -1,
+    );
+    await runDocumentTransaction(database, organisation.id, transaction =>
+      transaction.writeDocument('users', {
+        ...user,
+        lastSignInAt: `${lastSyncDate}T07:30:00.000Z`,
+      }),
     );
     await database
       .updateTable('accounts')

@@ -83,6 +83,13 @@ test('dev/main.ts seeds once, serves the app, prints mail and stops on SIGINT', 
 
   expect(await countPlants()).toBe(60);
   expect(await countPlants(emptyAdmin)).toBe(0);
+  expect((await admin!.client.get('/conflicts')).data.rows).toMatchObject([
+    {conflictReason: 'plant_already_rented', status: 'open'},
+    {conflictReason: 'rental_already_returned'},
+    {conflictReason: 'stale_write'},
+  ]);
+  const handovers = await admin!.client.get('/audit-log?action=activate');
+  expect(handovers.data.totalCount).toBeGreaterThan(100);
   for (const path of ['/app/plants', '/dev/']) {
     expect((await admin!.client.get(path)).data).toContain('<title>Frondlet');
   }
