@@ -39,11 +39,14 @@ export class ErrorBoundary extends Component<
 
   private restartApp = (): void => {
     if (Platform.OS === 'web') {
-      // A page load leaves the failing URL and also replaces outdated script chunks.
-      window.location.assign('/app/');
-    } else {
-      this.setState({hasFailed: false});
+      window.history.replaceState(null, '', '/app/');
+      // A page load replaces outdated script chunks, but fails without a connection.
+      if (navigator.onLine) {
+        window.location.reload();
+        return;
+      }
     }
+    this.setState({hasFailed: false});
   };
 
   render(): ReactNode {

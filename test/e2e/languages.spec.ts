@@ -45,6 +45,19 @@ test('a German device shows German until another language is chosen', async ({
     .toMatchObject([{defaultDailyRate: '3.75'}]);
   expect([...chunkNames]).toEqual(['language-de']);
 
+  await page.goto('/app/plants/new');
+  const dateInput = page.getByLabel('Kaufdatum', {exact: true});
+  await expect(dateInput).toHaveAttribute('placeholder', 'TT.MM.JJJJ');
+  await dateInput.fill('31.2.2026');
+  await dateInput.blur();
+  await expect(page.getByRole('alert')).toContainText('gültiges Datum');
+  for (const text of ['4.3.2026', '4. März 2026', '2026-03-04']) {
+    await dateInput.fill(text);
+    await expect(page.getByLabel('Datum wählen')).toHaveValue('2026-03-04');
+  }
+  await page.getByLabel('Datum wählen').fill('2026-12-24');
+  await expect(dateInput).toHaveValue('24. Dez. 2026');
+
   await page.goto('/app/settings');
   await chooseLanguage(page, 'Deutsch', 'Français');
   const heading = page.getByRole('heading', {name: 'Réglages'});

@@ -27,6 +27,10 @@ test('phone shell: create sheet, More, Settings, About and sign-out', async ({
   ).toBeInViewport({ratio: 1});
   await saveScreenshot(page, 'create-sheet');
   await expectAccessible(page);
+  await page.setViewportSize({width: 390, height: 640});
+  await expect(
+    createSheet.getByRole('link', {name: 'Scan label'}),
+  ).toBeInViewport({ratio: 1});
   await page.mouse.click(100, 40);
   await expect(createSheet).toHaveCount(0);
 

@@ -42,6 +42,7 @@ export * from './ui/Avatar';
 export * from './ui/Banner';
 export * from './ui/BrandMark';
 export * from './ui/Button';
+export * from './ui/CodeText';
 export * from './ui/DeleteRecordRow';
 export * from './ui/DetailRow';
 export * from './ui/DomainChips';

@@ -5,12 +5,18 @@ import {
   type CalendarDate,
   type Instant,
 } from '@frondlet/core/dates';
+import {calendarDateSchema} from '@frondlet/core/documents';
 import type {Money} from '@frondlet/core/money';
 import type {FormatConventions} from '../../i18n/languageResources';
+
+const MONTH_INDEXES = Array.from({length: 12}, (_value, index) => index);
 
 /** Instants are shown in the device's time zone; calendar dates have no zone. */
 export interface Formatters {
   formatDate(date: CalendarDate): string;
+  formatNumericDate(date: CalendarDate): string;
+  /** Reads the output of formatDate or formatNumericDate with any separators, or an ISO date. */
+  parseDate(text: string): CalendarDate | undefined;
   /** Day and month without the year. */
   formatShortDate(date: CalendarDate): string;
   /** The month and year of `date`. */
@@ -51,8 +57,38 @@ export function createFormatters(
     return format(convertToLocalDate(date), 'PP', dateOptions);
   }
 
+  function parseMonth(text: string): string {
+    const monthIndex = MONTH_INDEXES.findIndex(index =>
+      text.startsWith(
+        format(new Date(2000, index), 'MMM', dateOptions)
+          .toLowerCase()
+          .replace('.', ''),
+      ),
+    );
+    return monthIndex < 0 ? text : String(monthIndex + 1);
+  }
+
+  function parseDate(text: string): CalendarDate | undefined {
+    const [first = '', second = '', third = '', ...extraParts] =
+      text.toLowerCase().match(/[^\s.,/-]+/g) ?? [];
+    const localParts = shortDatePattern.startsWith('M')
+      ? ([third, first, second] as const)
+      : ([third, second, first] as const);
+    const [year, month, day] = /^\d{4}$/.test(first)
+      ? [first, second, third]
+      : localParts;
+    return extraParts.length === 0 && /^[1-9]\d{3}$/.test(year)
+      ? calendarDateSchema.safeParse(
+          `${year}-${parseMonth(month).padStart(2, '0')}-${day.padStart(2, '0')}`,
+        ).data
+      : undefined;
+  }
+
   return {
     formatDate,
+    parseDate,
+    formatNumericDate: date =>
+      format(convertToLocalDate(date), 'P', dateOptions),
     formatPeriod: (...dates) =>
       dates.flatMap(date => (date ? formatDate(date) : [])).join(' – '),
     formatShortDate: date =>

@@ -37,7 +37,7 @@ export function PreviewTable({preview}: {preview: RunPreview}): ReactNode {
     },
     {
       key: 'rentalCount',
-      width: 115,
+      width: 122,
       align: 'right',
       renderCell: row => formatNumber(row.rentalCount),
     },

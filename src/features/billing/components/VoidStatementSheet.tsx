@@ -37,7 +37,7 @@ export function VoidStatementSheet({
       footer={
         <ButtonBar
           buttons={[
-            {label: t('common.cancel'), onPress: onClose},
+            {label: t('billing.voiding.keep'), onPress: onClose},
             {
               label: t('billing.voiding.confirm'),
               variant: 'danger',

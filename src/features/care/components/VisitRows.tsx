@@ -7,6 +7,7 @@ import {
   AppText,
   Box,
   CheckboxIcon,
+  CodeText,
   Icon,
   IconButton,
   memoizeControl,
@@ -112,9 +113,7 @@ const VisitPlantCard = memoizeControl(function VisitPlantCardView({
         <CheckboxIcon isChecked={isChecked} />
         <PlantThumbnail plant={plant} />
         <Box style={styles.text}>
-          <AppText variant="itemTitle" numberOfLines={1}>
-            {plant.code}
-          </AppText>
+          <CodeText code={plant.code} />
           <AppText
             variant={detailsText ? 'chip' : 'metadata'}
             color={detailsText ? colors.primary : undefined}

@@ -14,6 +14,7 @@ import {
   getCustomerName,
   matchCustomer,
 } from '../utils/customer.utils';
+import {FirstSyncProgress} from '../../sync/components/FirstSyncProgress';
 
 export function CustomerListScreen(): ReactNode {
   const {t} = useTranslation();
@@ -29,6 +30,7 @@ export function CustomerListScreen(): ReactNode {
       getName={getCustomerName}
       matchTerm={matchCustomer}
       icon="office-building-outline"
+      loadingNotice={<FirstSyncProgress />}
       createLink={{name: 'CustomerCreate'}}
       itemHeight={LIST_CARD_HEIGHTS.threeLines}
       renderItem={customer => {

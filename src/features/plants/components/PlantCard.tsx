@@ -1,7 +1,12 @@
 import {memo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Plant} from '@frondlet/core/documents';
-import {AppText, ListCard, PlantStatusChip} from '../../../shared/components';
+import {
+  AppText,
+  CodeText,
+  ListCard,
+  PlantStatusChip,
+} from '../../../shared/components';
 import {useDocument} from '../../../shared/hooks/data';
 import type {MetadataPart} from '../../../shared/utils/metadata.utils';
 import {PlantThumbnail} from './PlantThumbnail';
@@ -37,7 +42,7 @@ export const PlantCard = memo(function PlantListCard({
   return (
     <ListCard
       leading={<PlantThumbnail plant={plant} />}
-      title={plant.code}
+      title={<CodeText code={plant.code} />}
       metadata={[species?.commonName, ...metadata]}
       detail={detail ?? [customer?.name]}
       trailing={

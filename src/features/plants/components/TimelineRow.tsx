@@ -56,7 +56,7 @@ export function TimelineRow({
         <AppText variant="bodyStrong" numberOfLines={2}>
           {title}
         </AppText>
-        <AppText variant="metadata">
+        <AppText variant="metadata" numberOfLines={2}>
           {joinMetadata([
             formatDateTime(time),
             author?.displayName,

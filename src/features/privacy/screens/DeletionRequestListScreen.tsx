@@ -13,6 +13,7 @@ import {useSyncStatus} from '../../../shared/hooks/data';
 import {useFormatters} from '../../../shared/hooks/useFormatters';
 import {RequestStateChip} from '../components/RequestStateChip';
 import {useDeletionRequests} from '../hooks/useDeletionRequests';
+import {FirstSyncProgress} from '../../sync/components/FirstSyncProgress';
 
 const SUBJECT_ICONS = {customer: 'domain', user: 'account-outline'} as const;
 const CREATE_ACTION = {
@@ -54,6 +55,7 @@ export function DeletionRequestListScreen(): ReactNode {
             link={{name: 'DeletionRequestDetail', params: {requestId: id}}}
           />
         )}
+        header={isFirstSyncRunning && <FirstSyncProgress />}
         emptyState={
           isFirstSyncRunning ? (
             <SkeletonList />

@@ -16,13 +16,13 @@ const COLUMNS: ColumnLayout<'plants'>[] = [
   {key: 'code', width: 100},
   {key: 'speciesName', width: 150, flexGrow: 2},
   {key: 'status', width: 122},
-  {key: 'customerName', width: 180, flexGrow: 3},
+  {key: 'customerName', width: 159, flexGrow: 3},
   {key: 'plannedReturnDate', width: 110, isOptional: true},
   {key: 'plantRating', width: 115},
   {key: 'potRating', width: 110},
   {key: 'potDescription', width: 190, flexGrow: 2, isOptional: true},
   {key: 'purchaseDate', width: 120, isOptional: true},
-  {key: 'rentalCount', width: 115},
+  {key: 'rentalCount', width: 136},
 ];
 
 const NO_SELECTION: ReadonlySet<string> = new Set();

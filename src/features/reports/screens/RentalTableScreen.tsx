@@ -9,6 +9,7 @@ import {useSession} from '../../../shared/hooks/data';
 import {useFormatters} from '../../../shared/hooks/useFormatters';
 import {colors} from '../../../theme';
 import {RentalChip} from '../../rentals/components/RentalChip';
+import {useFirstRentalAction} from '../../rentals/hooks/useFirstRentalAction';
 import {DateRangeFilter} from '../components/filters/DateRangeFilter';
 import {OptionFilter} from '../components/filters/OptionFilter';
 import {RecordFilter} from '../components/filters/RecordFilter';
@@ -92,6 +93,7 @@ function RentalTotals({
 export function RentalTableScreen(): ReactNode {
   const {t} = useTranslation();
   const report = useReport('rentals');
+  const firstRentalAction = useFirstRentalAction();
   const [, changeParams] = useTableParams();
   const isOverdueOnly = report.query.overdue === 'true';
   return (
@@ -145,6 +147,7 @@ export function RentalTableScreen(): ReactNode {
         icon: 'truck-outline',
         title: t('rentals.list.empty'),
         hint: t('rentals.list.emptyHint'),
+        action: firstRentalAction,
       }}
     />
   );

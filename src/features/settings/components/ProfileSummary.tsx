@@ -11,9 +11,11 @@ export function ProfileSummary(): ReactNode {
     <Row gap="lg">
       <Avatar name={user.displayName} size={80} />
       <Stack gap="xs" isFlexible>
-        <AppText variant="heading">{user.displayName}</AppText>
+        <AppText variant="heading" numberOfLines={2}>
+          {user.displayName}
+        </AppText>
         <AppText variant="hint">{user.email}</AppText>
-        <AppText variant="hint">
+        <AppText variant="hint" numberOfLines={2}>
           {joinMetadata([t(`domain.role.${user.role}`), organisation.name])}
         </AppText>
       </Stack>

@@ -5,14 +5,22 @@ import {Columns, Screen, Stack} from '../../../shared/components';
 import {useIsDesktop} from '../../../shared/hooks/useIsDesktop';
 import {ProfileSummary} from '../components/ProfileSummary';
 
+const ADMINISTRATION_ROUTE_NAMES = [
+  'UserList',
+  'OrganisationSettings',
+  'DeletionRequestList',
+  'ConflictList',
+  'AuditLog',
+] as const;
+
 const PHONE_MENUS = {
   records: ['CustomerList', 'SpeciesList', 'Statistics'],
-  administration: ['UserList', 'OrganisationSettings', 'DeletionRequestList'],
+  administration: [...ADMINISTRATION_ROUTE_NAMES, 'Billing'],
 } as const;
 
 const DESKTOP_MENUS = {
   records: ['SpeciesList', 'ConditionList', 'Statistics', 'Import', 'Export'],
-  administration: [...PHONE_MENUS.administration, 'ConflictList', 'AuditLog'],
+  administration: ADMINISTRATION_ROUTE_NAMES,
 } as const;
 
 export function MoreScreen(): ReactNode {

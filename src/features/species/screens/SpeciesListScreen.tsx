@@ -8,6 +8,7 @@ import {
   getSpeciesName,
   matchSpecies,
 } from '../utils/species.utils';
+import {FirstSyncProgress} from '../../sync/components/FirstSyncProgress';
 
 export function SpeciesListScreen(): ReactNode {
   const {t} = useTranslation();
@@ -20,6 +21,7 @@ export function SpeciesListScreen(): ReactNode {
       getName={getSpeciesName}
       matchTerm={matchSpecies}
       icon="leaf"
+      loadingNotice={<FirstSyncProgress />}
       createLink={{name: 'SpeciesCreate'}}
       renderItem={({id, commonName, botanicalName}) => (
         <ListCard

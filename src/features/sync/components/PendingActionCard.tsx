@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {IconTile, ListCard, StatusChip} from '../../../shared/components';
+import {IconTile, ListCard} from '../../../shared/components';
 import {useFormatters} from '../../../shared/hooks/useFormatters';
 import {joinMetadata} from '../../../shared/utils/metadata.utils';
 import {ACTION_ICONS} from '../action.utils';
@@ -32,7 +32,6 @@ export function PendingActionCard({
       title={joinMetadata([t(`sync.kind.${kind}`), subjects])}
       metadata={[formatDateTime(savedAt)]}
       detail={[describeProgress()]}
-      trailing={<StatusChip label={t('sync.status.pending')} tone="warning" />}
     />
   );
 }

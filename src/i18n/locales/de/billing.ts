@@ -30,7 +30,7 @@ export const billing: Translation['billing'] = {
     mailState: 'E-Mail',
     totalAmount: 'Summe',
     billedThroughDate: 'Abgerechnet bis',
-    rentalCount: 'Einsätze',
+    rentalCount: 'Vermietungen',
     chargeAmount: 'Mieten',
     creditAmount: 'Gutschriften',
     adjustmentAmount: 'Anpassungen',
@@ -107,7 +107,7 @@ export const billing: Translation['billing'] = {
     title: 'Aufstellung',
     issuedBy: 'Erstellt von',
     lines: 'Positionen',
-    download: 'PDF laden',
+    download: 'Herunterladen',
     mail: 'Per E-Mail',
     mailTitle: 'Aufstellung per E-Mail senden',
     voidedTitle: 'Storniert von {{name}} am {{time}}',
@@ -131,6 +131,7 @@ export const billing: Translation['billing'] = {
     empty: 'In diesem Lauf ist keine Aufstellung mehr zu senden.',
   },
   voiding: {
+    keep: 'Behalten',
     open: 'Stornieren',
     title: 'Aufstellung {{statementNumber}} stornieren?',
     message:

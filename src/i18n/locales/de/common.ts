@@ -17,6 +17,7 @@ export const common: Translation['common'] = {
   search: 'Suchen',
   choose: 'Auswählen…',
   chooseDate: 'Datum wählen',
+  dateParts: {day: 'TT', month: 'MM', year: 'JJJJ'},
   clearField: '{{label}} leeren',
   clearSearch: 'Suche leeren',
   optional: 'optional',

@@ -126,7 +126,7 @@ export const imports: Translation['imports'] = {
       '{{count, number}} Zeile wird nicht übernommen. Laden Sie sie herunter, um sie zu korrigieren und danach zu importieren.',
     hint_other:
       '{{count, number}} Zeilen werden nicht übernommen. Laden Sie sie herunter, um sie zu korrigieren und danach zu importieren.',
-    download: 'Abgelehnte Zeilen laden',
+    download: 'Abgelehnte Zeilen herunterladen',
   },
   submit: {
     plants_one: '{{count, number}} Pflanze importieren',

@@ -2,7 +2,7 @@ import type {Translation} from '../en';
 
 export const location: Translation['location'] = {
   address: 'Adresse',
-  approximateAddress: 'Bei {{address}}',
+  approximateAddress: 'Nahe {{address}}',
   accuracy: '±{{metres, number}}\u00a0m',
   notRecorded: 'Nicht erfasst',
   refresh: 'Standort neu bestimmen',

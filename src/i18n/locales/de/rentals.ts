@@ -60,8 +60,8 @@ export const rentals: Translation['rentals'] = {
     completed: '{{newCode}} ersetzt {{code}}.',
   },
   extend: {
-    title_one: 'Miete verlängern',
-    title_other: 'Mieten verlängern',
+    title_one: 'Vermietung verlängern',
+    title_other: 'Vermietungen verlängern',
     action: 'Verlängern',
     plants: 'Pflanzen, die länger bleiben',
     date: 'Neue geplante Rückgabe',
@@ -169,7 +169,7 @@ export const rentals: Translation['rentals'] = {
   },
   signature: {
     step: 'Unterschrift',
-    signerName: 'Name in Druckschrift',
+    signerName: 'Name des Unterzeichners',
     label: 'Unterschrift des Kunden',
     pad: 'Unterschriftenfeld',
     hint: 'Hier unterschreiben',

@@ -44,7 +44,7 @@ export const reports: Translation['reports'] = {
     lenderName: 'Betreuer',
     userName: 'Erfasst von',
     rentalStartDate: 'Vermietet ab',
-    rentalCount: 'Einsätze',
+    rentalCount: 'Vermietungen',
     plantRating: 'Zustand',
     potRating: 'Topf',
     potDescription: 'Topfbeschreibung',

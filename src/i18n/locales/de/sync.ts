@@ -19,7 +19,6 @@ export const sync: Translation['sync'] = {
     hint: 'Alles, was Sie gespeichert haben, ist auf dem Server.',
   },
   status: {
-    pending: 'Ausstehend',
     waiting: 'Wartet',
     failed: 'Fehler',
     conflict: 'Konflikt',

@@ -126,6 +126,7 @@ export const billing = {
     empty: 'This run has no statements left to send.',
   },
   voiding: {
+    keep: 'Keep',
     open: 'Void',
     title: 'Void statement {{statementNumber}}?',
     message:

@@ -15,6 +15,7 @@ export const common = {
   search: 'Search',
   choose: 'Choose…',
   chooseDate: 'Choose a date',
+  dateParts: {day: 'dd', month: 'mm', year: 'yyyy'},
   clearField: 'Clear {{label}}',
   clearSearch: 'Clear search',
   optional: 'optional',

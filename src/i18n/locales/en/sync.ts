@@ -17,7 +17,6 @@ export const sync = {
     hint: 'Everything you’ve saved is on the server.',
   },
   status: {
-    pending: 'Pending',
     waiting: 'Waiting',
     failed: 'Failed',
     conflict: 'Conflict',

@@ -128,6 +128,7 @@ export const billing: Translation['billing'] = {
     empty: 'No quedan extractos por enviar en esta liquidación.',
   },
   voiding: {
+    keep: 'Conservar',
     open: 'Anular',
     title: '¿Anular el extracto {{statementNumber}}?',
     message:

@@ -17,6 +17,7 @@ export const common: Translation['common'] = {
   search: 'Buscar',
   choose: 'Elegir…',
   chooseDate: 'Elegir fecha',
+  dateParts: {day: 'dd', month: 'mm', year: 'aaaa'},
   clearField: 'Borrar {{label}}',
   clearSearch: 'Borrar búsqueda',
   optional: 'opcional',

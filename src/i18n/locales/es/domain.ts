@@ -23,7 +23,7 @@ export const domain: Translation['domain'] = {
     pestTreatment: 'Control de plagas',
     other: 'Otro',
   },
-  plantRating: {good: 'Bueno', fair: 'Regular', poor: 'Malo', dead: 'Muerta'},
+  plantRating: {good: 'Buena', fair: 'Regular', poor: 'Mala', dead: 'Muerta'},
   potRating: {intact: 'Intacta', damaged: 'Dañada', broken: 'Rota'},
   role: {staff: 'Personal', admin: 'Administrador'},
   collection: {

@@ -17,7 +17,7 @@ export const reports: Translation['reports'] = {
   filters: {
     applied: '{{label}}: {{value}}',
     clear: 'Quitar filtros',
-    poorOrDead: 'Malo o muerta',
+    poorOrDead: 'Mala o muerta',
     unknown: 'Desconocido',
     record: 'Un registro',
     rental: 'Un alquiler',

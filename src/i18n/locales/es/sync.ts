@@ -19,7 +19,6 @@ export const sync: Translation['sync'] = {
     hint: 'Todo lo que ha guardado está en el servidor.',
   },
   status: {
-    pending: 'Pendiente',
     waiting: 'En espera',
     failed: 'Error',
     conflict: 'Conflicto',

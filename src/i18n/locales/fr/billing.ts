@@ -131,6 +131,7 @@ export const billing: Translation['billing'] = {
     empty: 'Il ne reste aucun relevé à envoyer pour ce cycle.',
   },
   voiding: {
+    keep: 'Conserver',
     open: 'Annuler le relevé',
     title: 'Annuler le relevé {{statementNumber}}\u00a0?',
     message:

@@ -17,6 +17,7 @@ export const common: Translation['common'] = {
   search: 'Rechercher',
   choose: 'Choisir…',
   chooseDate: 'Choisir une date',
+  dateParts: {day: 'jj', month: 'mm', year: 'aaaa'},
   clearField: 'Effacer {{label}}',
   clearSearch: 'Effacer la recherche',
   optional: 'facultatif',

@@ -23,7 +23,12 @@ export const domain: Translation['domain'] = {
     pestTreatment: 'Antiparasitaire',
     other: 'Autre',
   },
-  plantRating: {good: 'Bon', fair: 'Moyen', poor: 'Mauvais', dead: 'Morte'},
+  plantRating: {
+    good: 'Bonne',
+    fair: 'Moyenne',
+    poor: 'Mauvaise',
+    dead: 'Morte',
+  },
   potRating: {intact: 'Intact', damaged: 'Abîmé', broken: 'Cassé'},
   role: {staff: 'Employé', admin: 'Admin'},
   collection: {

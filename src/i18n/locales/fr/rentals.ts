@@ -1,7 +1,7 @@
 import type {Translation} from '../en';
 
 export const rentals: Translation['rentals'] = {
-  complete: 'Terminer',
+  complete: 'Valider',
   amountDue: 'Montant dû',
   noCustomer: 'Pas encore de client',
   fields: {

@@ -17,7 +17,7 @@ export const reports: Translation['reports'] = {
   filters: {
     applied: '{{label}}\u00a0: {{value}}',
     clear: 'Effacer les filtres',
-    poorOrDead: 'Mauvais ou morte',
+    poorOrDead: 'Mauvaise ou morte',
     unknown: 'Inconnu',
     record: 'Une fiche',
     rental: 'Une location',

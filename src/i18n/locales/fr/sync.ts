@@ -19,7 +19,6 @@ export const sync: Translation['sync'] = {
     hint: 'Tout ce que vous avez enregistré est sur le serveur.',
   },
   status: {
-    pending: 'À envoyer',
     waiting: 'En attente',
     failed: 'Échec',
     conflict: 'Conflit',

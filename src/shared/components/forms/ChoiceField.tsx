@@ -1,10 +1,9 @@
 import type {ReactElement} from 'react';
-import {StyleSheet} from 'react-native';
-import {spacing} from '../../../theme';
 import {Box} from '../layout/Box';
 import {memoizeControl} from '../memoizeControl';
 import type {IconName} from '../ui/Icon';
 import {Pill} from '../ui/Pill';
+import {controlStyles} from './control.styles';
 import {Field, type FieldProps} from './Field';
 
 export interface ChoiceOption<Value extends string> {
@@ -36,7 +35,7 @@ export const ChoiceField = memoizeControl(function ChoiceFieldView<
       <Box
         role={isMultiple ? 'group' : 'radiogroup'}
         aria-label={fieldProps.label}
-        style={styles.options}>
+        style={controlStyles.pills}>
         {options.map(option => (
           <Pill
             key={option.value}
@@ -52,13 +51,4 @@ export const ChoiceField = memoizeControl(function ChoiceFieldView<
       </Box>
     </Field>
   );
-});
-
-const styles = StyleSheet.create({
-  options: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: spacing.sm,
-    marginVertical: -spacing.xs,
-  },
 });

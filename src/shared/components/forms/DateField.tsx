@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {Platform, StyleSheet} from 'react-native';
 import type {DateInputProps} from '../../../services/device/device.types';
 import {useDeviceServices} from '../../hooks/useDeviceServices';
 import {useFormatters} from '../../hooks/useFormatters';
@@ -9,6 +9,7 @@ import {memoizeControl} from '../memoizeControl';
 import {IconButton} from '../ui/IconButton';
 import {controlStyles} from './control.styles';
 import {Field, type FieldProps} from './Field';
+import {TypedDateField} from './TypedDateField';
 
 export interface DateFieldProps
   extends
@@ -30,8 +31,27 @@ export const DateField = memoizeControl(function DateFieldView({
   const {DateInput} = useDeviceServices();
   const {formatDate} = useFormatters();
   const {value, onChange} = inputProps;
+  const fieldProps = {label, isOptional, hint, error};
+  const clearButton =
+    isClearable && value ? (
+      <IconButton
+        icon="close"
+        label={t('common.clearField', {label})}
+        onPress={() => onChange(undefined)}
+      />
+    ) : null;
+
+  if (Platform.OS === 'web') {
+    return (
+      <TypedDateField
+        {...fieldProps}
+        {...inputProps}
+        clearButton={clearButton}
+      />
+    );
+  }
   return (
-    <Field label={label} isOptional={isOptional} hint={hint} error={error}>
+    <Field {...fieldProps}>
       <Box style={[controlStyles.box, Boolean(error) && controlStyles.invalid]}>
         <Box style={styles.input}>
           <DateInput
@@ -40,13 +60,7 @@ export const DateField = memoizeControl(function DateFieldView({
             {...inputProps}
           />
         </Box>
-        {isClearable && value ? (
-          <IconButton
-            icon="close"
-            label={t('common.clearField', {label})}
-            onPress={() => onChange(undefined)}
-          />
-        ) : null}
+        {clearButton}
       </Box>
     </Field>
   );

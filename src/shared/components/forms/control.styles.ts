@@ -1,7 +1,7 @@
 import {StyleSheet} from 'react-native';
-import {colors, radii} from '../../../theme';
+import {colors, radii, spacing} from '../../../theme';
 
-/** The border that text, date and picker controls share. */
+/** The border that text, date and picker controls share, and the layout of a field's pills. */
 export const controlStyles = StyleSheet.create({
   box: {
     flexDirection: 'row',
@@ -20,4 +20,10 @@ export const controlStyles = StyleSheet.create({
   },
   invalid: {borderColor: colors.danger, outlineColor: colors.danger},
   readOnly: {backgroundColor: colors.inset},
+  pills: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.sm,
+    marginVertical: -spacing.xs,
+  },
 });

@@ -33,7 +33,10 @@ export function BrandedScreen({
             {title}
           </AppText>
           {subtitle ? (
-            <AppText color={colors.textSecondary} align="center">
+            <AppText
+              color={colors.textSecondary}
+              align="center"
+              style={styles.subtitle}>
               {subtitle}
             </AppText>
           ) : null}
@@ -50,6 +53,7 @@ export function BrandedScreen({
 const styles = StyleSheet.create({
   content: {flexGrow: 1, justifyContent: 'center', gap: spacing.lg},
   heading: {alignItems: 'center', gap: spacing.xs, marginBottom: spacing.sm},
-  title: {marginTop: spacing.md},
+  title: {alignSelf: 'stretch', marginTop: spacing.md},
+  subtitle: {alignSelf: 'stretch'},
   languageSwitch: {alignItems: 'center'},
 });

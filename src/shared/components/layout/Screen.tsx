@@ -51,6 +51,9 @@ export function Screen({
   const isDesktop = useIsDesktop();
   const padding = isDesktop ? spacing.xxl : spacing.lg;
   const bottomInset = useContext(TabHeaderContext) ? 0 : insets.bottom;
+  // On desktop a short form's button follows the fields instead of the window's edge.
+  const hasInlineFooter =
+    isDesktop && isScrollable && width === 'form' && Boolean(footer);
   const contentStyle = useMemo<ViewStyle>(
     () => ({
       width: '100%',
@@ -78,10 +81,12 @@ export function Screen({
           <FormScrollView
             ref={scrollRef}
             scrollEnabled={!isScrollLocked}
+            style={hasInlineFooter && styles.fittedScrollView}
             contentContainerStyle={[
               contentStyle,
               styles.content,
               {paddingBottom: spacing.xxxl + (footer ? 0 : bottomInset)},
+              hasInlineFooter && styles.fittedContent,
             ]}>
             <ScrollLockContext value={setIsScrollLocked}>
               {children}
@@ -93,7 +98,11 @@ export function Screen({
           </Box>
         )}
         {footer ? (
-          <Box style={[styles.footer, {paddingBottom: bottomInset}]}>
+          <Box
+            style={[
+              !hasInlineFooter && styles.footer,
+              {paddingBottom: bottomInset},
+            ]}>
             <Box style={[contentStyle, styles.footerContent]}>{footer}</Box>
           </Box>
         ) : null}
@@ -110,5 +119,7 @@ const styles = StyleSheet.create({
     borderTopColor: colors.border,
     backgroundColor: colors.card,
   },
+  fittedScrollView: {flexGrow: 0},
+  fittedContent: {paddingBottom: spacing.xs},
   footerContent: {gap: spacing.sm, paddingVertical: spacing.md},
 });

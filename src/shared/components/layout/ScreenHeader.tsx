@@ -92,7 +92,12 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   row: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
-  phoneRow: {minHeight: 58, paddingLeft: spacing.lg, paddingRight: spacing.md},
+  phoneRow: {
+    minHeight: 58,
+    paddingVertical: 6,
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.md,
+  },
   desktopRow: {
     minHeight: 76,
     paddingTop: spacing.xl,

@@ -7,6 +7,7 @@ import {
   splitSearchTerms,
   type TextMatcher,
 } from '../../utils/textIndex.utils';
+import {Stack} from '../layout/Flex';
 import {Screen} from '../layout/Screen';
 import type {Action} from '../ui/Button';
 import {EmptyState} from '../ui/EmptyState';
@@ -23,6 +24,8 @@ interface DirectoryScreenProps<Document> {
   matchTerm: TextMatcher<Document>;
   icon: IconName;
   createLink: Action['link'];
+  /** Shown above the skeleton while the first sync has not delivered the collection. */
+  loadingNotice: ReactNode;
   itemHeight?: number;
   renderItem: (document: Document) => ReactNode;
 }
@@ -35,6 +38,7 @@ export function DirectoryScreen<Document extends {id: string}>({
   matchTerm,
   icon,
   createLink,
+  loadingNotice,
   ...listProps
 }: DirectoryScreenProps<Document>): ReactElement {
   const {t} = useTranslation();
@@ -64,7 +68,10 @@ export function DirectoryScreen<Document extends {id: string}>({
       return <NoMatchState onReset={() => setSearchText('')} />;
     }
     return isLoading ? (
-      <SkeletonList />
+      <Stack gap="sm">
+        {loadingNotice}
+        <SkeletonList />
+      </Stack>
     ) : (
       <EmptyState
         icon={icon}

@@ -17,7 +17,8 @@ interface ListCardProps extends Pick<
 > {
   /** A 40 px thumbnail, IconTile or Avatar. */
   leading?: ReactNode;
-  title: string;
+  /** Text, or a CodeText. */
+  title: ReactNode;
   metadata?: MetadataPart[];
   /** A second line of metadata. */
   detail?: MetadataPart[];
@@ -51,9 +52,13 @@ export function ListCard({
       {isChecked !== undefined && <CheckboxIcon isChecked={isChecked} />}
       {leading}
       <Box style={styles.text}>
-        <AppText variant="itemTitle" numberOfLines={1}>
-          {title}
-        </AppText>
+        {typeof title === 'string' ? (
+          <AppText variant="itemTitle" numberOfLines={1}>
+            {title}
+          </AppText>
+        ) : (
+          title
+        )}
         {[metadata, detail].map((parts = [], index) => {
           const line = joinMetadata(parts);
           return line ? (

@@ -1,8 +1,9 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 import type {ChoiceOption} from '../forms/ChoiceField';
 import {Field} from '../forms/Field';
-import {Row} from '../layout/Flex';
+import {controlStyles} from '../forms/control.styles';
 import {Pill} from '../ui/Pill';
 
 export interface SortState<Key extends string> {
@@ -26,7 +27,7 @@ export function SortField<Key extends string>({
   const orderIcon = value.order === 'asc' ? 'arrow-up' : 'arrow-down';
   return (
     <Field label={t('common.sortBy')}>
-      <Row isWrapping>
+      <View style={controlStyles.pills}>
         {options.map(({value: key, label}) => {
           const isSelected = key === value.key;
           return (
@@ -49,7 +50,7 @@ export function SortField<Key extends string>({
             />
           );
         })}
-      </Row>
+      </View>
     </Field>
   );
 }

@@ -3,9 +3,16 @@ import {
   useContext,
   useEffect,
   useRef,
+  useState,
   type ReactNode,
 } from 'react';
-import {Platform, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {
+  Dimensions,
+  Platform,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import ActionSheet, {type ActionSheetRef} from 'react-native-actions-sheet';
 import {colors, radii} from '../../../theme';
 import {useCloseOnBlur} from '../../hooks/useCloseOnBlur';
@@ -15,6 +22,7 @@ import type {OverlayProps} from './ModalPanel';
 import {OverlayFooter} from './OverlayFooter';
 import {OverlayHeader} from './OverlayHeader';
 
+const RESIZE_DELAY_MS = 100;
 const MAX_HEIGHT_RATIO = 0.88;
 
 const ContentContext = createContext<ReactNode>(null);
@@ -58,11 +66,27 @@ export function BottomSheet({
   children,
 }: Omit<OverlayProps, 'isOpen'>): ReactNode {
   const {height} = useWindowDimensions();
+  const [paddingBottom, setPaddingBottom] = useState(0);
+
+  // ActionSheet repositions itself only when its content is laid out, which a browser's keyboard does not cause.
+  useEffect(() => {
+    const subscription = Dimensions.addEventListener('change', () =>
+      setTimeout(
+        () => setPaddingBottom(padding => (padding + 1) % 3),
+        RESIZE_DELAY_MS,
+      ),
+    );
+    return () => subscription.remove();
+  }, []);
+
   useCloseOnBlur(onClose);
   const content = (
     <View
       ref={view => labelEnclosingDialog(view, title)}
-      style={[styles.content, {maxHeight: height * MAX_HEIGHT_RATIO}]}>
+      style={[
+        styles.content,
+        {maxHeight: height * MAX_HEIGHT_RATIO, paddingBottom},
+      ]}>
       <OverlayHeader title={title} onClose={onClose} />
       {children}
       <OverlayFooter>{footer}</OverlayFooter>

@@ -49,7 +49,7 @@ export function ConfirmDialog({
             {message}
           </AppText>
         </ScrollView>
-        <Row align="stretch">
+        <Row align="stretch" isWrapping>
           <Button
             variant="secondary"
             label={cancelLabel ?? t('common.cancel')}
@@ -94,5 +94,5 @@ const styles = StyleSheet.create({
   },
   content: {alignItems: 'center', gap: spacing.md},
   text: {alignSelf: 'stretch'},
-  button: {flex: 1, paddingHorizontal: spacing.sm},
+  button: {flexGrow: 1, minWidth: '46%', paddingHorizontal: spacing.sm},
 });

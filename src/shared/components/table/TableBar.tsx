@@ -33,7 +33,7 @@ export function TableBar({
   const {t} = useTranslation();
   return (
     <Row style={styles.bar}>
-      <Row isFlexible isWrapping gap="lg">
+      <Row isFlexible isWrapping style={styles.summary}>
         <AppText variant="label" aria-live="polite">
           {summary}
         </AppText>
@@ -69,6 +69,7 @@ export function TableBar({
 }
 
 const styles = StyleSheet.create({
+  summary: {rowGap: 0, columnGap: spacing.lg, paddingVertical: spacing.sm},
   bar: {
     minHeight: MIN_TARGET_SIZE + 1,
     paddingLeft: spacing.lg,

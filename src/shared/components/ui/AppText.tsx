@@ -20,6 +20,7 @@ export interface AppTextProps extends Pick<
   | 'aria-hidden'
   | 'aria-label'
   | 'children'
+  | 'ellipsizeMode'
   | 'maxFontSizeMultiplier'
   | 'numberOfLines'
   | 'role'
@@ -46,6 +47,7 @@ export function AppText({
   headingLevel,
   style,
   numberOfLines,
+  ellipsizeMode,
   selectable,
   allowFontScaling,
   maxFontSizeMultiplier,
@@ -74,6 +76,7 @@ export function AppText({
       {...headingProps}
       {...elementProps}
       numberOfLines={numberOfLines}
+      ellipsizeMode={ellipsizeMode}
       selectable={selectable}
       allowFontScaling={allowFontScaling}
       maxFontSizeMultiplier={maxFontSizeMultiplier}

@@ -1,9 +1,17 @@
 import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
-import {colors, spacing, type TextVariant} from '../../../theme';
+import {
+  colors,
+  MIN_TARGET_SIZE,
+  typography,
+  type TextVariant,
+} from '../../../theme';
 import {AppText} from './AppText';
 import type {Action} from './Button';
 import {Touchable} from './Touchable';
+
+// Browsers ignore hitSlop.
+const TARGET_PADDING = (MIN_TARGET_SIZE - typography.label.lineHeight) / 2;
 
 interface TextLinkProps extends Pick<Action, 'label' | 'link' | 'onPress'> {
   variant?: TextVariant;
@@ -19,9 +27,9 @@ export function TextLink({
     <Touchable
       link={link}
       onPress={() => onPress?.()}
-      hitSlop={spacing.md}
+
       style={styles.link}>
-      <AppText variant={variant} color={colors.primary}>
+      <AppText variant={variant} color={colors.primary} numberOfLines={3}>
         {label}
       </AppText>
     </Touchable>
@@ -29,5 +37,11 @@ export function TextLink({
 }
 
 const styles = StyleSheet.create({
-  link: {flexShrink: 1, maxWidth: '100%'},
+  link: {
+    flexShrink: 1,
+    minWidth: MIN_TARGET_SIZE,
+    maxWidth: '100%',
+    marginVertical: -TARGET_PADDING,
+    paddingVertical: TARGET_PADDING,
+  },
 });

@@ -8,7 +8,7 @@ export const receipts: ServerTexts['receipts'] = {
   },
   customer: 'Kunde',
   address: 'Adresse',
-  approximateAddress: locality => `Bei ${locality}`,
+  approximateAddress: locality => `Nahe ${locality}`,
   erased: 'Auf Antrag gelöscht',
   section: {
     out: plantCount =>

@@ -30,7 +30,7 @@ export const receipts: ServerTexts['receipts'] = {
     dailyRate: 'Tarifa/día',
     amountDue: 'Importe',
   },
-  plantRating: {good: 'Bueno', fair: 'Regular', poor: 'Malo', dead: 'Muerta'},
+  plantRating: {good: 'Buena', fair: 'Regular', poor: 'Mala', dead: 'Muerta'},
   potRating: {
     intact: 'maceta intacta',
     damaged: 'maceta dañada',

@@ -97,7 +97,7 @@ export const spreadsheets: ServerTexts['spreadsheets'] = {
       pestTreatment: 'Control de plagas',
       other: 'Otro',
     },
-    plantRating: {good: 'Bueno', fair: 'Regular', poor: 'Malo', dead: 'Muerta'},
+    plantRating: {good: 'Buena', fair: 'Regular', poor: 'Mala', dead: 'Muerta'},
     potRating: {intact: 'Intacta', damaged: 'Dañada', broken: 'Rota'},
   },
   refusedRowColumns: {rowNumber: 'Fila de su archivo', reason: 'Motivo'},

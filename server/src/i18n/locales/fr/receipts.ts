@@ -26,7 +26,12 @@ export const receipts: ServerTexts['receipts'] = {
     dailyRate: 'Tarif/jour',
     amountDue: 'Montant',
   },
-  plantRating: {good: 'Bon', fair: 'Moyen', poor: 'Mauvais', dead: 'Morte'},
+  plantRating: {
+    good: 'Bonne',
+    fair: 'Moyenne',
+    poor: 'Mauvaise',
+    dead: 'Morte',
+  },
   potRating: {
     intact: 'pot intact',
     damaged: 'pot abîmé',

@@ -97,7 +97,12 @@ export const spreadsheets: ServerTexts['spreadsheets'] = {
       pestTreatment: 'Antiparasitaire',
       other: 'Autre',
     },
-    plantRating: {good: 'Bon', fair: 'Moyen', poor: 'Mauvais', dead: 'Morte'},
+    plantRating: {
+      good: 'Bonne',
+      fair: 'Moyenne',
+      poor: 'Mauvaise',
+      dead: 'Morte',
+    },
     potRating: {intact: 'Intact', damaged: 'Abîmé', broken: 'Cassé'},
   },
   refusedRowColumns: {rowNumber: 'Ligne de votre fichier', reason: 'Motif'},
