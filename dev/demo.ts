@@ -38,7 +38,9 @@ async function createDemoOrganisations(target: DatasetTarget): Promise<void> {
     emailDomain: 'example.com',
     password: DEMO_PASSWORD,
   });
-  await target.database.transaction().execute(transaction => seedDemoAuditLog(transaction, DEMO_ORG_ID));
+  await target.database
+    .transaction()
+    .execute(transaction => seedDemoAuditLog(transaction, DEMO_ORG_ID));
   await seedDemoBilling(target.database, dataset);
   await seedDemoConflicts(target.database, dataset);
   await createOrganisation(target.database, {

@@ -140,7 +140,9 @@ test('a render error offers a restart that works offline and keeps unsent work',
         throw new Error('injected render error');
       },
     });
-    return () => {Object.defineProperty(prototype, 'format', descriptor);};
+    return () => {
+      Object.defineProperty(prototype, 'format', descriptor);
+    };
   });
   await page.getByRole('link', {name: /Ficus/}).click();
   await expect(getButton(page, 'Restart')).toBeVisible();
