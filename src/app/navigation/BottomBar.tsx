@@ -2,7 +2,13 @@ import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Platform, StyleSheet, View} from 'react-native';
-import {AppText, Icon, Touchable, type IconName} from '../../shared/components';
+import {
+  AppText,
+  Icon,
+  memoizeControl,
+  Touchable,
+  type IconName,
+} from '../../shared/components';
 import {useDisclosure} from '../../shared/hooks/useDisclosure';
 import {useIsDesktop} from '../../shared/hooks/useIsDesktop';
 import {colors, radii} from '../../theme';
@@ -22,6 +28,45 @@ const ACTIVE_ICONS: Partial<Record<RouteName, IconName>> = {
 const ACTIVE_TAB_PROPS =
   Platform.OS === 'web' ? {'aria-current': 'page'} : {'aria-selected': true};
 
+interface TabProps {
+  name: RouteName;
+  label: string;
+  icon: IconName;
+  isActive: boolean;
+  onPress: () => void;
+}
+
+const Tab = memoizeControl(function TabView({
+  name,
+  label,
+  icon,
+  isActive,
+  onPress,
+}: TabProps): ReactNode {
+  const color = isActive ? colors.primary : colors.textSecondary;
+  return (
+    <Touchable
+      role="link"
+      aria-label={label}
+      {...(isActive && ACTIVE_TAB_PROPS)}
+      onPress={onPress}
+      style={styles.tab}>
+      <Icon
+        name={(isActive && ACTIVE_ICONS[name]) || icon}
+        size={23}
+        color={color}
+      />
+      <AppText
+        variant={isActive ? 'chip' : 'metadata'}
+        color={color}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.2}>
+        {label}
+      </AppText>
+    </Touchable>
+  );
+});
+
 export function BottomBar({
   state,
   navigation,
@@ -34,34 +79,18 @@ export function BottomBar({
     return null;
   }
 
-  const tabs = items.map(({label, icon, link: {name}}) => {
-    const isActive = state.routes[state.index]?.name === name;
-    const color = isActive ? colors.primary : colors.textSecondary;
-    return (
-      <Touchable
-        key={name}
-        role="link"
-        aria-label={label}
-        {...(isActive && ACTIVE_TAB_PROPS)}
-        onPress={() =>
-          navigation.navigate<string>(name, undefined, {merge: true})
-        }
-        style={styles.tab}>
-        <Icon
-          name={(isActive && ACTIVE_ICONS[name]) || icon}
-          size={23}
-          color={color}
-        />
-        <AppText
-          variant={isActive ? 'chip' : 'metadata'}
-          color={color}
-          numberOfLines={1}
-          maxFontSizeMultiplier={1.2}>
-          {label}
-        </AppText>
-      </Touchable>
-    );
-  });
+  const tabs = items.map(({label, icon, link: {name}}) => (
+    <Tab
+      key={name}
+      name={name}
+      label={label}
+      icon={icon}
+      isActive={state.routes[state.index]?.name === name}
+      onPress={() =>
+        navigation.navigate<string>(name, undefined, {merge: true})
+      }
+    />
+  ));
 
   return (
     <View

@@ -73,13 +73,31 @@ const TopBarLink = memoizeControl(function TopBarLinkView({
   );
 });
 
+const TopBarActions = memo(function TopBarActionsView(): ReactNode {
+  const {t} = useTranslation();
+  const createSheet = useDisclosure();
+  return (
+    <>
+      <Button
+        variant="tinted"
+        size="compact"
+        icon="plus"
+        label={t('navigation.create')}
+        onPress={createSheet.onOpen}
+      />
+      <SyncBadge />
+      <AccountMenu />
+      <CreateSheet isOpen={createSheet.isOpen} onClose={createSheet.onClose} />
+    </>
+  );
+});
+
 export const TopBar = memo(function TopBarView({
   focusedRouteName,
 }: TopBarProps): ReactNode {
   const {t} = useTranslation();
   const insets = useSafeAreaInsets();
   const items = useMenuItems(TOP_BAR_ROUTE_NAMES);
-  const createSheet = useDisclosure();
   const isWide = useWindowDimensions().width >= FULL_LAYOUT_MIN_WIDTH;
   const activeName =
     TOP_BAR_ROUTE_NAMES.find(
@@ -104,16 +122,7 @@ export const TopBar = memo(function TopBarView({
           />
         ))}
       </ScrollView>
-      <Button
-        variant="tinted"
-        size="compact"
-        icon="plus"
-        label={t('navigation.create')}
-        onPress={createSheet.onOpen}
-      />
-      <SyncBadge />
-      <AccountMenu />
-      <CreateSheet isOpen={createSheet.isOpen} onClose={createSheet.onClose} />
+      <TopBarActions />
     </View>
   );
 });

@@ -1,3 +1,4 @@
+import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {hasPermission, type Permission} from '@frondlet/core/permissions';
 import type {IconName} from '../../shared/components';
@@ -58,15 +59,19 @@ export interface MenuItem {
 export function useMenuItems(routeNames: readonly MenuRouteName[]): MenuItem[] {
   const {t} = useTranslation();
   const {role} = useSession().user;
-  return routeNames.flatMap(name => {
-    const {icon, permission}: MenuEntry = MENU_ENTRIES[name];
-    return permission && !hasPermission(role, permission)
-      ? []
-      : {
-          label: t(`navigation.items.${name}.label`),
-          description: t(`navigation.items.${name}.description`),
-          icon,
-          link: {name} as RouteTarget,
-        };
-  });
+  return useMemo(
+    () =>
+      routeNames.flatMap(name => {
+        const {icon, permission}: MenuEntry = MENU_ENTRIES[name];
+        return permission && !hasPermission(role, permission)
+          ? []
+          : {
+              label: t(`navigation.items.${name}.label`),
+              description: t(`navigation.items.${name}.description`),
+              icon,
+              link: {name} as RouteTarget,
+            };
+      }),
+    [routeNames, role, t],
+  );
 }

@@ -1,4 +1,3 @@
-import {useIsFocused} from '@react-navigation/native';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button, Sheet} from '../../../shared/components';
@@ -9,7 +8,7 @@ export function UnfinishedFlowsButton(): ReactNode {
   const {t} = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   const total = useUnfinishedFlows().length;
-  const isAvailable = useIsFocused() && total > 0;
+  const isAvailable = total > 0;
   if (isOpen && !isAvailable) {
     setIsOpen(false);
   }

@@ -77,8 +77,10 @@ export function DataTable<Row>(props: DataTableProps<Row>): ReactNode {
   const scrollRef = useRef<ScrollViewInstance>(null);
   const actionRefs = useRef(new Map<string, ViewInstance>());
   const {columns, minWidth} = fitColumns(props, isDesktop ? frameWidth : 0);
-  // A page has thousands of elements, so it renders in the background.
-  const body = useBackgroundValue(rows.length > 0 && renderBody(), false);
+  const currentBody = rows.length > 0 && renderBody();
+  // A page renders in the background, except for the top rows that fill an empty table.
+  const body =
+    useBackgroundValue(currentBody, false) || (isDesktop && currentBody);
   const emptyContent =
     !body && (isLoading || rows.length > 0 ? <SkeletonRows /> : placeholder);
 

@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import {memo, type ReactNode} from 'react';
 import Svg, {Path, Rect} from 'react-native-svg';
 import {BRAND_MARK} from '@frondlet/core/brand';
 import {colors} from '../../../theme';
@@ -7,7 +7,9 @@ interface BrandMarkProps {
   size: number;
 }
 
-export function BrandMark({size}: BrandMarkProps): ReactNode {
+export const BrandMark = memo(function BrandMarkView({
+  size,
+}: BrandMarkProps): ReactNode {
   const {viewBoxSize, path} = BRAND_MARK;
   return (
     <Svg
@@ -24,4 +26,4 @@ export function BrandMark({size}: BrandMarkProps): ReactNode {
       <Path d={path} fill={colors.onPrimary} />
     </Svg>
   );
-}
+});
