@@ -221,6 +221,10 @@ test('photos are resized to 1600 px and open in a second browser’s gallery', a
   await officePage.keyboard.press('Escape');
   await expect(gallery).toBeHidden();
   await saveScreenshot(officePage, 'plant-photos');
+
+  await page.goto('/app/plants');
+  const thumbnail = page.getByRole('link', {name: plant.code}).locator('img');
+  expect(await thumbnail.boundingBox()).toMatchObject({width: 40, height: 40});
 });
 
 test.describe('without camera permission', () => {

@@ -4,10 +4,11 @@ import {
   ActivityIndicator,
   Image,
   StyleSheet,
+  View,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import {AppText, Box, Icon, memoizeControl} from '../../../shared/components';
+import {AppText, Icon, memoizeControl} from '../../../shared/components';
 import {
   useMediaSource,
   type ImageSize,
@@ -92,9 +93,9 @@ function SourceImage({
   }
 
   return (
-    <Box style={[styles.frame, !isOnDark && styles.lightFrame, style]}>
+    <View style={[styles.frame, !isOnDark && styles.lightFrame, style]}>
       {renderContent()}
-    </Box>
+    </View>
   );
 }
 

@@ -76,6 +76,8 @@ const styles = StyleSheet.create({
     borderColor: colors.onPrimary,
   },
   hint: {
+    // Paints it above the preview in a browser.
+    position: 'relative',
     paddingVertical: 6,
     paddingHorizontal: spacing.md,
     overflow: 'hidden',

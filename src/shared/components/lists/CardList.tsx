@@ -21,6 +21,8 @@ import {ContentStyleContext} from '../layout/screenContexts';
 import {LIST_CARD_HEIGHTS} from './ListCard';
 
 const INITIAL_ROW_COUNT = 10;
+/** The rendered length, in viewports. A browser's rows render on the thread that handles input. */
+const WINDOW_SIZE = Platform.OS === 'web' ? 3 : 5;
 const NO_ITEMS: readonly never[] = [];
 
 interface CardListProps<Item> {
@@ -119,7 +121,7 @@ export function CardList<Item>({
       }
       onEndReached={onEndReached}
       initialNumToRender={INITIAL_ROW_COUNT}
-      windowSize={3}
+      windowSize={WINDOW_SIZE}
       keyboardShouldPersistTaps="handled"
     />
   );

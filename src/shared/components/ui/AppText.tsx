@@ -39,7 +39,7 @@ function getLineLimitStyle(lineCount: number): object {
     : [CLAMPED_STYLE, lineCount > 2 && {WebkitLineClamp: lineCount}];
 }
 
-/** In a browser it is a plain element, for the same reason as Box. */
+/** In a browser it is a plain, unpositioned element, for the same reason as Box. */
 export function AppText({
   variant = 'body',
   color,
