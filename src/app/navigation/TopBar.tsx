@@ -35,6 +35,7 @@ const TOP_BAR_ROUTE_NAMES = [
   'More',
 ] as const;
 const FULL_LAYOUT_MIN_WIDTH = 1360;
+const COMPACT_LAYOUT_MAX_WIDTH = 1023;
 
 interface TopBarProps {
   focusedRouteName: string | undefined;
@@ -57,13 +58,18 @@ const TopBarLink = memoizeControl(function TopBarLinkView({
   isActive,
   isWide,
 }: TopBarLinkProps): ReactNode {
+  const isCompact = useWindowDimensions().width <= COMPACT_LAYOUT_MAX_WIDTH;
   const color = isActive ? colors.onPrimary : colors.text;
   return (
     <Touchable
       link={link}
       aria-label={label}
       aria-current={isActive ? 'page' : undefined}
-      style={[styles.item, isActive && styles.activeItem]}
+      style={[
+        styles.item,
+        isCompact && styles.compactItem,
+        isActive && styles.activeItem,
+      ]}
       activeStyle={!isActive && styles.hoveredItem}>
       {isWide && <Icon name={icon} size={19} color={color} />}
       <AppText variant={isWide ? 'bodyStrong' : 'label'} color={color}>
@@ -152,6 +158,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     borderRadius: radii.control,
   },
+  compactItem: {paddingHorizontal: spacing.sm},
   activeItem: {backgroundColor: colors.primary},
   hoveredItem: {backgroundColor: colors.inset},
 });
