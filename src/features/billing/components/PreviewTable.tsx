@@ -24,7 +24,7 @@ export function PreviewTable({preview}: {preview: RunPreview}): ReactNode {
   const columns = useTitledColumns<CustomerPreview>([
     {
       key: 'customerName',
-      width: 170,
+      width: 163,
       flexGrow: 6,
       renderCell: row => row.customerName,
     },

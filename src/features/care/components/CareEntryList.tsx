@@ -9,6 +9,8 @@ import {
   NoMatchState,
   Pill,
 } from '../../../shared/components';
+import {useSyncStatus} from '../../../shared/hooks/data';
+import {FirstSyncProgress} from '../../sync/components/FirstSyncProgress';
 import {HistoryStatus} from '../../../shared/components/lists/HistoryStatus';
 import {useCareEntryList} from '../hooks/useCareEntryList';
 import {CareEntryCard} from './CareEntryCard';
@@ -24,7 +26,12 @@ export function CareEntryList(): ReactNode {
   const {history, entries, filter, searchText} = list;
   const hasQuery = list.activeFilterCount > 0 || searchText !== '';
 
+  const isFirstSyncRunning = useSyncStatus(status => Boolean(status.firstSync));
+
   function renderEmptyState(): ReactNode {
+    if (isFirstSyncRunning) {
+      return <FirstSyncProgress />;
+    }
     if (history.status !== 'ready' || history.isLoadingOlder) {
       return null;
     }

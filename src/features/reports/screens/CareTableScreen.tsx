@@ -26,7 +26,7 @@ const COLUMNS: ColumnLayout<'careEntries'>[] = [
   {key: 'customerName', width: 126, flexGrow: 4},
   {key: 'rentalStartDate', width: 120},
   {key: 'userName', width: 120},
-  {key: 'note', width: 120, flexGrow: 8, isOptional: true},
+  {key: 'note', width: 116, flexGrow: 8, isOptional: true},
 ];
 
 function CareTable(

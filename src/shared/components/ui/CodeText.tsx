@@ -1,6 +1,9 @@
 import type {ReactNode} from 'react';
-import {Platform, StyleSheet} from 'react-native';
+import {Platform} from 'react-native';
+import {createClassStyle} from '../../utils/style.utils';
 import {AppText} from './AppText';
+
+const HEAD_ELLIPSIS_STYLE = createClassStyle('head-ellipsis');
 
 /** A plant code on one line. Codes differ in their last characters, so a long one loses its start. */
 export function CodeText({code}: {code: string}): ReactNode {
@@ -9,12 +12,8 @@ export function CodeText({code}: {code: string}): ReactNode {
       variant="itemTitle"
       numberOfLines={1}
       ellipsizeMode="head"
-      style={Platform.OS === 'web' && styles.headEllipsis}>
+      style={Platform.OS === 'web' && HEAD_ELLIPSIS_STYLE}>
       {Platform.OS === 'web' ? <bdi>{code}</bdi> : code}
     </AppText>
   );
 }
-
-const styles = StyleSheet.create({
-  headEllipsis: {writingDirection: 'rtl', textAlign: 'left'},
-});
