@@ -66,6 +66,7 @@ export const RentalCard = memo(function RentalCardContent({
         </>
       }
       isHighlighted={isOverdue}
+      maxLineCount={isStatic ? 2 : 1}
       link={isStatic ? undefined : {name: 'RentalDetail', params: {rentalId}}}
     />
   );

@@ -42,10 +42,7 @@ export function InvitationCard({
       {(status === 'retrying' || status === 'failed') && (
         <Banner
           tone={STATUS_TONES[status]}
-          title={t(`users.mailProblem.${status}`)}
-          message={t('users.mailProblem.reason', {
-            reason: mail?.lastError ?? '',
-          })}
+          message={t(`users.mailProblem.${status}`)}
         />
       )}
     </AccountCard>

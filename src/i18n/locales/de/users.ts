@@ -70,7 +70,6 @@ export const users: Translation['users'] = {
     retrying:
       'Die E-Mail wurde noch nicht gesendet. Frondlet versucht es weiter.',
     failed: 'Die E-Mail konnte nicht gesendet werden. Prüfen Sie die Adresse.',
-    reason: 'Der Mailserver meldet: {{reason}}',
   },
   resend: 'Erneut senden',
   revoke: {

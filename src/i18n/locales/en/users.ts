@@ -65,7 +65,6 @@ export const users = {
   mailProblem: {
     retrying: 'The e-mail hasn’t gone out yet. Frondlet keeps trying.',
     failed: 'The e-mail couldn’t be sent. Check the address.',
-    reason: 'The mail server reported: {{reason}}',
   },
   resend: 'Resend',
   revoke: {

@@ -68,7 +68,6 @@ export const users: Translation['users'] = {
   mailProblem: {
     retrying: 'El correo aún no ha salido. Frondlet sigue intentándolo.',
     failed: 'No se ha podido enviar el correo. Compruebe la dirección.',
-    reason: 'El servidor de correo indicó: {{reason}}',
   },
   resend: 'Reenviar',
   revoke: {

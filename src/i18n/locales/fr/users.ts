@@ -68,7 +68,6 @@ export const users: Translation['users'] = {
   mailProblem: {
     retrying: 'L’e-mail n’est pas encore parti. Frondlet continue d’essayer.',
     failed: 'L’e-mail n’a pas pu être envoyé. Vérifiez l’adresse.',
-    reason: 'Réponse du serveur de messagerie\u00a0: {{reason}}',
   },
   resend: 'Renvoyer',
   revoke: {

@@ -28,6 +28,8 @@ interface ListCardProps extends Pick<
   isHighlighted?: boolean;
   /** When defined, the card is a checkbox. */
   isChecked?: boolean;
+  /** Lines per text. A card in a CardList has a fixed height, and so needs the default of 1. */
+  maxLineCount?: number;
 }
 
 export function ListCard({
@@ -38,6 +40,7 @@ export function ListCard({
   trailing,
   isHighlighted,
   isChecked,
+  maxLineCount = 1,
   link,
   onPress,
   accessibilityLabel,
@@ -53,7 +56,7 @@ export function ListCard({
       {leading}
       <Box style={styles.text}>
         {typeof title === 'string' ? (
-          <AppText variant="itemTitle" numberOfLines={1}>
+          <AppText variant="itemTitle" numberOfLines={maxLineCount}>
             {title}
           </AppText>
         ) : (
@@ -66,7 +69,7 @@ export function ListCard({
               key={index}
               variant="metadata"
               color={isHighlighted ? colors.textOnTint : undefined}
-              numberOfLines={1}>
+              numberOfLines={maxLineCount}>
               {line}
             </AppText>
           ) : null;
