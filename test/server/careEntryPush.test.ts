@@ -190,10 +190,17 @@ test('an enqueued write that fails rejects the transaction with its own error an
 
 test('an enqueued statement that the driver refuses to send prevents the commit', async () => {
   const outcome = server.database.transaction().execute(async transaction => {
-    await enqueuePrepared(transaction, 'reused_name', 'CREATE TABLE uncommitted ()', []);
+    await enqueuePrepared(
+      transaction,
+      'reused_name',
+      'CREATE TABLE uncommitted ()',
+      [],
+    );
     await enqueuePrepared(transaction, 'reused_name', 'SELECT', []);
   });
   await expect(outcome).rejects.toThrow('must be unique');
-  const {rows} = await server.pool.query("SELECT to_regclass('uncommitted') AS oid");
+  const {rows} = await server.pool.query(
+    "SELECT to_regclass('uncommitted') AS oid",
+  );
   expect(rows).toEqual([{oid: null}]);
 });

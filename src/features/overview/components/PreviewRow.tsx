@@ -25,7 +25,7 @@ export function PreviewRow({
   return (
     <Touchable link={link} style={styles.row} activeStyle={styles.activeRow}>
       <Row>
-        <AppText variant="bodyStrong" numberOfLines={1} style={styles.title}>
+        <AppText variant="bodyStrong" numberOfLines={2} style={styles.title}>
           {title}
         </AppText>
         {typeof trailing === 'string' ? (

@@ -1,7 +1,12 @@
 import {memo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {getEffectiveReturnDate, isRentalOverdue} from '@frondlet/core/rentals';
-import {AppText, LIST_CARD_HEIGHTS, ListCard} from '../../../shared/components';
+import {
+  AppText,
+  CodeText,
+  LIST_CARD_HEIGHTS,
+  ListCard,
+} from '../../../shared/components';
 import {
   useDocument,
   useToday,
@@ -15,6 +20,9 @@ import {useRentalTexts} from '../hooks/useRentalTexts';
 import {RentalChip} from './RentalChip';
 
 export const RENTAL_CARD_HEIGHT = LIST_CARD_HEIGHTS.threeLines;
+
+/** A longer code needs the whole title line of a small phone. */
+const MAX_SHORT_CODE_LENGTH = 12;
 
 interface RentalCardProps {
   rental: RentalSummary;
@@ -40,15 +48,17 @@ export const RentalCard = memo(function RentalCardContent({
   const customerName =
     useDocument('customers', rental.customerId)?.name ??
     t('rentals.noCustomer');
+  const plantTitle =
+    plant && plant.code.length > MAX_SHORT_CODE_LENGTH ? (
+      <CodeText code={plant.code} />
+    ) : (
+      joinMetadata([plant?.code, species?.commonName])
+    );
 
   return (
     <ListCard
       leading={<PlantThumbnail plant={plant} />}
-      title={
-        context === 'plant'
-          ? customerName
-          : joinMetadata([plant?.code, species?.commonName])
-      }
+      title={context === 'plant' ? customerName : plantTitle}
       metadata={[!context && customerName, lender?.displayName]}
       detail={[formatPeriod(startDate, getEffectiveReturnDate(rental))]}
       trailing={

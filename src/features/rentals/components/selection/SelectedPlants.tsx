@@ -1,6 +1,11 @@
 import {useDeferredValue, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AppText, IconButton, ListCard} from '../../../../shared/components';
+import {
+  AppText,
+  CodeText,
+  IconButton,
+  ListCard,
+} from '../../../../shared/components';
 import {useCollection} from '../../../../shared/hooks/data';
 import {groupItems} from '../../../../shared/utils/group.utils';
 import {PlantThumbnail} from '../../../plants/components/PlantThumbnail';
@@ -40,7 +45,7 @@ export function SelectedPlants({
           <ListCard
             key={plant.id}
             leading={<PlantThumbnail plant={plant} />}
-            title={title}
+            title={isSingle ? <CodeText code={plant.code} /> : title}
             metadata={
               isSingle
                 ? [speciesName, plant.potDescription]
